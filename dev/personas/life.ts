@@ -78,6 +78,16 @@ export function wrap(value: number, length: number): number {
   return ((value % length) + length) % length;
 }
 
+/** For something done every so many days, one of which is `daysAgo` before the anchor. */
+export function isDue(
+  life: Life,
+  day: number,
+  everyDays: number,
+  daysAgo: number,
+): boolean {
+  return wrap(life.anchorDay - day, everyDays) === daysAgo;
+}
+
 export function weekdayOn(day: number): Weekday {
   return weekdayOf(dateOfDayNumber(day));
 }

@@ -17,7 +17,7 @@ export interface Slot extends TimeSpan {
   carriesPhone: boolean;
 }
 
-function stepsOn(life: Life, day: number): number {
+export function stepsOn(life: Life, day: number): number {
   const level =
     0.08 * season(day) +
     0.08 * drift(life, 'steps', day, 20) +

@@ -1,4 +1,4 @@
-import {MINUTE_MS, type TimeSpan} from '../../src/models/time';
+import {MINUTE_MS, type Instant, type TimeSpan} from '../../src/models/time';
 import {
   drift,
   isWeekend,
@@ -73,7 +73,7 @@ export function lapses(
 
 interface Coffee {
   name: string;
-  clockMinute: number;
+  hour: number;
   caffeineMg: number;
   sleepLostMin: number;
 }
@@ -94,7 +94,7 @@ export function coffeesOn(life: Life, day: number): Coffee[] {
   const dice = life.dice('coffee', day);
   return COFFEES.filter(cup => dice.chance(cup.chance)).map(cup => ({
     ...cup,
-    clockMinute: dice.around(cup.hour * 60, 12),
+    hour: dice.around(cup.hour, 0.2),
   }));
 }
 
@@ -145,6 +145,15 @@ export const nightOf = remembered((life, day): TimeSpan => {
   const end = life.at(day, dice.around(upMinute, 11));
   return {start: end - Math.round(lengthMin) * MINUTE_MS, end};
 });
+
+/** A usual hour of the day, pushed back when the person got up late. */
+export function awakeAt(life: Life, day: number, hour: number): Instant {
+  const afterRisingMin = Math.round(8 + Math.max(0, hour - 7) * 30);
+  return Math.max(
+    life.at(day, hour * 60),
+    nightOf(life, day).end + afterRisingMin * MINUTE_MS,
+  );
+}
 
 export function napsOn(life: Life, day: number): TimeSpan[] {
   const dice = life.dice('nap', day);

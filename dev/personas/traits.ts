@@ -7,7 +7,23 @@ import {
 } from './workouts/weeks';
 
 /** A device or a logging habit, each of which brings a group of metrics. */
-export type Kit = 'phone' | 'watch';
+export type Kit =
+  | 'phone'
+  | 'watch'
+  | 'mobility'
+  | 'headphones'
+  | 'scale'
+  | 'cuff'
+  | 'homeChecks'
+  | 'glucoseSensor'
+  | 'meals'
+  | 'drinks'
+  | 'journal'
+  | 'mind'
+  | 'periods'
+  | 'fertility'
+  | 'pregnancy'
+  | 'menopause';
 
 export interface Traits {
   historyDays: number;
@@ -27,7 +43,19 @@ export interface Traits {
   /** What takes them out of their routine, and so which tags their days get. */
   upsets?: 'trips' | 'nightShifts';
   stage?: 'cycling' | 'pregnant' | 'menopause';
+  medicines?: readonly {name: string; dose: string; hours: readonly number[]}[];
+  condition?: {name: string; snomed: string};
 }
+
+const BASICS: readonly Kit[] = [
+  'phone',
+  'watch',
+  'mobility',
+  'headphones',
+  'scale',
+  'drinks',
+  'journal',
+];
 
 const adult = {
   historyDays: 426,
@@ -39,7 +67,7 @@ const adult = {
   restingHeartRate: 61,
   hrvMs: 46,
   cardioFitness: 37,
-  kit: ['phone', 'watch'],
+  kit: BASICS,
   week: GENTLE_WEEK,
 } satisfies Partial<Traits>;
 
@@ -52,6 +80,12 @@ const everyday: Traits = {
   restingHeartRate: 59,
   week: CASUAL_WEEK,
   upsets: 'trips',
+  kit: [...BASICS, 'cuff', 'homeChecks', 'meals', 'mind', 'periods'],
+  medicines: [
+    {name: 'Vitamin D', dose: '1 tablet', hours: [7.8]},
+    {name: 'Montelukast', dose: '10 mg', hours: [21.5]},
+  ],
+  condition: {name: 'Asthma', snomed: '195967001'},
   stage: 'cycling',
 };
 
@@ -62,6 +96,7 @@ export const TRAITS = {
   runner: {
     ...man,
     ageYears: 34,
+    kit: [...BASICS, 'meals'],
     weightKg: 71,
     restingHeartRate: 48,
     hrvMs: 72,
@@ -81,6 +116,9 @@ export const TRAITS = {
   glucose: {
     ...man,
     ageYears: 56,
+    kit: [...BASICS, 'meals', 'glucoseSensor', 'cuff'],
+    medicines: [{name: 'Metformin', dose: '500 mg', hours: [7.8, 19.4]}],
+    condition: {name: 'Type 2 diabetes', snomed: '44054006'},
     weightKg: 92,
     steps: 5600,
     restingHeartRate: 68,
@@ -90,15 +128,24 @@ export const TRAITS = {
   cycle: {
     ...adult,
     ageYears: 28,
+    kit: [...BASICS, 'periods', 'fertility'],
     weightKg: 61,
     hrvMs: 57,
     week: CASUAL_WEEK,
     stage: 'cycling',
   },
-  pregnant: {...adult, ageYears: 31, steps: 6000, stage: 'pregnant'},
+  pregnant: {
+    ...adult,
+    ageYears: 31,
+    kit: [...BASICS, 'periods', 'fertility', 'pregnancy', 'cuff'],
+    medicines: [{name: 'Prenatal vitamins', dose: '1 tablet', hours: [7.8]}],
+    steps: 6000,
+    stage: 'pregnant',
+  },
   menopause: {
     ...adult,
     ageYears: 52,
+    kit: [...BASICS, 'periods', 'menopause', 'mind'],
     weightKg: 70,
     inBedMin: 475,
     hrvMs: 32,

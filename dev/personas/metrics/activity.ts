@@ -8,7 +8,7 @@ import {wearsWatch} from '../workouts/schedule';
 import {sessionsOn} from '../workouts/sessions';
 import {tracesOn, type Tick} from '../workouts/trace';
 
-export const STEP_PER_HEIGHT = 0.42;
+const STEP_PER_HEIGHT = 0.42;
 const TICKS_PER_SAMPLE = 6;
 const PHONE_SHARE = 0.95;
 const PHONE_LAG_MS = 20 * SECOND_MS;
