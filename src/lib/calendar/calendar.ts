@@ -18,6 +18,8 @@ import {zoneNamed, type Zone} from './zone';
 export interface Calendar {
   weekStart: Weekday;
   zoneOn(date: LocalDate): string;
+  /** Text that differs whenever the range's days would be cut differently. */
+  zonesOver(range: DateRange): string;
   dateOf(instant: Instant): LocalDate;
   startOf(date: LocalDate): Instant;
   spanOf(range: DateRange): TimeSpan;
@@ -63,6 +65,14 @@ export function createCalendar(
   return {
     weekStart,
     zoneOn: date => zoneName(dayNumber(date)),
+    zonesOver: ({from, to}) =>
+      [
+        zoneName(dayNumber(from)),
+        ...history
+          .slice(1)
+          .filter(change => change.from > from && change.from <= to)
+          .map(change => `${change.from} ${change.zone}`),
+      ].join(' '),
     dateOf: instant => dateOfDayNumber(dayOf(instant)),
     startOf: date => dayStart(dayNumber(date)),
     spanOf: ({from, to}) => ({

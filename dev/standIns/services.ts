@@ -1,0 +1,44 @@
+import type {Services} from '../../src/services';
+import type {Clock} from '../../src/services/device';
+import type {HealthStoreBridge} from '../../src/services/healthStore';
+import type {KeyValueStorage} from '../../src/services/storage';
+import {LOCALES, type Region} from './locales';
+import {devNetwork, type DevNetwork} from './network';
+import {devPermissions, type DevPermissions} from './permissions';
+import {secretsIn} from './storage';
+
+/** What differs between the browser, the command line and a test. */
+export interface Surroundings {
+  clock: Clock;
+  region(): Region;
+  healthStore: HealthStoreBridge;
+  /** The same name gives the same storage. */
+  openStorage(name: string): KeyValueStorage;
+}
+
+/** The services, with the handles by which a test or the panel steers them. */
+export interface DevServices extends Services {
+  network: DevNetwork;
+  permissions: DevPermissions;
+}
+
+export function devServices({
+  clock,
+  region,
+  healthStore,
+  openStorage,
+}: Surroundings): DevServices {
+  return {
+    clock,
+    device: {
+      locale: () => LOCALES[region()],
+      randomBytes: count => crypto.getRandomValues(new Uint8Array(count)),
+    },
+    network: devNetwork(),
+    recordStorage: openStorage('records'),
+    cacheStorage: openStorage('cache'),
+    secrets: secretsIn(openStorage('keychain')),
+    permissions: devPermissions(),
+    healthStore,
+  };
+}

@@ -1,0 +1,133 @@
+import {isDefined, unique} from '../../lib/collections';
+import {typeNames} from '../../lib/health/accessRequest';
+import {toNewRow} from '../../lib/health/storeRows';
+import {METRICS} from '../../models/catalogue';
+import type {Reading} from '../../models/sample';
+import {deleting, saving} from '../storage/records';
+import {isReadable} from './access';
+import {callStore, faultOf, StoreError} from './faults';
+import {ERRANDS, journalOf, type Errand} from './journal';
+import type {HealthParts} from './parts';
+
+/** What the app could write but never read back is safer in the journal. */
+async function canKeep(
+  {access}: HealthParts,
+  {metric}: Reading,
+): Promise<boolean> {
+  const {read, write} = await access.of(metric);
+  return write && isReadable(read);
+}
+
+/** Deletes what the store holds of the entry, marking its days, as the store will not name them. */
+async function clearFromStore(
+  parts: HealthParts,
+  {entryId, outdated, wanted}: Errand,
+): Promise<void> {
+  const {platform, access, reader, tracker, bridge} = parts;
+  const held: string[] = [];
+  for (const {metric, start} of [...outdated, ...wanted]) {
+    const type = METRICS[metric][platform];
+    const {read} = await access.of(metric);
+    if (type && !type.readOnly && isReadable(read)) {
+      const own = (
+        await reader.samples(metric, {start, end: start + 1})
+      ).filter(sample => sample.entryId === entryId);
+      if (own.length > 0) {
+        await tracker.expect(
+          type.name,
+          own.map(sample => ({start: sample.start, end: sample.end})),
+          own.map(({id}) => id),
+        );
+        held.push(type.name);
+      }
+    } else if (read === 'denied' && outdated.length > 0) {
+      throw new StoreError('denied');
+    }
+  }
+  if (held.length > 0) {
+    await callStore(() => bridge.deleteEntry(entryId, unique(held)));
+  }
+}
+
+/** Whether the store took the entry. */
+async function writeToStore(
+  parts: HealthParts,
+  {entryId, wanted}: Errand,
+): Promise<boolean> {
+  const rows = wanted
+    .map(reading => toNewRow(reading, parts.platform))
+    .filter(isDefined);
+  if (
+    rows.length === 0 ||
+    rows.length < wanted.length ||
+    (
+      await Promise.all(wanted.map(reading => canKeep(parts, reading)))
+    ).includes(false)
+  ) {
+    return false;
+  }
+  try {
+    await callStore(() =>
+      parts.bridge.writeEntry(entryId, parts.clock.now(), rows),
+    );
+    return true;
+  } catch (error) {
+    if (['refused', 'denied'].includes(faultOf(error))) {
+      return false;
+    }
+    throw error;
+  }
+}
+
+/** Brings the store in line with the journal. If it cannot be done now, the errand waits. */
+export async function runErrand(
+  parts: HealthParts,
+  errand: Errand,
+): Promise<void> {
+  const {entryId, outdated, wanted} = errand;
+  try {
+    await clearFromStore(parts, errand);
+    const taken = (await writeToStore(parts, errand)) ? wanted : [];
+    parts.tracker.doubt(
+      typeNames(
+        [...outdated, ...wanted].map(({metric}) => metric),
+        parts.platform,
+      ),
+    );
+    await parts.records.apply([
+      deleting(ERRANDS, entryId),
+      ...taken.map(({metric}) => deleting(journalOf(metric), entryId)),
+    ]);
+  } catch {
+    // The entry is safe in the journal, and the next refresh tries again.
+  }
+}
+
+/**
+ * Replaces an entry's readings, or deletes it if there are none. The journal is
+ * written first, so the change holds whatever then happens to the store or the app.
+ */
+export async function changeEntry(
+  parts: HealthParts,
+  entryId: string,
+  before: readonly Reading[],
+  wanted: Reading[],
+): Promise<void> {
+  const waiting = await parts.records.get(ERRANDS, entryId);
+  const outdated = [
+    ...before,
+    ...(waiting ? [...waiting.outdated, ...waiting.wanted] : []),
+  ];
+  const dropped = unique(outdated.map(({metric}) => metric)).filter(
+    metric => !wanted.some(reading => reading.metric === metric),
+  );
+  const errand = {entryId, outdated, wanted};
+  await parts.records.apply([
+    ...dropped.map(metric => deleting(journalOf(metric), entryId)),
+    ...wanted.map(reading =>
+      saving(journalOf(reading.metric), {...reading, entryId}),
+    ),
+    saving(ERRANDS, errand),
+  ]);
+  await runErrand(parts, errand);
+}

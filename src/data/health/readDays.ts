@@ -1,0 +1,241 @@
+import {includesDate, sharedDays, widen} from '../../lib/calendar/ranges';
+import {sortIntoDays} from '../../lib/calendar/sortIntoDays';
+import {mapValues, sortedByKey} from '../../lib/collections';
+import type {DayReducer} from '../../lib/health/dayReducer';
+import {
+  addTotals,
+  sleepMinutes,
+  summaryReducer,
+  totalByDay,
+} from '../../lib/health/summarise';
+import {SLEEP_DAYS} from '../../lib/sleep/sleepDays';
+import {extent, sum} from '../../lib/stats';
+import {METRICS, type MetricId} from '../../models/catalogue';
+import type {DayMap, DaySeries, DaySummary} from '../../models/days';
+import type {DateRange} from '../../models/time';
+import type {TaskOptions} from '../tasks';
+import type {DayView} from './dayCache';
+import {faultOf} from './faults';
+import {readJournal, type JournalPart} from './journal';
+import type {HealthParts} from './parts';
+import {readSamples} from './readSamples';
+import {readWorkouts} from './readWorkouts';
+import {standingOf, storedDays} from './storedDays';
+
+function reducerView<T>(
+  {reader}: HealthParts,
+  {metric, name, reachDays, reduce}: DayReducer<T>,
+): DayView<T> {
+  const isDense = ['spread', 'level', 'asleep'].includes(
+    METRICS[metric].summary,
+  );
+  return {
+    kind: metric,
+    name,
+    reachDays,
+    monthsAtOnce: isDense ? 1 : 6,
+    load: async (range, calendar) =>
+      reduce(
+        await reader.samples(metric, calendar.spanOf(widen(range, reachDays))),
+        calendar,
+      ),
+  };
+}
+
+function summaryView(
+  parts: HealthParts,
+  metric: MetricId,
+): DayView<DaySummary> {
+  const sampled = reducerView(parts, summaryReducer(metric));
+  if (!parts.reader.aggregates(metric)) {
+    return sampled;
+  }
+  return {
+    ...sampled,
+    monthsAtOnce: 6,
+    async load(range, calendar) {
+      const buckets = await parts.reader.aggregate(
+        metric,
+        calendar.boundariesOf(range),
+      );
+      return new Map(
+        buckets.map(({start, ...summary}) => [calendar.dateOf(start), summary]),
+      );
+    },
+  };
+}
+
+/** Where the store may not be read at all, a day that the user logged is known from the journal. */
+function overlaid<T>(
+  stored: DaySeries<T>,
+  days: DayMap<T>,
+  range: DateRange,
+): DaySeries<T> {
+  const journalAlone = !stored.fault || stored.fault === 'unavailable';
+  return {
+    ...stored,
+    days: mapValues(days, (day, date) =>
+      includesDate(range, date) ? day : undefined,
+    ),
+    unreadable: journalAlone
+      ? new Set([...stored.unreadable].filter(date => !days.has(date)))
+      : stored.unreadable,
+  };
+}
+
+/** The cache knows only the store, so days with journal entries are reduced afresh from both. */
+async function withJournalDays<T>(
+  parts: HealthParts,
+  reducer: DayReducer<T>,
+  stored: DaySeries<T>,
+  range: DateRange,
+): Promise<DaySeries<T>> {
+  const {metric, reachDays} = reducer;
+  const calendar = parts.calendar();
+  const {samples, unsettled} = await readJournal(
+    parts.records,
+    metric,
+    calendar.spanOf(widen(range, reachDays)),
+  );
+  const times = extent(
+    [...samples, ...unsettled].flatMap(({start, end}) => [
+      start,
+      Math.min(end, calendar.spanOf(range).end),
+    ]),
+  );
+  const touched =
+    times &&
+    sharedDays(
+      range,
+      widen(
+        {from: calendar.dateOf(times.min), to: calendar.dateOf(times.max)},
+        reachDays,
+      ),
+    );
+  if (!touched) {
+    return stored;
+  }
+  const both = await readSamples(
+    parts,
+    metric,
+    calendar.spanOf(widen(touched, reachDays)),
+  );
+  const fresh = [...reducer.reduce(both.samples, calendar)].filter(([date]) =>
+    includesDate(touched, date),
+  );
+  const kept = [...stored.days].filter(
+    ([date]) => both.fault !== undefined || !includesDate(touched, date),
+  );
+  return overlaid(
+    {...stored, fault: stored.fault ?? both.fault},
+    sortedByKey(new Map([...fresh, ...kept])),
+    range,
+  );
+}
+
+/** What the store still counts of entries for which the journal speaks. */
+async function unsettledTotals(
+  parts: HealthParts,
+  metric: MetricId,
+  {unsettled, unsettledIds}: JournalPart,
+): Promise<DayMap> {
+  const times = extent(unsettled.map(({start}) => start));
+  const held = times
+    ? await parts.reader
+        .samples(metric, {start: times.min, end: times.max + 1})
+        .catch((error: unknown) => void faultOf(error))
+    : undefined;
+  return totalByDay(
+    held?.filter(
+      ({entryId}) => entryId !== undefined && unsettledIds.has(entryId),
+    ) ?? [],
+    parts.calendar(),
+  );
+}
+
+/** A store that counts no exercise minutes of its own has its workouts counted instead. */
+async function storedTotals(
+  parts: HealthParts,
+  metric: MetricId,
+  range: DateRange,
+  options?: TaskOptions,
+): Promise<DaySeries> {
+  if (
+    metric !== 'exercise' ||
+    (await standingOf(parts, metric)).log?.firstStart !== undefined
+  ) {
+    return storedDays(parts, summaryView(parts, metric), range, options);
+  }
+  const {workouts, ...state} = await readWorkouts(parts, range, options);
+  return {
+    ...state,
+    days: mapValues(sortIntoDays(workouts, parts.calendar()), day => ({
+      value: sum(day.map(({activeS}) => activeS / 60)),
+    })),
+  };
+}
+
+async function readTotals(
+  parts: HealthParts,
+  metric: MetricId,
+  range: DateRange,
+  options?: TaskOptions,
+): Promise<DaySeries> {
+  const calendar = parts.calendar();
+  const journal = await readJournal(
+    parts.records,
+    metric,
+    calendar.spanOf(range),
+  );
+  const stored = await storedTotals(parts, metric, range, options);
+  if (journal.samples.length + journal.unsettled.length === 0) {
+    return stored;
+  }
+  const doubled = await unsettledTotals(parts, metric, journal);
+  const others = mapValues(stored.days, (day, date) => {
+    const own = doubled.get(date)?.value;
+    const value = day.value - (own ?? 0);
+    return own !== undefined && value < 1e-6 ? undefined : {value};
+  });
+  return overlaid(
+    stored,
+    addTotals(others, totalByDay(journal.samples, calendar)),
+    range,
+  );
+}
+
+export async function reduceDays<T>(
+  parts: HealthParts,
+  reducer: DayReducer<T>,
+  range: DateRange,
+  options?: TaskOptions,
+): Promise<DaySeries<T>> {
+  return withJournalDays(
+    parts,
+    reducer,
+    await storedDays(parts, reducerView(parts, reducer), range, options),
+    range,
+  );
+}
+
+export async function readDays(
+  parts: HealthParts,
+  metric: MetricId,
+  range: DateRange,
+  options?: TaskOptions,
+): Promise<DaySeries> {
+  const {summary} = METRICS[metric];
+  if (summary === 'asleep' || summary === 'inBed') {
+    const nights = await reduceDays(parts, SLEEP_DAYS, range, options);
+    return {...nights, days: sleepMinutes(nights.days, summary)};
+  }
+  if (summary === 'total') {
+    return readTotals(parts, metric, range, options);
+  }
+  return withJournalDays(
+    parts,
+    summaryReducer(metric),
+    await storedDays(parts, summaryView(parts, metric), range, options),
+    range,
+  );
+}

@@ -1,0 +1,17 @@
+import type {Clock, Device, Network} from './device';
+import type {HealthStoreBridge} from './healthStore';
+import type {Permissions} from './permissions';
+import type {KeyValueStorage, Secrets} from './storage';
+
+/** Everything outside the app's own code. Each entry hands its own set to `App`. */
+export interface Services {
+  clock: Clock;
+  device: Device;
+  network: Network;
+  /** Kept apart, so that opening the records never lists the cache. */
+  recordStorage: KeyValueStorage;
+  cacheStorage: KeyValueStorage;
+  secrets: Secrets;
+  permissions: Permissions;
+  healthStore: HealthStoreBridge;
+}
