@@ -30,8 +30,8 @@ export interface Contents {
   at(moment: Instant): Contents;
 }
 
-export function appearsAt(item: Sample | Workout): Instant {
-  return 'metric' in item && ONGOING.has(item.metric) ? item.start : item.end;
+export function appearsAt(item: TimeSpan & {metric?: MetricId}): Instant {
+  return item.metric && ONGOING.has(item.metric) ? item.start : item.end;
 }
 
 // The first steps are short, since many callers want only the first sample.
