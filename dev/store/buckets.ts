@@ -24,14 +24,15 @@ export function spanOfRun({start, bucketMs, count}: BucketRun): TimeSpan {
   return {start, end: start + bucketMs * count};
 }
 
-function isRepeat(row: SampleRow, index: number, rows: SampleRow[]): boolean {
-  for (let at = index - 1; at >= 0 && rows[at].start === row.start; at--) {
-    const {end, value, entryId} = rows[at];
-    if (end === row.end && value === row.value && entryId === row.entryId) {
+function withoutRepeats(rows: SampleRow[]): SampleRow[] {
+  const seen = new Set<string>();
+  return rows.filter(({start, end, value, entryId}, at) => {
+    if (rows[at - 1]?.start !== start && rows[at + 1]?.start !== start) {
       return true;
     }
-  }
-  return false;
+    const key = [start, end, value, entryId].join();
+    return !seen.has(key) && seen.add(key);
+  });
 }
 
 /** Each source's rows without repeats, from the most trusted source down. */
@@ -40,7 +41,7 @@ function rankedSources(rows: SampleRow[]): SampleRow[][] {
   return SOURCE_KINDS.flatMap(kind =>
     [...groupBy(kinds.get(kind) ?? [], row => row.source)]
       .sort(([a], [b]) => compareText(a, b))
-      .map(([, own]) => own.filter((row, at) => !isRepeat(row, at, own))),
+      .map(([, own]) => withoutRepeats(own)),
   );
 }
 

@@ -16,7 +16,7 @@ import {
 } from './buckets';
 import {storeError} from './conditions';
 import {EVER} from './contents';
-import type {KnownType} from './knownTypes';
+import {workoutTypeName, type KnownType} from './knownTypes';
 import {ownRows} from './ownEntries';
 import {createPager} from './pages';
 import {PAGE_SIZES, type Answers, type StoreParts} from './parts';
@@ -48,6 +48,9 @@ export function sampleReads({
   }
 
   function firstStart(type: KnownType): Instant {
+    if (type.name === workoutTypeName(conditions.platform)) {
+      return contents.firstWorkout()?.start ?? Infinity;
+    }
     const [first] = rowsIn(type, EVER) as Iterable<SampleRow | undefined>;
     return ownRows(state.entries, type.name, EVER).reduce(
       (earliest, row) => Math.min(earliest, row.start),

@@ -30,10 +30,10 @@ export function sensorSamples(
   }
 
   for (const segment of segments) {
-    segment.forEach(({point: {t}, heartRate, cadence, powerW}, index) => {
-      if (t === undefined) {
-        return;
-      }
+    const timed = segment.flatMap(({point: {t}, ...sensors}) =>
+      t === undefined ? [] : {t, ...sensors},
+    );
+    timed.forEach(({t, heartRate, cadence, powerW}, index) => {
       add('heartRate', heartRate || undefined, t);
       add(sport === 'ride' ? 'cyclingPower' : 'runningPower', powerW, t);
       if (sport === 'ride') {
@@ -41,7 +41,7 @@ export function sensorSamples(
       } else if (cadence && ['run', 'walk', 'hike'].includes(sport)) {
         add('stepCadence', cadence * feet, t);
         // HealthKit has no step cadence, only the steps that it comes from.
-        const heldMs = (segment[index + 1]?.point.t ?? t) - t;
+        const heldMs = (timed[index + 1]?.t ?? t) - t;
         if (heldMs > 0 && heldMs <= LONGEST_HOLD_MS) {
           add('steps', (cadence * feet * heldMs) / MINUTE_MS, t, t + heldMs);
         }
