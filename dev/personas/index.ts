@@ -13,7 +13,13 @@ import type {
 import type {HealthSource} from '../store/source';
 import {capturesOn, type Capture} from './captures';
 import {SOURCES} from './draft';
-import {createLife, type Daily, type Life, type LifeOptions} from './life';
+import {
+  createLife,
+  YEAR_DAYS,
+  type Daily,
+  type Life,
+  type LifeOptions,
+} from './life';
 import {generatorsOf, LASTING_DAYS, OVERNIGHT} from './metrics';
 import {tagOn} from './routine';
 import {TRAITS} from './traits';
@@ -72,13 +78,13 @@ function samplesIn(life: Life, metric: MetricId, span: TimeSpan): Sample[] {
   return samples.sort(byStart);
 }
 
-/** The records of the first day that has any. What has none by the anchor is taken never to have any. */
+/** The records of the first day that has any. Whatever a persona records, it does within its first year. */
 function firstRecords(life: Life, kind: DataKind): TimeSpan[] {
   const generators: Daily<TimeSpan[]>[] =
     kind === 'workouts' ? [workoutsOn] : generatorsOf(life.traits, kind);
   for (
     let day = life.firstDay;
-    generators.length > 0 && day <= life.anchorDay;
+    generators.length > 0 && day <= life.firstDay + YEAR_DAYS;
     day++
   ) {
     const records = generators.flatMap(generate => generate(life, day));

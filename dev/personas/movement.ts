@@ -3,12 +3,13 @@ import {drift, isWeekend, remembered, season, shape, type Life} from './life';
 import {isIll, napsOn, nightOf, tagOn} from './routine';
 import {sessionsOn} from './workouts/sessions';
 
-export const SLOT_MS = 10 * MINUTE_MS;
+const SLOT_MS = 10 * MINUTE_MS;
 const COOL_DOWN_MS = 3 * MINUTE_MS;
 
 /** How likely a walk is in each hour from midnight, in sixteenths. */
 const WORKDAY = '111111127211541127321100';
 const DAY_OFF = '000000001245434543221100';
+const ON_SHIFT = '433333451111111222223554';
 
 /** Ten minutes of a day. Steps during workouts are not counted here. */
 export interface Slot extends TimeSpan {
@@ -29,6 +30,13 @@ export function stepsOn(life: Life, day: number): number {
     return usual * 0.25;
   }
   return tagOn(life, day) === 'travel' ? usual * 1.6 : usual;
+}
+
+function rhythmOn(life: Life, day: number): string {
+  if ([day - 1, day].some(each => tagOn(life, each) === 'nightShift')) {
+    return ON_SHIFT;
+  }
+  return isWeekend(day) ? DAY_OFF : WORKDAY;
 }
 
 export const slotsOn = remembered((life, day): Slot[] => {
@@ -65,7 +73,7 @@ export const slotsOn = remembered((life, day): Slot[] => {
   }
 
   const dice = life.dice('movement', day);
-  const rhythm = isWeekend(day) ? DAY_OFF : WORKDAY;
+  const rhythm = rhythmOn(life, day);
   let total = 0;
   slots.forEach((slot, index) => {
     if (slot.state === 'up') {

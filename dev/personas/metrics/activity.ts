@@ -3,7 +3,7 @@ import {sum} from '../../../src/lib/stats';
 import {MINUTE_MS, SECOND_MS, type TimeSpan} from '../../../src/models/time';
 import {over, type Draft, type Generators} from '../draft';
 import type {Daily, Life} from '../life';
-import {SLOT_MS, slotsOn} from '../movement';
+import {slotsOn} from '../movement';
 import {wearsWatch} from '../workouts/schedule';
 import {sessionsOn} from '../workouts/sessions';
 import {tracesOn, type Tick} from '../workouts/trace';
@@ -65,17 +65,16 @@ function onFoot(
 }
 
 function activeEnergy(life: Life, day: number): Draft[] {
-  const drafts: Draft[] = [];
-  for (const {start, end, state, steps} of slotsOn(life, day)) {
-    if (state === 'up') {
-      const kcal = life.traits.weightKg * (0.02 + steps * 0.0005);
-      const middle = start + SLOT_MS / 2;
-      drafts.push(
-        over('Watch', {start, end: middle}, kcal * 0.55, 0.01),
-        over('Watch', {start: middle, end}, kcal * 0.45, 0.01),
-      );
-    }
-  }
+  const drafts = slotsOn(life, day)
+    .filter(slot => slot.state === 'up')
+    .map(slot =>
+      over(
+        'Watch',
+        slot,
+        life.traits.weightKg * (0.02 + slot.steps * 0.0005),
+        0.01,
+      ),
+    );
   for (const {session, ticks} of tracesOn(life, day)) {
     const perWork =
       (session.workout.energyKcal ?? 0) /

@@ -105,7 +105,7 @@ function medicationDose(life: Life, day: number): Draft[] {
 }
 
 function condition(life: Life, day: number): Draft[] {
-  if (!life.traits.condition || day !== life.anchorDay - 300) {
+  if (!life.traits.condition || day !== life.firstDay + 120) {
     return [];
   }
   const {name, snomed} = life.traits.condition;

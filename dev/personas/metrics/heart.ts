@@ -8,7 +8,7 @@ import {drinksOn, isIll, nightOf, tagOn} from '../routine';
 import {sessionsOn, type Session} from '../workouts/sessions';
 import {TICK_S, tracesOn} from '../workouts/trace';
 
-const READING_EVERY_S = 200;
+const READING_EVERY_S = 300;
 const COOL_DOWN_S = 180;
 const HRV_EVERY_SLOTS = {inBed: 6, up: 24, training: Infinity};
 

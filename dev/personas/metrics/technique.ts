@@ -3,16 +3,21 @@ import type {Sport} from '../../../src/models/sport';
 import {moment, over, type Draft, type Generators} from '../draft';
 import type {Daily} from '../life';
 import type {Traits} from '../traits';
-import {sessionsOn} from '../workouts/sessions';
+import {sessionsOn, type Session} from '../workouts/sessions';
 import {tracesOn, type Tick} from '../workouts/trace';
 
+const TICKS_PER_READING = 3;
+
 function ticksOf(sport: Sport): Daily<Tick[]> {
+  const isRecorded = ({habit, variant}: Session): boolean =>
+    habit.sport === sport && variant !== 'noHeartRate';
+  // Traces are costly, so a day without the sport is not traced.
   return (life, day) =>
-    tracesOn(life, day).flatMap(({session, ticks}) =>
-      session.habit.sport === sport && session.variant !== 'noHeartRate'
-        ? ticks
-        : [],
-    );
+    sessionsOn(life, day).some(isRecorded)
+      ? tracesOn(life, day).flatMap(({session, ticks}) =>
+          isRecorded(session) ? ticks : [],
+        )
+      : [];
 }
 
 function sensor(
@@ -23,14 +28,16 @@ function sensor(
 ): Daily<Draft[]> {
   return (life, day) => {
     const dice = life.dice(`${sport}-sensor-${noise}`, day);
-    return ticksOf(sport)(life, day).map(tick =>
-      moment(
-        'Watch',
-        tick.start,
-        dice.around(valueOf(tick, life.traits), noise),
-        step,
-      ),
-    );
+    return ticksOf(sport)(life, day)
+      .filter((_, index) => index % TICKS_PER_READING === 0)
+      .map(tick =>
+        moment(
+          'Watch',
+          tick.start,
+          dice.around(valueOf(tick, life.traits), noise),
+          step,
+        ),
+      );
   };
 }
 

@@ -1,4 +1,3 @@
-import {firstIndexFrom} from '../../../src/lib/collections';
 import {clamp, mean, roundTo} from '../../../src/lib/stats';
 import {SECOND_MS, type Instant, type TimeSpan} from '../../../src/models/time';
 import type {RoutePoint, Workout} from '../../../src/models/workout';
@@ -53,7 +52,7 @@ function slopeFactor({habit}: Session, from: Waypoint, to: Waypoint): number {
   return clamp(1 + grade * (habit.sport === 'ride' ? 9 : 2.6), 0.7, 1.8);
 }
 
-/** Where on the course the person is after so many active seconds. */
+/** Where on the course the person is after so many active seconds, asked in rising order. */
 function follow(
   session: Session,
   {points, lengthM}: Course,
@@ -66,22 +65,21 @@ function follow(
       urge(session, to.alongM / lengthM);
     return total;
   });
+  let index = 1;
   return activeS => {
     const cost = (total * activeS) / session.workout.activeS;
-    const index = clamp(
-      firstIndexFrom(costs, cost, value => value),
-      1,
-      points.length - 1,
-    );
+    while (index < points.length - 1 && costs[index] < cost) {
+      index++;
+    }
+    const from = points[index - 1];
+    const to = points[index];
     const share =
       (cost - costs[index - 1]) / (costs[index] - costs[index - 1] || 1);
-    const mix = (key: keyof Waypoint): number =>
-      points[index - 1][key] * (1 - share) + points[index][key] * share;
     return {
-      x: mix('x'),
-      y: mix('y'),
-      alongM: mix('alongM'),
-      altitudeM: mix('altitudeM'),
+      x: from.x + (to.x - from.x) * share,
+      y: from.y + (to.y - from.y) * share,
+      alongM: from.alongM + (to.alongM - from.alongM) * share,
+      altitudeM: from.altitudeM + (to.altitudeM - from.altitudeM) * share,
     };
   };
 }
