@@ -13,13 +13,7 @@ import type {
 import type {HealthSource} from '../store/source';
 import {capturesOn, type Capture} from './captures';
 import {SOURCES} from './draft';
-import {
-  createLife,
-  YEAR_DAYS,
-  type Daily,
-  type Life,
-  type LifeOptions,
-} from './life';
+import {createLife, type Daily, type Life, type LifeOptions} from './life';
 import {generatorsOf, LASTING_DAYS, OVERNIGHT} from './metrics';
 import {tagOn} from './routine';
 import {TRAITS} from './traits';
@@ -78,13 +72,13 @@ function samplesIn(life: Life, metric: MetricId, span: TimeSpan): Sample[] {
   return samples.sort(byStart);
 }
 
-/** The records of the first day that has any. Whatever a persona records, it does within its first year. */
+/** The records of the first day that has any. Whatever a persona records, it does within its first 14 months. */
 function firstRecords(life: Life, kind: DataKind): TimeSpan[] {
   const generators: Daily<TimeSpan[]>[] =
     kind === 'workouts' ? [workoutsOn] : generatorsOf(life.traits, kind);
   for (
     let day = life.firstDay;
-    generators.length > 0 && day <= life.firstDay + YEAR_DAYS;
+    generators.length > 0 && day <= life.firstDay + TRAITS.everyday.historyDays;
     day++
   ) {
     const records = generators.flatMap(generate => generate(life, day));

@@ -16,7 +16,7 @@ import {Dice} from './dice';
 import type {Traits} from './traits';
 
 const REMEMBERED_DAYS = 64;
-export const YEAR_DAYS = 365.25;
+const YEAR_DAYS = 365.25;
 const WARMEST_DAY = 200;
 
 /** One persona's setting. A `day` is always a count of days since 1970. */

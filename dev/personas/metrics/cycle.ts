@@ -56,30 +56,28 @@ function byCycleDay(
   };
 }
 
-/** Likely from `first` to `last`, in days from the period's start. */
-function cycleSymptom(
+/** Makes symptoms that are likely while some count runs from `first` to `last`. */
+function symptomsBy(
+  countOn: Daily<number>,
+): (
   topic: string,
   first: number,
   last: number,
   chance: number,
-): Daily<Draft[]> {
-  return symptom(topic, (life, day) => {
-    const index = cycleDayOf(life, day)?.index ?? -1;
-    return index >= first && index <= last ? chance : 0;
-  });
+) => Daily<Draft[]> {
+  return (topic, first, last, chance) =>
+    symptom(topic, (life, day) => {
+      const count = countOn(life, day);
+      return count >= first && count <= last ? chance : 0;
+    });
 }
 
-function pregnancySymptom(
-  topic: string,
-  firstWeek: number,
-  lastWeek: number,
-  chance: number,
-): Daily<Draft[]> {
-  return symptom(topic, (life, day) => {
-    const week = (daysPregnant(life, day) ?? 0) / 7;
-    return week >= firstWeek && week <= lastWeek ? chance : 0;
-  });
-}
+const cycleSymptom = symptomsBy(
+  (life, day) => cycleDayOf(life, day)?.index ?? -1,
+);
+const pregnancySymptom = symptomsBy(
+  (life, day) => (daysPregnant(life, day) ?? 0) / 7,
+);
 
 const flow = byCycleDay(({index, periodDays}) =>
   index < periodDays ? FLOW_BY_DAY[index] : undefined,
