@@ -1,18 +1,12 @@
-import {byStart} from '../../../src/lib/calendar/spans';
 import {zoneNamed} from '../../../src/lib/calendar/zone';
-import {
-  SPORTS,
-  STROKE_CODES,
-  STROKES,
-  type Sport,
-} from '../../../src/models/sport';
-import {
-  MINUTE_MS,
-  SECOND_MS,
-  type Instant,
-  type TimeSpan,
-} from '../../../src/models/time';
-import type {Lap, Workout} from '../../../src/models/workout';
+import {toWorkout} from '../../../src/lib/health/workoutRows';
+import {SPORT_CODES, SPORTS, type Sport} from '../../../src/models/sport';
+import {MINUTE_MS, type Instant} from '../../../src/models/time';
+import type {Workout} from '../../../src/models/workout';
+import type {
+  WorkoutEventRow,
+  WorkoutRow,
+} from '../../../src/services/healthStore';
 import {readInstant} from '../fields';
 import {unlessFaulty, type Tally} from '../imported';
 import {childrenNamed, type XmlElement} from '../xml';
@@ -48,33 +42,26 @@ const ACTIVITIES: Record<Sport, string[]> = {
   other: [],
 };
 
-type WorkoutEvent = Lap & {kind?: string};
-
-function readEvent(event: XmlElement): WorkoutEvent {
-  const {type, date, duration, durationUnit = 'min'} = event.attributes;
-  const start = readInstant(date);
-  const style = Number(metadata(event, 'HKSwimmingStrokeStyle'));
-  return {
-    kind: type?.replace('HKWorkoutEventType', ''),
-    start,
-    end: start + Math.round(readAmount(duration ?? '0', durationUnit, 'ms')),
-    stroke: STROKES.find(stroke => STROKE_CODES[stroke].ios === style),
-  };
+function activityCode(type = ''): number {
+  const name = type.replace('HKWorkoutActivityType', '');
+  const sport = SPORTS.find(each => ACTIVITIES[each].includes(name));
+  return SPORT_CODES[sport ?? 'other'].ios[0];
 }
 
-function pausesOf(events: WorkoutEvent[], end: Instant): TimeSpan[] {
-  const pauses: TimeSpan[] = [];
-  let open: TimeSpan | undefined;
-  for (const {kind, start} of events.filter(event => event.start < end)) {
-    if (kind === 'Pause' && !open) {
-      open = {start, end};
-      pauses.push(open);
-    } else if (kind === 'Resume' && open) {
-      open.end = start;
-      open = undefined;
-    }
-  }
-  return pauses;
+function readEvent(event: XmlElement): WorkoutEventRow {
+  const {
+    type = '',
+    date,
+    duration = '0',
+    durationUnit = 'min',
+  } = event.attributes;
+  const start = readInstant(date);
+  return {
+    kind: type.replace('HKWorkoutEventType', '').toLowerCase(),
+    start,
+    end: start + Math.round(readAmount(duration, durationUnit, 'ms')),
+    stroke: Number(metadata(event, 'HKSwimmingStrokeStyle')) || undefined,
+  };
 }
 
 function offsetMinIn(zone: string, instant: Instant): number | undefined {
@@ -118,34 +105,22 @@ export function readWorkout(
     return amount(text, unit, wanted);
   };
 
-  const events = childrenNamed(element, 'WorkoutEvent')
-    .flatMap(event => unlessFaulty(skipped, () => readEvent(event)) ?? [])
-    .sort(byStart);
-  const pauses = pausesOf(events, end);
-  const activity = attributes.workoutActivityType?.replace(
-    'HKWorkoutActivityType',
-    '',
-  );
   const zone = metadata(element, 'HKTimeZone');
   const indoor = metadata(element, 'HKIndoorWorkout');
-  const humidity = noted('HKWeatherHumidity', '%');
-  return structuredClone({
+  const humidityPercent = noted('HKWeatherHumidity', '%');
+  const row: WorkoutRow = {
     id,
-    sport:
-      SPORTS.find(sport => ACTIVITIES[sport].includes(activity ?? '')) ??
-      'other',
+    activity: activityCode(attributes.workoutActivityType),
     start,
     end,
-    activeS:
-      amount(attributes.duration, attributes.durationUnit ?? 'min', 's') ||
-      pauses.reduce(
-        (left, pause) => left - (pause.end - pause.start),
-        end - start,
-      ) / SECOND_MS,
-    pauses,
-    laps: events
-      .filter(event => event.kind === 'Lap')
-      .map(lap => ({start: lap.start, end: lap.end, stroke: lap.stroke})),
+    durationS: amount(
+      attributes.duration,
+      attributes.durationUnit ?? 'min',
+      's',
+    ),
+    events: childrenNamed(element, 'WorkoutEvent').flatMap(
+      event => unlessFaulty(skipped, () => readEvent(event)) ?? [],
+    ),
     route: 'absent',
     source: attributes.sourceName?.trim() || 'Health',
     device: /, name:(.*?)(, \w+:|>$)/.exec(attributes.device ?? '')?.[1],
@@ -160,8 +135,8 @@ export function readWorkout(
     elevationGainM: noted('HKElevationAscended', 'm'),
     poolLengthM: noted('HKLapLength', 'm'),
     temperatureC: noted('HKWeatherTemperature', 'degC'),
-    // Most watches write 5700 % for 57%.
-    humidityPercent: humidity && humidity > 100 ? humidity / 100 : humidity,
+    humidity: humidityPercent && humidityPercent / 100,
     weatherCode: noted('HKWeatherCondition', ''),
-  });
+  };
+  return structuredClone(toWorkout(row, 'ios'));
 }
