@@ -21,6 +21,9 @@ function readerFor(root: string, zone: string): FileReader | undefined {
 }
 
 async function read(file: Blob, zone: string): Promise<Imported> {
+  if (file.size === 0) {
+    throw new FileFault('is empty.');
+  }
   const files = await filesIn(file);
   const routeFiles = new Map(
     files

@@ -33,7 +33,7 @@ const FILES = [
 ];
 
 it.each([
-  ['', /neither/],
+  ['', /is empty/],
   ['date,steps\n2026-06-01,5', /neither/],
   ['<html><p></html>', /neither/],
   [zip({'notes.txt': 'x'}), /neither/],
