@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#0667CE</color>
+</resources>
