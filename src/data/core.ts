@@ -12,6 +12,7 @@ import {CHOICES, ZONE_HISTORY} from './settings/choices';
 import {openCipher} from './storage/cipher';
 import {createRecords, type Records} from './storage/records';
 import {createVault, type Vault} from './storage/vault';
+import {loadOnce} from './tasks';
 
 /** What every function in data/ is handed, by hooks, background work and the command line alike. */
 export interface Core {
@@ -124,4 +125,15 @@ export async function openCore(services: Services): Promise<Core> {
     },
     subscribe: changed.subscribe,
   };
+}
+
+const cores = new Map<Services, Promise<Core>>();
+
+/** The one core of a running app, which its screens and its background work share. */
+export function sharedCore(services: Services): Promise<Core> {
+  return loadOnce(cores, services, async () => {
+    const core = await openCore(services);
+    await core.health.refresh();
+    return core;
+  });
 }

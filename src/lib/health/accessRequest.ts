@@ -16,6 +16,9 @@ export interface AccessRequest {
 export const isAskedApart = (kind: DataKind): boolean =>
   kind !== 'workouts' && METRICS[kind].askedApart === true;
 
+export const isLogged = (kind: DataKind): boolean =>
+  kind !== 'workouts' && METRICS[kind].logged === true;
+
 export function typeNames(
   kinds: readonly DataKind[],
   platform: Platform,
@@ -29,10 +32,7 @@ export function typeNames(
 export function mainAccessRequest(platform: Platform): AccessRequest {
   const kinds = DATA_KINDS.filter(kind => !isAskedApart(kind));
   const written = kinds.filter(
-    kind =>
-      kind !== 'workouts' &&
-      METRICS[kind].logged &&
-      !storeTypeOf(kind, platform)?.readOnly,
+    kind => isLogged(kind) && !storeTypeOf(kind, platform)?.readOnly,
   );
   return {
     read: [

@@ -50,6 +50,7 @@ export const EXTRA_ACCESS: Record<Platform, readonly StoreType[]> = {
     {name: 'HKCharacteristicTypeIdentifierBiologicalSex'},
   ],
   android: [
+    record('ElevationGained', 'ELEVATION_GAINED'),
     record('History', 'HEALTH_DATA_HISTORY'),
     record('Background', 'HEALTH_DATA_IN_BACKGROUND'),
   ],

@@ -1,0 +1,14 @@
+import type {PlatformViews} from '../../src/services/views';
+import {
+  devServices,
+  type DevServices,
+  type Surroundings,
+} from '../standIns/services';
+import {DatePicker, TimePicker} from './pickers';
+
+/** The stand-ins, with those that need a browser. */
+export function browserServices(surroundings: Surroundings): DevServices {
+  return devServices(surroundings);
+}
+
+export const browserViews: PlatformViews = {DatePicker, TimePicker};

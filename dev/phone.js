@@ -1,0 +1,5 @@
+import '../global.css';
+import {registerApp} from '../src/native/register';
+import {nativeServices} from '../src/native/services';
+
+registerApp(nativeServices);

@@ -1,0 +1,172 @@
+import {relative, resolve} from 'node:path';
+import reactNative from '@react-native/eslint-config/flat';
+import typescript from 'typescript-eslint';
+
+const SOURCE = ['{src,server,dev}/**/*.{ts,tsx}'];
+const TESTS = ['**/*.test.ts'];
+
+const folders = (...names) => `^(\\.\\.?/)+(src/)?(${names.join('|')})(/|$)`;
+const STAND_INS = {
+  regex: folders('dev', 'test', 'bench'),
+  message: 'Stand-ins are handed in, never imported.',
+};
+const REACT = {
+  regex: '^(react|nativewind|lucide|@react-|@tanstack)',
+  message: 'This layer is plain TypeScript.',
+};
+
+/** The folders of src/ that each may import, besides itself and models/, i18n/ and lib/. */
+const MAY_IMPORT = {
+  models: [],
+  i18n: [],
+  themes: [],
+  lib: ['themes', 'assets'],
+  services: [],
+  api: ['services'],
+  data: ['api', 'services', 'themes', 'assets'],
+  contexts: ['themes'],
+  hooks: ['contexts', 'data', 'api'],
+  components: ['contexts', 'hooks', 'themes'],
+  screens: ['components', 'contexts', 'hooks', 'themes'],
+  navigation: ['screens', 'components', 'contexts', 'hooks'],
+};
+
+/** Imports run one way. Types may be taken from anywhere, as they leave no code behind. */
+const importDirection = {
+  meta: {
+    messages: {
+      wrongWay: 'src/{{from}} may not import src/{{to}}.',
+      server: 'The server imports only models/ and lib/.',
+    },
+  },
+  create(context) {
+    const layerOf = path =>
+      relative(import.meta.dirname, path).match(/^src\/(\w+)/)?.[1];
+    const from = layerOf(context.filename);
+    const isServer = relative(import.meta.dirname, context.filename).startsWith(
+      'server/',
+    );
+    function check({source, importKind, exportKind}) {
+      const to =
+        source?.value.startsWith('.') &&
+        layerOf(resolve(context.filename, '..', source.value));
+      if (
+        !to ||
+        to === from ||
+        importKind === 'type' ||
+        exportKind === 'type'
+      ) {
+        return;
+      }
+      const shared = from === 'models' ? [] : ['models', 'i18n', 'lib'];
+      if (
+        (isServer || MAY_IMPORT[from]) &&
+        ![...shared, ...(MAY_IMPORT[from] ?? [])].includes(to)
+      ) {
+        context.report({
+          node: source,
+          messageId: isServer ? 'server' : 'wrongWay',
+          data: {from, to},
+        });
+      }
+    }
+    return {
+      ImportDeclaration: check,
+      ExportNamedDeclaration: check,
+      ExportAllDeclaration: check,
+    };
+  },
+};
+
+const NOT_ON_HERMES = 'Hermes lacks this.';
+const MISSING_GLOBALS =
+  'Buffer TextDecoder URL URLSearchParams WebAssembly crypto document localStorage process structuredClone window'.split(
+    ' ',
+  );
+const MISSING_PROPERTIES = [
+  ...'toSorted formatToParts formatRange throwIfAborted isWellFormed toWellFormed'
+    .split(' ')
+    .map(property => ({property})),
+  ...'Object.groupBy Map.groupBy Array.fromAsync Promise.withResolvers AbortSignal.timeout AbortSignal.any Intl.ListFormat Intl.Locale Intl.RelativeTimeFormat Intl.Segmenter Intl.DisplayNames Intl.DurationFormat'
+    .split(' ')
+    .map(name => {
+      const [object, property] = name.split('.');
+      return {object, property};
+    }),
+];
+
+export default [
+  {ignores: ['android', 'ios', '.cache']},
+  ...reactNative,
+  {
+    rules: {
+      'no-void': 'off',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        {argsIgnorePattern: '^_', varsIgnorePattern: '^_'},
+      ],
+      'jest/valid-expect': ['error', {maxArgs: 2}],
+    },
+  },
+  {
+    files: SOURCE,
+    ignores: TESTS,
+    languageOptions: {
+      parserOptions: {project: true, tsconfigRootDir: import.meta.dirname},
+    },
+    rules: {
+      ...Object.assign(
+        {},
+        ...typescript.configs.recommendedTypeChecked.map(({rules}) => rules),
+      ),
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        {argsIgnorePattern: '^_', varsIgnorePattern: '^_'},
+      ],
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        {allowExpressions: true},
+      ],
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        {allowInterfaces: 'with-single-extends'},
+      ],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      // An interface's method may be async with nothing to wait for, and none uses `this`.
+      '@typescript-eslint/require-await': 'off',
+      '@typescript-eslint/unbound-method': 'off',
+    },
+  },
+  {
+    files: ['{src,server}/**'],
+    ignores: TESTS,
+    rules: {
+      'no-console': 'error',
+      'no-restricted-imports': ['error', {patterns: [STAND_INS]}],
+    },
+  },
+  {
+    files: ['src/{models,lib,api,data}/**'],
+    ignores: TESTS,
+    rules: {'no-restricted-imports': ['error', {patterns: [STAND_INS, REACT]}]},
+  },
+  {
+    files: ['src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        '__DEV__',
+        ...MISSING_GLOBALS.map(name => ({name, message: NOT_ON_HERMES})),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_PROPERTIES.map(missing => ({
+          ...missing,
+          message: NOT_ON_HERMES,
+        })),
+      ],
+    },
+  },
+];

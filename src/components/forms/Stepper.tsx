@@ -1,0 +1,44 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {IconButton} from '../IconButton';
+import {Text} from '../Text';
+
+interface Props {
+  /** What is being changed, for the buttons' names. */
+  name: string;
+  shown: string;
+  /** Left out at a limit. */
+  onLess?(): void;
+  onMore?(): void;
+}
+
+export function Stepper({name, shown, onLess, onMore}: Props): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <View className="flex-row items-center gap-1">
+      <IconButton
+        icon={Minus}
+        ground="inset"
+        label={t('stepper.less', {name})}
+        disabled={!onLess}
+        onPress={() => onLess?.()}
+      />
+      <Text
+        variant="cardTitle"
+        aria-live="polite"
+        className="min-w-16 shrink text-center">
+        {shown}
+      </Text>
+      <IconButton
+        icon={Plus}
+        ground="inset"
+        label={t('stepper.more', {name})}
+        disabled={!onMore}
+        onPress={() => onMore?.()}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import {useState, type ReactElement} from 'react';
+import {TextInput, View, type TextInputProps} from 'react-native';
+import {useFormat} from '../../contexts/CoreContext';
+import {useLook} from '../../contexts/ThemeContext';
+import {entryUnitLabel} from '../../lib/input/parseAmount';
+import type {Measure} from '../../models/measure';
+import {Text} from '../Text';
+import {Field, fieldBox, type FieldProps} from './Field';
+
+interface Props extends FieldProps, TextInputProps {
+  unit?: string;
+}
+
+export function TextField({
+  label,
+  error,
+  hint,
+  className,
+  unit,
+  onFocus,
+  onBlur,
+  ...input
+}: Props): ReactElement {
+  const {colors, scheme} = useLook();
+  const [focused, setFocused] = useState(false);
+  return (
+    <Field label={label} error={error} hint={hint} className={className}>
+      <View className={fieldBox(error, focused)}>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.muted}
+          keyboardAppearance={scheme}
+          maxFontSizeMultiplier={2}
+          textAlignVertical={input.multiline ? 'top' : 'center'}
+          className={`w-0 flex-1 py-3 font-regular text-lead text-ink web:outline-none ${input.multiline ? 'min-h-20' : ''}`}
+          onFocus={event => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          {...input}
+        />
+        {unit ? <Text color="muted">{unit}</Text> : null}
+      </View>
+    </Field>
+  );
+}
+
+/** For text that `parseAmount` reads. An amount typed with its units gets a keyboard with letters. */
+export function AmountField({
+  measure,
+  ...field
+}: Omit<Props, 'unit'> & {measure: Measure}): ReactElement {
+  const unit = entryUnitLabel(measure, useFormat());
+  const needsLetters =
+    unit === '' && (measure === 'duration' || measure === 'height');
+  return (
+    <TextField
+      unit={unit}
+      keyboardType={needsLetters ? 'numbers-and-punctuation' : 'decimal-pad'}
+      autoCorrect={false}
+      selectTextOnFocus
+      {...field}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import {QueryClientProvider} from '@tanstack/react-query';
+import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
+import {useCore} from '../../contexts/CoreContext';
+import {createQueryClient, reloadOnChange} from './client';
+import {keepCurrent} from './foreground';
+
+export function QueryScope({children}: {children: ReactNode}): ReactElement {
+  const core = useCore();
+  const [client] = useState(createQueryClient);
+  useEffect(() => reloadOnChange(client, core), [client, core]);
+  useEffect(() => keepCurrent(core), [core]);
+  return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
+}

@@ -1,0 +1,20 @@
+import type {Services} from '../services';
+import type {PlatformViews} from '../services/views';
+import {clock, device, network} from './device';
+import {permissions} from './permissions';
+import {DatePicker, TimePicker} from './pickers';
+import healthStore from './specs/NativeHealthStoreBridge';
+import {cacheStorage, recordStorage, secrets} from './storage';
+
+export const nativeServices: Services = {
+  clock,
+  device,
+  network,
+  recordStorage,
+  cacheStorage,
+  secrets,
+  permissions,
+  healthStore,
+};
+
+export const nativeViews: PlatformViews = {DatePicker, TimePicker};

@@ -1,0 +1,3 @@
+import {LaunchScreen} from '../launch/LaunchScreen';
+
+export const onboardingRoutes = {Welcome: {screen: LaunchScreen}};
