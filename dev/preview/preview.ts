@@ -1,5 +1,10 @@
 import {zoneNamed} from '../../src/lib/calendar/zone';
-import {SECOND_MS, type Instant, type LocalDate} from '../../src/models/time';
+import {
+  DAY_MS,
+  SECOND_MS,
+  type Instant,
+  type LocalDate,
+} from '../../src/models/time';
 import {localInstant} from '../node/phone';
 import {createPersona, type Persona} from '../personas';
 import type {Surroundings} from '../standIns/services';
@@ -21,6 +26,8 @@ export interface Preview {
   /** One of these two fills the store. */
   persona?: Persona;
   file?: DroppedFile;
+  /** Does the work with the clock set back. */
+  daysAgo(days: number, work: () => Promise<void>): Promise<void>;
   /** Erases what this phone holds. */
   erase(): Promise<void>;
 }
@@ -72,7 +79,10 @@ export async function openPreview(): Promise<Preview> {
   );
   const saved = storage.open('healthStore');
 
-  function now(): Instant {
+  let setBackMs = 0;
+  const now = (): Instant => shownTime() - setBackMs;
+
+  function shownTime(): Instant {
     if (settings.now) {
       return localInstant(settings.now, settings.zone);
     }
@@ -82,7 +92,7 @@ export async function openPreview(): Promise<Preview> {
   const {asked, ...home} = await firstRun(saved, {
     zone,
     anchor: zoneNamed(zone).dateOf(now()),
-    asked: address.get('focus') !== undefined,
+    asked: settings.focus !== undefined,
   });
   const persona = createPersona(personaId, {...home, seed});
   const {rateLimited, nextWriteTimesOut} = settings;
@@ -116,6 +126,10 @@ export async function openPreview(): Promise<Preview> {
     store,
     persona: file ? undefined : persona,
     file,
+    daysAgo(days, work) {
+      setBackMs = days * DAY_MS;
+      return work().finally(() => (setBackMs = 0));
+    },
     erase: storage.erase,
   };
 }

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {zoneNamed} from '../../src/lib/calendar/zone';
 import {DATA_KINDS} from '../../src/models/catalogue';
+import {FOCUS_IDS} from '../../src/models/focus';
 import {PERSONA_IDS} from '../personas';
 import {LOCALES, type Region} from '../standIns/locales';
 import type {StoreConditions} from '../store/conditions';
@@ -22,6 +23,12 @@ function isZone(name: string): boolean {
   }
 }
 
+/** `2027-01-07T18:00`, with a space for the T or with seconds. */
+export const localTimeSchema = z
+  .string()
+  .transform(text => text.trim().replace(/\s+/, 'T').toUpperCase())
+  .pipe(z.iso.datetime({local: true}).regex(/\d$/));
+
 const list = z.string().transform(text => text.split(','));
 const permission = z
   .enum(['granted', 'limited', 'askable', 'blocked'])
@@ -31,9 +38,11 @@ const settingsSchema = z.object({
   persona: z.enum(PERSONA_IDS).default('everyday'),
   seed: z.coerce.number().int().optional(),
   file: z.string().optional(),
+  focus: z.enum(FOCUS_IDS).optional(),
+  since: z.coerce.number().int().min(0).max(3650).default(0),
   platform: z.enum(['ios', 'android']).default('ios'),
   region: z.enum(Object.keys(LOCALES) as Region[]).default('GB'),
-  now: z.iso.datetime({local: true}).regex(/\d$/).optional(),
+  now: localTimeSchema.optional(),
   zone: z
     .string()
     .refine(isZone)

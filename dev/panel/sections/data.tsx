@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {FOCUS_IDS} from '../../../src/models/focus';
 import type {PersonaId} from '../../personas';
 import {showProblem} from '../../preview/notice';
 import {Actions, Select} from '../controls';
@@ -19,9 +20,18 @@ const PERSONAS: Record<PersonaId, string> = {
   decade: 'Decade',
 };
 
+const BEGINNINGS = {
+  '': 'Onboarding',
+  ...Object.fromEntries(FOCUS_IDS.map(id => [id, `A new plan: ${id}`])),
+};
+
 function Body({
   preview: {address, settings, file, erase},
 }: PanelProps): ReactElement {
+  function begin(focus?: string): void {
+    erase().then(() => address.open({focus}, '/'), showProblem);
+  }
+
   return (
     <>
       <Select<string>
@@ -31,6 +41,12 @@ function Body({
         onChange={persona =>
           address.open({persona, file: '', ...(file && {now: ''})}, file && '/')
         }
+      />
+      <Select<string>
+        label="Start afresh at"
+        value={settings.focus ?? ''}
+        options={BEGINNINGS}
+        onChange={begin}
       />
       {file && <FileSummary file={file} />}
       <label className="panel-drop">
@@ -44,9 +60,7 @@ function Body({
       </label>
       <Actions
         actions={{
-          'Reset storage': () => {
-            erase().then(() => address.open({focus: ''}, '/'), showProblem);
-          },
+          'Reset storage': () => begin(settings.focus),
         }}
       />
     </>
