@@ -198,13 +198,16 @@ export interface Spec extends TurboModule {
   readChanges(cursors: ChangeCursor[]): Promise<TypeChanges[]>;
   /**
    * Saves all rows or none, at most one of each type. A higher `version` of the
-   * same entry replaces it, so a retry makes no double. Blood pressure rows,
-   * and nutrient rows, are saved as one correlation or record.
+   * same entry replaces its rows of those types, so a retry makes no double.
+   * Blood pressure rows, and nutrient rows, are saved as one correlation or record.
    */
   writeEntry(entryId: string, version: number, rows: NewRow[]): Promise<void>;
   /** Resolves also when there is nothing to delete. */
   deleteEntry(entryId: string, types: string[]): Promise<void>;
-  /** Names the types whose changes raise `onChange` and wake the app, where the platform can. */
+  /**
+   * Names the types whose changes raise `onChange` and wake the app. Health
+   * Connect announces none, so Android runs the headless task `HealthRefresh` hourly.
+   */
   observe(types: string[]): Promise<void>;
   readonly onChange: CodegenTypes.EventEmitter<StoreChange>;
 }
