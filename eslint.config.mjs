@@ -4,6 +4,10 @@ import typescript from 'typescript-eslint';
 
 const SOURCE = ['{src,server,dev}/**/*.{ts,tsx}'];
 const TESTS = ['**/*.test.ts'];
+const NO_UNUSED_VARIABLES = [
+  'error',
+  {argsIgnorePattern: '^_', varsIgnorePattern: '^_'},
+];
 
 const folders = (...names) => `^(\\.\\.?/)+(src/)?(${names.join('|')})(/|$)`;
 const STAND_INS = {
@@ -101,12 +105,12 @@ export default [
   {
     rules: {
       'no-void': 'off',
-      '@typescript-eslint/no-unused-vars': [
-        'error',
-        {argsIgnorePattern: '^_', varsIgnorePattern: '^_'},
-      ],
       'jest/valid-expect': ['error', {maxArgs: 2}],
     },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {'@typescript-eslint/no-unused-vars': NO_UNUSED_VARIABLES},
   },
   {
     files: SOURCE,
@@ -119,10 +123,7 @@ export default [
         {},
         ...typescript.configs.recommendedTypeChecked.map(({rules}) => rules),
       ),
-      '@typescript-eslint/no-unused-vars': [
-        'error',
-        {argsIgnorePattern: '^_', varsIgnorePattern: '^_'},
-      ],
+      '@typescript-eslint/no-unused-vars': NO_UNUSED_VARIABLES,
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-function-return-type': [
         'error',
@@ -141,7 +142,9 @@ export default [
   {
     files: ['{src,server}/**'],
     ignores: TESTS,
+    plugins: {daykeel: {rules: {'import-direction': importDirection}}},
     rules: {
+      'daykeel/import-direction': 'error',
       'no-console': 'error',
       'no-restricted-imports': ['error', {patterns: [STAND_INS]}],
     },
