@@ -67,5 +67,5 @@ void i18n.init({
 export function textOf<Area extends keyof typeof en>(
   area: Area,
 ): TFunction<Area> {
-  return i18n.getFixedT(null, area) as TFunction<Area>;
+  return i18n.getFixedT<Area, undefined, Area>(null, area);
 }

@@ -71,15 +71,15 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
     });
     const core = await phone.restart();
     const {aggregate} = phone.store.bridge;
-    const asked = [];
-    phone.store.bridge.aggregate = (...call) => (
-      asked.push(...call[3]),
-      aggregate(...call)
-    );
+    const requestedBoundaries = [];
+    phone.store.bridge.aggregate = (...args) => {
+      requestedBoundaries.push(...args[3]);
+      return aggregate(...args);
+    };
     const {days} = await core.health.days('steps', year);
     expect(days.get('2026-07-01').value).toBe(8500);
     expect(days.size).toBe(365);
-    expect(asked).toEqual([
+    expect(requestedBoundaries).toEqual([
       {start: at('2026-07-01T00:00'), bucketMs: 86_400_000, count: 1},
     ]);
   });
