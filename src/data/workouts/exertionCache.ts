@@ -1,0 +1,108 @@
+import {startOfMonth} from '../../lib/calendar/dates';
+import {groupBy} from '../../lib/collections';
+import {buildHeartRateHistogram} from '../../lib/workouts/heartRate';
+import type {DaySeries, StoreFault} from '../../models/days';
+import type {DateRange} from '../../models/time';
+import type {Workout} from '../../models/workout';
+import type {HeartRateHistogram} from '../../models/workoutSummary';
+import type {Core} from '../core';
+import {faultOf} from '../health/faults';
+import {breathe, type TaskOptions} from '../tasks';
+
+const CACHE_NAMESPACE = 'workouts/exertion1';
+
+/** The sensor data behind load and zones. It does not depend on the user's settings. */
+export interface Exertion {
+  histogram: HeartRateHistogram;
+  effort?: number;
+}
+
+interface CacheEntry extends Exertion {
+  /** Changes when the workout does, or when samples arrive on its days. */
+  fingerprint: string;
+}
+
+type MonthEntries = Partial<Record<string, CacheEntry>>;
+
+export interface ExertionRead {
+  exertionById: Map<string, Exertion>;
+  fault?: StoreFault;
+}
+
+/** Returns `cached` if it is current, else reads the sensors that have data on the workout's days. */
+async function refreshEntry(
+  {health, calendar}: Core,
+  workout: Workout,
+  dailySensors: readonly DaySeries[],
+  cached: CacheEntry | undefined,
+): Promise<CacheEntry> {
+  const dates = [calendar.dateOf(workout.start), calendar.dateOf(workout.end)];
+  const [heartRateStamp, effortStamp] = dailySensors.map(({days}) =>
+    dates.map(date => days.get(date)?.value ?? '').join(''),
+  );
+  const fingerprint = `${workout.end}/${workout.activeS}/${heartRateStamp}/${effortStamp}`;
+  if (cached?.fingerprint === fingerprint) {
+    return cached;
+  }
+  const [heartRates, efforts] = await Promise.all([
+    heartRateStamp ? health.workoutSeries(workout, 'heartRate') : [],
+    effortStamp ? health.workoutSeries(workout, 'workoutEffort') : [],
+  ]);
+  return {
+    fingerprint,
+    histogram: buildHeartRateHistogram(heartRates, workout),
+    effort: efforts.pop()?.value,
+  };
+}
+
+/** Reads through a cache with one value per month. After a store fault, only cached entries are returned. */
+export async function loadExertions(
+  core: Core,
+  workouts: readonly Workout[],
+  range: DateRange,
+  {signal, onProgress}: TaskOptions = {},
+): Promise<ExertionRead> {
+  const dailySensors = await Promise.all([
+    core.health.days('heartRate', range, {signal}),
+    core.health.days('workoutEffort', range, {signal}),
+  ]);
+  const months = [
+    ...groupBy(workouts, ({start}) =>
+      startOfMonth(core.calendar.dateOf(start)),
+    ),
+  ];
+  const exertionById = new Map<string, Exertion>();
+  let fault = dailySensors[0].fault;
+
+  for (const [monthIndex, [month, monthWorkouts]] of months.entries()) {
+    const [entries = {}] = await core.cache.read<MonthEntries>(
+      CACHE_NAMESPACE,
+      [month],
+    );
+    let isDirty = false;
+    for (const workout of monthWorkouts) {
+      await breathe(signal);
+      const cached = entries[workout.id];
+      let entry = cached;
+      try {
+        entry = fault
+          ? cached
+          : await refreshEntry(core, workout, dailySensors, cached);
+      } catch (error) {
+        fault = faultOf(error);
+      }
+      if (entry) {
+        entries[workout.id] = entry;
+        exertionById.set(workout.id, entry);
+      }
+      isDirty ||= entry !== cached;
+    }
+    if (isDirty) {
+      await core.cache.write([
+        {folder: CACHE_NAMESPACE, name: month, value: entries},
+      ]);
+    }
+    onProgress?.((monthIndex + 1) / months.length);
+  }
+  return {exertionById, fault};
+}

@@ -1,0 +1,70 @@
+import {addDays, fullYearsBetween} from '../../lib/calendar/dates';
+import {daysEnding} from '../../lib/calendar/ranges';
+import {valuesIn} from '../../lib/health/series';
+import {median} from '../../lib/stats';
+import {summariseWorkout} from '../../lib/workouts/summary';
+import {getMaxHeartRate} from '../../lib/workouts/zones';
+import type {DateRange} from '../../models/time';
+import type {MaxHeartRate, WorkoutSummary} from '../../models/workoutSummary';
+import type {Core} from '../core';
+import type {WorkoutRead} from '../health/readWorkouts';
+import type {TaskOptions} from '../tasks';
+import {loadExertions} from './exertionCache';
+
+const RESTING_WINDOW_DAYS = 28;
+
+export interface WorkoutSummaryRead extends WorkoutRead {
+  workouts: WorkoutSummary[];
+  /** The maximum that zones and load are based on. */
+  maxHeartRate?: MaxHeartRate;
+}
+
+/** Oldest first, with duplicates merged. Reads no route, and each workout's heart rate only once. */
+export async function loadWorkoutSummaries(
+  core: Core,
+  range: DateRange,
+  options: TaskOptions = {},
+): Promise<WorkoutSummaryRead> {
+  const {health, calendar} = core;
+  const {signal} = options;
+  const [{workouts, ...state}, {birthDate, sex}] = await Promise.all([
+    health.workouts(range, {signal}),
+    health.characteristics(),
+  ]);
+  const maxHeartRate = getMaxHeartRate(
+    undefined,
+    birthDate ? fullYearsBetween(birthDate, core.today()) : undefined,
+  );
+  if (workouts.length === 0) {
+    options.onProgress?.(1);
+    return {...state, workouts: [], maxHeartRate};
+  }
+  const from = calendar.dateOf(workouts[0].start);
+  const to = calendar.dateOf(workouts[workouts.length - 1].end);
+  const [{exertionById, fault}, restingDays] = await Promise.all([
+    loadExertions(core, workouts, {from, to}, options),
+    health.days(
+      'restingHeartRate',
+      {from: addDays(from, -RESTING_WINDOW_DAYS), to},
+      {signal},
+    ),
+  ]);
+  return {
+    ...state,
+    fault: state.fault ?? fault,
+    maxHeartRate,
+    workouts: workouts.map(workout => {
+      const date = calendar.dateOf(workout.start);
+      const {histogram = [], effort} = exertionById.get(workout.id) ?? {};
+      return summariseWorkout(workout, date, {
+        histogram,
+        effort,
+        sex,
+        maxBpm: maxHeartRate?.bpm,
+        restingBpm: median(
+          valuesIn(restingDays, daysEnding(date, RESTING_WINDOW_DAYS)),
+        ),
+      });
+    }),
+  };
+}
