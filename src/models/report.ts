@@ -1,3 +1,12 @@
+import type {Figure} from '../lib/format/numbers';
+import type {DataKind, MetricId} from './catalogue';
+import type {ChartModel, LegendItem} from './chart';
+import type {DayMap, ReadState} from './days';
+import type {Measure} from './measure';
+import type {SourceKind} from './sample';
+import type {DateRange, LocalDate} from './time';
+import type {Tone} from './tone';
+
 export const REPORT_IDS = [
   'sleep',
   'activity',
@@ -16,3 +25,153 @@ export type ReportId = (typeof REPORT_IDS)[number];
 
 export const PERIOD_IDS = ['7d', '30d', '3m', '6m', '1y', 'all'] as const;
 export type PeriodId = (typeof PERIOD_IDS)[number];
+
+export const REPORT_TONES: Record<ReportId, Tone> = {
+  sleep: 'sleep',
+  activity: 'activity',
+  heart: 'heart',
+  vitals: 'heart',
+  nutrition: 'nutrition',
+  workouts: 'workout',
+  body: 'body',
+  mobility: 'activity',
+  respiration: 'water',
+  medication: 'medication',
+  cycle: 'cycle',
+  menopause: 'cycle',
+};
+
+/** The difference from the previous period of the same length. */
+export interface Change {
+  direction: 'up' | 'down' | 'flat';
+  /** `18 min more`. */
+  text: string;
+}
+
+export interface Headline {
+  figure: Figure;
+  /** `average over 29 recorded nights`. */
+  caption: string;
+  change?: Change;
+}
+
+export interface ReportStat {
+  label: string;
+  figure: Figure;
+  /** The days that `figure` covers, or why it has no value. */
+  note?: string;
+}
+
+export interface BreakdownRow extends LegendItem {
+  /** The bar's length, from 0 to 1. */
+  share: number;
+  text: string;
+}
+
+/** Formatted cells. Each row is as long as `columns`; an empty cell is ''. */
+export interface TextTable {
+  columns: string[];
+  rows: string[][];
+}
+
+export interface CalendarDay {
+  level: 'full' | 'partial' | 'none';
+  text: string;
+}
+
+export type ReportBlock =
+  | {kind: 'chart'; chart: ChartModel; legend?: LegendItem[]}
+  | {kind: 'stats'; stats: ReportStat[]}
+  /** Labelled horizontal bars. */
+  | {kind: 'breakdown'; rows: BreakdownRow[]}
+  /** At most four columns, so that it fits a phone. */
+  | ({kind: 'table'} & TextTable)
+  | {kind: 'sentence'; text: string}
+  /** Small print. */
+  | {kind: 'note'; text: string}
+  /** Screen only: files carry the same days in `ReportDetails.tables`. */
+  | {kind: 'calendar'; days: DayMap<CalendarDay>};
+
+/** One card on screen, one titled part of a PDF. */
+export interface ReportSection {
+  /** Unique within its report. */
+  id: string;
+  title: string;
+  /** A few words beside the title. */
+  aside?: string;
+  headline?: Headline;
+  /** `7,340 steps a day`. Only a section that has one can lead its report. */
+  summary?: string;
+  /** `Within your usual range`. */
+  status?: string;
+  blocks: ReportBlock[];
+  /** Where the section's single readings are: the metric and its last recorded day. */
+  readings?: {metric: MetricId; date: LocalDate};
+}
+
+/** One value a day, in the base unit of `measure` (`BASE_UNITS`). */
+export interface ReportSeries {
+  /** A `MetricId`, or the id of a derived figure such as `deepSleep`. */
+  id: string;
+  name: string;
+  /** `clock` is a time of day, in minutes after midnight. */
+  measure: Measure | 'clock';
+  /** Never empty, and only days of the report's range. */
+  days: DayMap;
+}
+
+export interface KindState {
+  kind: DataKind;
+  state: ReadState;
+  isEmpty: boolean;
+}
+
+export interface Report {
+  id: ReportId;
+  title: string;
+  range: DateRange;
+  /** One line for a contents list. It also says when nothing was recorded. */
+  summary: string;
+  /** The first one leads. Empty when nothing was recorded in `range`. */
+  sections: ReportSection[];
+  series: ReportSeries[];
+  /** Each tagged day's tag labels, joined by commas. */
+  tags: DayMap<string>;
+  /** The outcome of reading each kind of data that the report shows. */
+  states: KindState[];
+}
+
+export interface RecordColumn {
+  id: string;
+  label: string;
+  /**
+   * A `date` cell holds a `LocalDate`, an `instant` cell an `Instant`, a `text`
+   * cell a string, and a cell of a `Measure` a number in its base unit.
+   */
+  type: 'date' | 'instant' | 'text' | Measure;
+}
+
+/** Single readings, doses, workouts or cycles, unformatted and oldest first. */
+export interface RecordTable {
+  id: string;
+  title: string;
+  columns: RecordColumn[];
+  rows: (string | number | undefined)[][];
+}
+
+export interface ReportSource {
+  name: string;
+  /** `user` was typed in; the others were measured. */
+  kind: SourceKind;
+}
+
+/** What only exported files show. No table is empty or has an empty column. */
+export interface ReportDetails {
+  /** For a PDF: day by day, or by week or month with extremes in a long range. */
+  tables: (TextTable & {title: string})[];
+  /** For XLSX and JSON, beside `Report.series`. */
+  records: RecordTable[];
+  sources: ReportSource[];
+}
+
+export type DetailedReport = Report & ReportDetails;
