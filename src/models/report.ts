@@ -3,7 +3,6 @@ import type {DataKind, MetricId} from './catalogue';
 import type {ChartModel, LegendItem} from './chart';
 import type {DayMap, ReadState} from './days';
 import type {Measure} from './measure';
-import type {SourceKind} from './sample';
 import type {DateRange, LocalDate} from './time';
 import type {Tone} from './tone';
 
@@ -89,7 +88,7 @@ export type ReportBlock =
   | {kind: 'sentence'; text: string}
   /** Small print. */
   | {kind: 'note'; text: string}
-  /** Screen only: files carry the same days in `ReportDetails.tables`. */
+  /** Screen only: files carry the same days in `series` and `records`. */
   | {kind: 'calendar'; days: DayMap<CalendarDay>};
 
 /** One card on screen, one titled part of a PDF. */
@@ -116,6 +115,8 @@ export interface ReportSeries {
   name: string;
   /** `clock` is a time of day, in minutes after midnight. */
   measure: Measure | 'clock';
+  /** Whether a day's value grows until midnight, so that averages leave out today. */
+  isTotal: boolean;
   /** Never empty, and only days of the report's range. */
   days: DayMap;
 }
@@ -134,6 +135,7 @@ export interface Report {
   summary: string;
   /** The first one leads. Empty when nothing was recorded in `range`. */
   sections: ReportSection[];
+  /** The most important first. */
   series: ReportSeries[];
   /** Each tagged day's tag labels, joined by commas. */
   tags: DayMap<string>;
@@ -159,19 +161,7 @@ export interface RecordTable {
   rows: (string | number | undefined)[][];
 }
 
-export interface ReportSource {
-  name: string;
-  /** `user` was typed in; the others were measured. */
-  kind: SourceKind;
-}
-
-/** What only exported files show. No table is empty or has an empty column. */
-export interface ReportDetails {
-  /** For a PDF: day by day, or by week or month with extremes in a long range. */
-  tables: (TextTable & {title: string})[];
-  /** For XLSX and JSON, beside `Report.series`. */
+export interface DetailedReport extends Report {
+  /** Only exported files show these. None is empty. */
   records: RecordTable[];
-  sources: ReportSource[];
 }
-
-export type DetailedReport = Report & ReportDetails;
