@@ -16,3 +16,8 @@ export async function startProposedPlan(
     startedOn: core.today(),
   });
 }
+
+/** The current focus. Without a plan, as on the command line, it is `fitness`. */
+export async function loadFocus(core: Core): Promise<FocusId> {
+  return (await core.records.get(FOCUS_PLAN))?.focus ?? 'fitness';
+}
