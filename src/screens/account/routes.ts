@@ -1,1 +1,5 @@
-export const accountRoutes = {};
+import {PaywallScreen} from './PaywallScreen';
+
+export const accountRoutes = {
+  Paywall: {screen: PaywallScreen, linking: 'paywall'},
+};
