@@ -1,0 +1,63 @@
+import {z} from 'zod';
+import {
+  computeCycles,
+  getCycleDay,
+  type CycleInput,
+} from '../../lib/cycle/cycles';
+import {
+  FLOW_DAYS,
+  mergeFlowDays,
+  PERIOD_RECORD_DAYS,
+} from '../../lib/cycle/flowDays';
+import {predictPeriod} from '../../lib/cycle/prediction';
+import type {Cycle, Prediction} from '../../models/cycle';
+import type {ReadState} from '../../models/days';
+import {localDateSchema} from '../../models/time';
+import type {Core} from '../core';
+import type {Collection} from '../storage/collection';
+import {loadFullHistory} from './history';
+import {loadStageIntervals} from './lifeStage';
+
+const startMarkSchema = z.object({date: localDateSchema, isStart: z.boolean()});
+
+/** The dates on which the user overruled the inferred first day of a period. */
+export const PERIOD_START_MARKS: Collection<z.infer<typeof startMarkSchema>> = {
+  name: 'periodStartMarks',
+  version: 1,
+  schema: startMarkSchema,
+  keyOf: ({date}) => date,
+};
+
+export interface CycleOverview extends CycleInput {
+  /** The whole history, oldest first. */
+  cycles: Cycle[];
+  /** Today's, counted from 1. */
+  cycleDay?: number;
+  prediction: Prediction;
+  /** Of `menstrualFlow`. */
+  readState: ReadState;
+}
+
+export async function loadCycle(core: Core): Promise<CycleOverview> {
+  const [flow, periodRecords, marks, intervals, readState] = await Promise.all([
+    loadFullHistory(core, FLOW_DAYS),
+    loadFullHistory(core, PERIOD_RECORD_DAYS),
+    core.records.list(PERIOD_START_MARKS),
+    loadStageIntervals(core),
+    core.health.stateOf('menstrualFlow'),
+  ]);
+  const input: CycleInput = {
+    flowDays: mergeFlowDays(flow.days, periodRecords.days),
+    startMarks: new Map(marks.map(({date, isStart}) => [date, isStart])),
+    intervals,
+  };
+  const cycles = computeCycles(input);
+  const today = core.today();
+  return {
+    ...input,
+    cycles,
+    cycleDay: getCycleDay(cycles, intervals, today),
+    prediction: predictPeriod(cycles, intervals, today),
+    readState: {...readState, fault: flow.fault},
+  };
+}
