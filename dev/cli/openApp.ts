@@ -60,6 +60,7 @@ export async function openApp({
   const phone = await openPhone({
     ...(await openSource(store, zone, given)),
     zone,
+    premium: true,
   });
   return phone.core;
 }

@@ -15,6 +15,7 @@ export interface PhoneOptions {
   now: Instant;
   zone: string;
   region?: Region;
+  premium?: boolean;
   conditions?: Partial<StoreConditions>;
   /** Handed to the app in place of the usual stand-ins. */
   services?: Partial<Services>;
@@ -42,6 +43,7 @@ export async function openPhone({
   now,
   zone,
   region = 'GB',
+  premium = false,
   conditions,
   services: given,
 }: PhoneOptions): Promise<Phone> {
@@ -54,6 +56,7 @@ export async function openPhone({
     healthStore: store.bridge,
     openStorage: storage,
   });
+  services.billing.setPremium(premium);
   const start = (): Promise<Core> => openCore({...services, ...given});
   const phone: Phone = {
     core: await start(),

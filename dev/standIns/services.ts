@@ -2,6 +2,8 @@ import type {Services} from '../../src/services';
 import type {Clock} from '../../src/services/device';
 import type {HealthStoreBridge} from '../../src/services/healthStore';
 import type {KeyValueStorage} from '../../src/services/storage';
+import {createDevApiTransport, type DevApiTransport} from './apiTransport';
+import {createDevBilling, type DevBilling} from './billing';
 import {LOCALES, type Region} from './locales';
 import {devNetwork, type DevNetwork} from './network';
 import {devPermissions, type DevPermissions} from './permissions';
@@ -20,6 +22,8 @@ export interface Surroundings {
 export interface DevServices extends Services {
   network: DevNetwork;
   permissions: DevPermissions;
+  api: DevApiTransport;
+  billing: DevBilling;
 }
 
 export function devServices({
@@ -40,5 +44,7 @@ export function devServices({
     secrets: secretsIn(openStorage('keychain')),
     permissions: devPermissions(),
     healthStore,
+    api: createDevApiTransport(),
+    billing: createDevBilling(clock, openStorage('billing')),
   };
 }

@@ -1,8 +1,10 @@
+import {createHttpTransport} from '../api/httpTransport';
 import type {Services} from '../services';
 import type {PlatformViews} from '../services/views';
 import {clock, device, network} from './device';
 import {permissions} from './permissions';
 import {DatePicker, TimePicker} from './pickers';
+import appSupport from './specs/NativeAppSupport';
 import healthStore from './specs/NativeHealthStoreBridge';
 import {cacheStorage, recordStorage, secrets} from './storage';
 
@@ -15,6 +17,7 @@ export const nativeServices: Services = {
   secrets,
   permissions,
   healthStore,
+  api: createHttpTransport(appSupport.getConstants().apiUrl),
 };
 
 export const nativeViews: PlatformViews = {DatePicker, TimePicker};

@@ -6,6 +6,7 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {createContext, useContext, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {navigationRef} from '../contexts/navigationRef';
 import {useLook} from '../contexts/ThemeContext';
 import {useHasPlan} from '../hooks/launch';
 import {accountRoutes} from '../screens/account/routes';
@@ -86,6 +87,7 @@ export function Navigation(): ReactElement {
   return (
     <HasPlanContext value={hasPlan}>
       <StaticNavigation
+        ref={navigationRef}
         linking={LINKING}
         theme={scheme === 'dark' ? DarkTheme : DefaultTheme}
         documentTitle={{formatter: () => t('appName')}}

@@ -1,3 +1,5 @@
+import type {ApiTransport} from './apiTransport';
+import type {Billing} from './billing';
 import type {Clock, Device, Network} from './device';
 import type {HealthStoreBridge} from './healthStore';
 import type {Permissions} from './permissions';
@@ -14,4 +16,7 @@ export interface Services {
   secrets: Secrets;
   permissions: Permissions;
   healthStore: HealthStoreBridge;
+  api: ApiTransport;
+  /** Undefined in a build with no store; the Paywall then reports that purchases are unavailable. */
+  billing?: Billing;
 }

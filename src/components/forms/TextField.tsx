@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {useState, type ReactElement, type Ref} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {useFormat} from '../../contexts/CoreContext';
 import {useLook} from '../../contexts/ThemeContext';
@@ -8,6 +8,7 @@ import {Text} from '../Text';
 import {Field, fieldBox, type FieldProps} from './Field';
 
 interface Props extends FieldProps, TextInputProps {
+  ref?: Ref<TextInput>;
   unit?: string;
 }
 

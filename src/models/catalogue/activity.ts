@@ -20,8 +20,14 @@ export const activityMetrics = {
   activeEnergy: {
     ...total,
     measure: 'energy',
-    ios: quantity('ActiveEnergyBurned', 'kcal'),
-    android: aggregatedRecord('ActiveCaloriesBurned', 'ACTIVE_CALORIES_BURNED'),
+    ios: quantity('ActiveEnergyBurned', 'kcal', READ_ONLY),
+    android: aggregatedRecord(
+      'ActiveCaloriesBurned',
+      'ACTIVE_CALORIES_BURNED',
+      READ_ONLY,
+    ),
+    logged: true,
+    range: {min: 1, max: 5000},
   },
   exercise: {
     ...total,
