@@ -21,24 +21,32 @@ export const tagKey = memoize((tag: string): string =>
     .replace(/\s/g, ''),
 );
 
-export type TypedTag =
+export type ParsedTag =
   {tag: string; error?: undefined} | {tag?: undefined; error: string};
 
-/** What the user typed, as a tag. Words that are a tag already become that tag. */
-export function readTag(text: string, known: readonly string[]): TypedTag {
-  const words = text
+/** Whitespace, zero-width spaces, control characters and unpaired surrogates. */
+const SEPARATOR_PATTERN = /[\s\u200b\p{Cc}\p{Cs}]+/gu;
+
+/** Normalises `text` to a tag. Text that matches a preset or one of `knownTags` yields that tag. */
+export function parseTag(
+  text: string,
+  knownTags: readonly string[],
+): ParsedTag {
+  const normalized = text
+    .replace(SEPARATOR_PATTERN, ' ')
     .normalize('NFC')
-    .replace(/[\s\u200b]+/g, ' ')
     .trim();
-  const length = [...words].length;
+  const length = [...normalized].length;
   if (length === 0) {
     return {error: t('tags.empty')};
   }
   if (length > LONGEST_TAG) {
-    return {error: t('tags.tooLong', {most: LONGEST_TAG, length})};
+    return {error: t('tags.tooLong', {maxLength: LONGEST_TAG, length})};
   }
-  const key = tagKey(words);
+  const key = tagKey(normalized);
   return {
-    tag: [...PRESET_TAGS, ...known].find(tag => tagKey(tag) === key) ?? words,
+    tag:
+      [...PRESET_TAGS, ...knownTags].find(tag => tagKey(tag) === key) ??
+      normalized,
   };
 }
