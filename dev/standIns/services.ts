@@ -4,6 +4,7 @@ import type {HealthStoreBridge} from '../../src/services/healthStore';
 import type {KeyValueStorage} from '../../src/services/storage';
 import {createDevApiTransport, type DevApiTransport} from './apiTransport';
 import {createDevBilling, type DevBilling} from './billing';
+import {createDocumentServices, type DocumentState} from './documents';
 import {LOCALES, type Region} from './locales';
 import {devNetwork, type DevNetwork} from './network';
 import {devPermissions, type DevPermissions} from './permissions';
@@ -24,6 +25,7 @@ export interface DevServices extends Services {
   permissions: DevPermissions;
   api: DevApiTransport;
   billing: DevBilling;
+  documentState: DocumentState;
 }
 
 export function devServices({
@@ -46,5 +48,6 @@ export function devServices({
     healthStore,
     api: createDevApiTransport(),
     billing: createDevBilling(clock, openStorage('billing')),
+    ...createDocumentServices(),
   };
 }

@@ -2,6 +2,7 @@ import {createHttpTransport} from '../api/httpTransport';
 import type {Services} from '../services';
 import type {PlatformViews} from '../services/views';
 import {clock, device, network} from './device';
+import {documentServices} from './documents';
 import {permissions} from './permissions';
 import {DatePicker, TimePicker} from './pickers';
 import appSupport from './specs/NativeAppSupport';
@@ -18,6 +19,7 @@ export const nativeServices: Services = {
   permissions,
   healthStore,
   api: createHttpTransport(appSupport.getConstants().apiUrl),
+  ...documentServices,
 };
 
 export const nativeViews: PlatformViews = {DatePicker, TimePicker};

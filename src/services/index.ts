@@ -1,12 +1,13 @@
 import type {ApiTransport} from './apiTransport';
 import type {Billing} from './billing';
 import type {Clock, Device, Network} from './device';
+import type {DocumentServices} from './documents';
 import type {HealthStoreBridge} from './healthStore';
 import type {Permissions} from './permissions';
 import type {KeyValueStorage, Secrets} from './storage';
 
 /** Everything outside the app's own code. Each entry hands its own set to `App`. */
-export interface Services {
+export interface Services extends DocumentServices {
   clock: Clock;
   device: Device;
   network: Network;
