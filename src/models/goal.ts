@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {EFFORTS} from './focus';
 import {CALENDAR_UNITS, localDateSchema, type CalendarUnit} from './time';
 
 export const GOAL_METRICS = [
@@ -23,12 +24,13 @@ export function getGoalId({metric, period}: GoalKey): string {
 
 const MAX_HISTORY_LENGTH = 5000;
 
-/** One stage, about a month long, of the planned line from `startKg` to `finalKg`. */
+/** One calendar month of the planned line from `startKg` to `finalKg`. */
 export const weightStageSchema = z.object({
   direction: z.enum(['lose', 'gain', 'hold']),
   startKg: z.number().positive(),
   finalKg: z.number().positive(),
-  weeklyRateKg: z.number().nonnegative(),
+  /** Sets the weekly rate. */
+  effort: z.enum(EFFORTS),
   dueOn: localDateSchema,
 });
 export type WeightStage = z.infer<typeof weightStageSchema>;

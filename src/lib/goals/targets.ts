@@ -7,8 +7,9 @@ import {
 } from '../../models/goal';
 import {BASE_UNITS} from '../../models/measure';
 import type {Instant, LocalDate} from '../../models/time';
-import {addDays} from '../calendar/dates';
+import {addDays, dayNumber} from '../calendar/dates';
 import {includesDate} from '../calendar/ranges';
+import {firstIndexFrom} from '../collections';
 
 export const DEFAULT_LIVE_ACTIVITY_HOUR = 17;
 
@@ -52,9 +53,10 @@ export function getDatedTargetOn(
   const isRetired =
     (goal.retiredOn !== undefined && date >= goal.retiredOn) ||
     goal.inactiveRanges.some(range => includesDate(range, date));
-  return isRetired
-    ? undefined
-    : goal.targets.findLast(({from}) => from <= date);
+  const nextIndex = firstIndexFrom(goal.targets, dayNumber(date) + 1, target =>
+    dayNumber(target.from),
+  );
+  return isRetired || nextIndex === 0 ? undefined : goal.targets[nextIndex - 1];
 }
 
 /** The target for a whole period, in the metric's base unit, as it stood on `date`. */
