@@ -29,8 +29,9 @@ export interface ImageContent extends Size {
   svg: string;
 }
 
+/** Content that needs no rendering. */
 export interface DataContent {
-  format: 'xlsx' | 'json' | 'gpx' | 'csv';
+  format: FileFormat;
   /** A string is written as UTF-8. */
   data: string | Uint8Array;
 }

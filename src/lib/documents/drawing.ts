@@ -26,7 +26,7 @@ function formatFontAttributes({
   weight,
   color = 'ink',
 }: TextStyle): string {
-  const family = weight ? ` font-family="${FONTS[weight]}"` : '';
+  const family = weight ? ` font-family="${FONTS[weight]},sans-serif"` : '';
   return `font-size="${roundPixel(size)}" fill="${colors[color]}"${family}`;
 }
 
@@ -146,7 +146,7 @@ export function createSvgDocument(
   markup: string,
 ): string {
   const background = drawRectangle({x: 0, y: 0, width, height}, colors.card);
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}"><g font-family="${FONTS.regular}">${background}${markup}</g></svg>`;
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}"><g font-family="${FONTS.regular},sans-serif">${background}${markup}</g></svg>`;
 }
 
 /** Bitmaps in `markup` must be `data:` URIs: the renderer loads no other resource. */

@@ -8,7 +8,7 @@ const CELL_STYLE: TextStyle = {size: 12};
 const HEADER_STYLE: TextStyle = {size: 11, weight: 'medium', color: 'muted'};
 const LINE_HEIGHT = 15;
 const ROW_PADDING = 4;
-const COLUMN_GAP = 14;
+const MIN_COLUMN_GAP = 14;
 /** A row with more lines than a page can hold continues in a further fragment. */
 const MAX_FRAGMENT_LINES = 50;
 
@@ -18,45 +18,66 @@ interface ColumnLayout {
   align: 'start' | 'end';
 }
 
-/** The widest cell, or the header's widest word: a header wraps before a cell does. */
-function measureColumn({columns, rows}: DocumentTable, index: number): number {
-  const headerWidths = columns[index].label
-    .split(/[ \n]/)
-    .map(word => measureText(word, HEADER_STYLE));
-  return Math.ceil(
-    rows.reduce(
-      (widest, row) => Math.max(widest, measureText(row[index], CELL_STYLE)),
-      Math.max(...headerWidths),
-    ) + 1,
+function measureWidest(texts: readonly string[], style: TextStyle): number {
+  return texts.reduce(
+    (widest, text) => Math.max(widest, Math.ceil(measureText(text, style))),
+    1,
   );
 }
 
-/** Distributes a surplus equally; a deficit is taken from the widest columns. */
-function allocateWidths(preferred: number[], available: number): number[] {
-  const surplus = available - sum(preferred);
-  if (surplus >= 0) {
-    return preferred.map(width => width + surplus / preferred.length);
-  }
-  const ascending = [...preferred].sort((a, b) => a - b);
+/** Narrows the widest of `widths` until their sum is at most `available`. */
+function capWidths(widths: number[], available: number): number[] {
+  const ascending = [...widths].sort((a, b) => a - b);
   let remaining = available;
-  let index = 0;
-  while (ascending[index] < remaining / (ascending.length - index)) {
-    remaining -= ascending[index++];
+  for (const [index, width] of ascending.entries()) {
+    const equalWidth = remaining / (ascending.length - index);
+    if (width > equalWidth) {
+      return widths.map(each => Math.min(each, equalWidth));
+    }
+    remaining -= width;
   }
-  const maxWidth = remaining / (ascending.length - index);
-  return preferred.map(width => Math.min(width, maxWidth));
+  return widths;
+}
+
+/** When space is short, headers wrap first, and then the widest cells. */
+function allocateWidths(
+  {columns, rows}: DocumentTable,
+  available: number,
+): number[] {
+  const cellWidths = columns.map((_, index) =>
+    measureWidest(
+      rows.map(row => row[index]),
+      CELL_STYLE,
+    ),
+  );
+  const measureColumns = (headerBreak: RegExp): number[] =>
+    columns.map(({label}, index) =>
+      Math.max(
+        cellWidths[index],
+        measureWidest(label.split(headerBreak), HEADER_STYLE),
+      ),
+    );
+  const preferred = measureColumns(/\n/);
+  return sum(preferred) <= available
+    ? preferred
+    : capWidths(measureColumns(/[ \n]/), available);
 }
 
 function layoutColumns(
   table: DocumentTable,
   tableWidth: number,
 ): ColumnLayout[] {
-  const widths = allocateWidths(
-    table.columns.map((_, index) => measureColumn(table, index)),
-    tableWidth - COLUMN_GAP * (table.columns.length - 1),
-  );
-  return table.columns.map(({align = 'start'}, index) => {
-    const left = sum(widths.slice(0, index)) + COLUMN_GAP * index;
+  const {columns} = table;
+  const lastIndex = columns.length - 1;
+  const available = tableWidth - MIN_COLUMN_GAP * lastIndex;
+  const widths = allocateWidths(table, available);
+  const gapCount =
+    columns[lastIndex].align === 'end'
+      ? Math.max(1, lastIndex)
+      : columns.length;
+  const gap = MIN_COLUMN_GAP + (available - sum(widths)) / gapCount;
+  return columns.map(({align = 'start'}, index) => {
+    const left = sum(widths.slice(0, index)) + gap * index;
     const width = widths[index];
     return {x: align === 'end' ? left + width : left, width, align};
   });
