@@ -24,10 +24,9 @@ export function getGoalId({metric, period}: GoalKey): string {
 
 const MAX_HISTORY_LENGTH = 5000;
 
-/** One calendar month of the planned line from `startKg` to `finalKg`. */
+/** One calendar month of the planned line to `finalKg`. Goals sync, so the starting weight is not stored. */
 export const weightStageSchema = z.object({
   direction: z.enum(['lose', 'gain', 'hold']),
-  startKg: z.number().positive(),
   finalKg: z.number().positive(),
   /** Sets the weekly rate. */
   effort: z.enum(EFFORTS),

@@ -4,7 +4,7 @@ import type {DatedTarget, GoalKey, WeightStage} from '../../models/goal';
 import type {Units} from '../../models/preferences';
 import type {LocalDate} from '../../models/time';
 import {advanceTrend, computeBmi} from '../body/weightTrend';
-import {daysBetween, endOfMonth} from '../calendar/dates';
+import {addDays, daysBetween, endOfMonth} from '../calendar/dates';
 import {shownUnit} from '../format/units';
 import {roundTo} from '../stats';
 import {roundDownTo} from './goalLimits';
@@ -13,6 +13,7 @@ const MIN_TARGET_BMI = 18.5;
 const MIN_LOSS_BMI = 20;
 const ADULT_AGE_YEARS = 18;
 const MAX_WEEKLY_RATE_KG = 1;
+const MAX_WEIGH_IN_AGE_DAYS = 90;
 const SUGGESTED_LOSS_SHARE = 0.05;
 const MIN_SUGGESTED_LOSS_KG = 1;
 const WEIGHT_PRECISION_KG = 0.1;
@@ -44,6 +45,20 @@ export interface WeightFit extends GoalKey {
 }
 
 export type LossRestriction = MaternityStage | 'minor' | 'lowBmi';
+
+/** The trend at the last weigh-in on or before `date`, unless that is too old to plan from. */
+export function findTrendOn(
+  trend: DayMap,
+  date: LocalDate,
+): number | undefined {
+  for (let age = 0; age <= MAX_WEIGH_IN_AGE_DAYS; age++) {
+    const day = trend.get(addDays(date, -age));
+    if (day) {
+      return day.value;
+    }
+  }
+  return undefined;
+}
 
 export function isCompleteProfile(
   body: Partial<BodyProfile>,
@@ -117,8 +132,11 @@ export function getDirection(
 }
 
 /** The trend after `dayCount` days of daily weigh-ins that lie on the planned line. */
-export function projectTrend(stage: WeightStage, dayCount: number): number {
-  const {startKg, finalKg, effort} = stage;
+export function projectTrend(
+  {finalKg, effort}: WeightStage,
+  startKg: number,
+  dayCount: number,
+): number {
   const dailyRateKg = getWeeklyRateKg(startKg, effort) / 7;
   let trendKg = startKg;
   for (let day = 1; day <= dayCount; day++) {
@@ -130,12 +148,19 @@ export function projectTrend(stage: WeightStage, dayCount: number): number {
 }
 
 /** Rounded towards the start, so that following the planned line always meets it. */
-function computeStageTarget(stage: WeightStage, dayCount: number): number {
+function computeStageTarget(
+  stage: WeightStage,
+  startKg: number,
+  dayCount: number,
+): number {
   if (stage.direction === 'hold') {
     return stage.finalKg;
   }
   const round = stage.direction === 'lose' ? roundUpTo : roundDownTo;
-  const targetKg = round(projectTrend(stage, dayCount), WEIGHT_PRECISION_KG);
+  const targetKg = round(
+    projectTrend(stage, startKg, dayCount),
+    WEIGHT_PRECISION_KG,
+  );
   return roundTo(targetKg, WEIGHT_PRECISION_KG);
 }
 
@@ -148,8 +173,12 @@ export function createWeightTarget(
   direction = getDirection(trendKg, finalKg),
 ): DatedTarget {
   const dueOn = endOfMonth(from);
-  const weightStage = {direction, startKg: trendKg, finalKg, effort, dueOn};
-  const value = computeStageTarget(weightStage, daysBetween(from, dueOn));
+  const weightStage = {direction, finalKg, effort, dueOn};
+  const value = computeStageTarget(
+    weightStage,
+    trendKg,
+    daysBetween(from, dueOn),
+  );
   return {from, value, weightStage};
 }
 
@@ -172,9 +201,11 @@ export function createNextWeightTarget(
 export function getWeightTargetOn(
   {from, value, weightStage}: DatedTarget,
   date: LocalDate,
+  trend: DayMap,
 ): number {
-  return weightStage && date < weightStage.dueOn
-    ? computeStageTarget(weightStage, daysBetween(from, date))
+  const startKg = findTrendOn(trend, from);
+  return weightStage && startKg && date < weightStage.dueOn
+    ? computeStageTarget(weightStage, startKg, daysBetween(from, date))
     : value;
 }
 
