@@ -1,4 +1,5 @@
 import type {Break} from '../../models/break';
+import type {DayMap} from '../../models/days';
 import type {DatedTarget, Goal} from '../../models/goal';
 import type {DateRange, LocalDate, Weekday} from '../../models/time';
 import {datesIn, dayCount, periodsIn} from '../calendar/ranges';
@@ -53,13 +54,16 @@ export function reachesTarget(value: number, target: number): boolean {
 function measurePeriod(
   {metric}: Goal,
   datedTarget: DatedTarget,
-  values: number[],
+  days: DayMap,
   range: DateRange,
-  activeDayCount: number,
+  activeDates: LocalDate[],
 ): Measurement {
+  const values = activeDates
+    .map(date => days.get(date)?.value)
+    .filter(isDefined);
   if (metric === 'weight') {
     const value = values.at(-1);
-    const target = getWeightTargetOn(datedTarget, range.to);
+    const target = getWeightTargetOn(datedTarget, range.to, days);
     const direction = datedTarget.weightStage?.direction;
     const isReached =
       value !== undefined && meetsWeightTarget(value, target, direction);
@@ -72,7 +76,7 @@ function measurePeriod(
     return {value, target, isReached: reachesTarget(value ?? 0, target)};
   }
   const value = values.length > 0 ? sum(values) : undefined;
-  const target = datedTarget.value * (activeDayCount / dayCount(range));
+  const target = datedTarget.value * (activeDates.length / dayCount(range));
   const isReached = value !== undefined && reachesTarget(value, target);
   return {value, target, isReached};
 }
@@ -121,14 +125,7 @@ export function evaluatePeriods(
       return {range: period, status: 'inactive', isPartial: false};
     }
     const days = getMeasuredDays(series, datedTarget);
-    const values = dates.map(date => days.get(date)?.value).filter(isDefined);
-    const measurement = measurePeriod(
-      goal,
-      datedTarget,
-      values,
-      period,
-      dates.length,
-    );
+    const measurement = measurePeriod(goal, datedTarget, days, period, dates);
     return {
       range: period,
       status: dates.some(date => breakDates.has(date))
