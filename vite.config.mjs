@@ -1,6 +1,7 @@
 import {fileURLToPath} from 'node:url';
 import tailwind from 'tailwindcss';
 import {defineConfig} from 'vite';
+import {createPdfEndpointPlugin} from './dev/node/pdfEndpoint';
 
 const here = path => fileURLToPath(new URL(path, import.meta.url));
 
@@ -28,6 +29,7 @@ export default defineConfig(({mode}) => {
     cacheDir: here('.cache/vite'),
     define,
     oxc: {jsx},
+    plugins: [createPdfEndpointPlugin()],
     resolve: {
       extensions,
       alias: [{find: /^react-native$/, replacement: 'react-native-web'}],

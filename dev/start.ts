@@ -1,10 +1,18 @@
 import {createServer} from 'vite';
+import {runCommand} from '../server/command';
+import {startBackend} from './backend/backend';
+import {prepareDatabase, resolveDatabaseUrl} from './backend/postgres';
 
-async function start(): Promise<void> {
+async function startDevelopment(): Promise<void> {
   const port = Number(process.env.PORT ?? 5173);
-  const preview = await createServer({server: {port}, logLevel: 'warn'});
+  const databaseUrl = await resolveDatabaseUrl();
+  await prepareDatabase(databaseUrl).catch((error: Error) =>
+    console.warn(`${error.message} Until then the app runs without accounts.`),
+  );
+  const {proxy} = await startBackend(databaseUrl);
+  const preview = await createServer({server: {port, proxy}, logLevel: 'warn'});
   await preview.listen();
   console.log(`Daykeel is at http://127.0.0.1:${port}`);
 }
 
-void start();
+runCommand(startDevelopment);

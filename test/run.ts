@@ -1,11 +1,13 @@
 import {spawnSync} from 'node:child_process';
 import {readFileSync, rmSync} from 'node:fs';
+import {createTemporaryDatabase} from '../dev/backend/postgres';
 import {findChromium} from '../dev/node/chromium';
+import {runCommand} from '../server/command';
 
 const UNIT_RESULTS = '.cache/results/unit.json';
 const BROWSER_RESULTS = '.cache/results/browser.json';
 
-function run(resultFile: string, program: string, ...args: string[]) {
+function runSuite(resultFile: string, program: string, ...args: string[]) {
   rmSync(resultFile, {force: true});
   const env = {...process.env, PLAYWRIGHT_JSON_OUTPUT_FILE: resultFile};
   const {status} = spawnSync(`node_modules/.bin/${program}`, args, {
@@ -13,14 +15,21 @@ function run(resultFile: string, program: string, ...args: string[]) {
     env,
   });
   return {
-    ok: status === 0,
+    hasPassed: status === 0,
     results: JSON.parse(readFileSync(resultFile, 'utf8')),
   };
 }
 
-async function main() {
+/** Throws one line that says what to do if Chromium or PostgreSQL is missing. */
+async function checkPrerequisites() {
   findChromium();
-  const unit = run(
+  const database = await createTemporaryDatabase();
+  await database.drop();
+}
+
+async function runTests() {
+  await checkPrerequisites();
+  const unit = runSuite(
     UNIT_RESULTS,
     'vitest',
     'run',
@@ -28,7 +37,7 @@ async function main() {
     '--reporter=json',
     `--outputFile=${UNIT_RESULTS}`,
   );
-  const browser = run(
+  const browser = runSuite(
     BROWSER_RESULTS,
     'playwright',
     'test',
@@ -38,10 +47,7 @@ async function main() {
   console.log(
     `${unit.results.numPassedTests + expected} passed, ${unit.results.numFailedTests + unexpected} failed`,
   );
-  process.exitCode = unit.ok && browser.ok ? 0 : 1;
+  process.exitCode = unit.hasPassed && browser.hasPassed ? 0 : 1;
 }
 
-main().catch(error => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runCommand(runTests);

@@ -1,0 +1,61 @@
+import {randomInt, timingSafeEqual} from 'node:crypto';
+import {textOf} from '../../src/i18n';
+import {CODE_LENGTH, CODE_LIFETIME_MIN} from '../../src/models/account';
+import {MINUTE_MS} from '../../src/models/time';
+import type {ServerContext} from '../context';
+import {computeKeyedHash} from '../hashing';
+
+/** Mails a new code, then stores it, so a failed delivery leaves the previous code valid. */
+export async function issueCode(
+  {database, mailer, secret, now}: ServerContext,
+  email: string,
+): Promise<void> {
+  const t = textOf('account');
+  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  await mailer.sendMail({
+    to: email,
+    subject: t('mail.subject'),
+    text: t('mail.text', {code, minutes: CODE_LIFETIME_MIN}),
+  });
+  const row = {
+    codeHash: computeKeyedHash(secret, email, code),
+    attemptCount: 0,
+    expiresAt: now() + CODE_LIFETIME_MIN * MINUTE_MS,
+  };
+  await database
+    .insertInto('signInCodes')
+    .values({emailHash: computeKeyedHash(secret, email), ...row})
+    .onConflict(conflict => conflict.column('emailHash').doUpdateSet(row))
+    .execute();
+}
+
+const MAX_ATTEMPT_COUNT = 5;
+
+/**
+ * Counts an attempt, and deletes the code if it matches. `database` must be a
+ * transaction: its row lock serialises concurrent attempts.
+ */
+export async function redeemCode(
+  {database, secret, now}: ServerContext,
+  email: string,
+  code: string,
+): Promise<boolean> {
+  const emailHash = computeKeyedHash(secret, email);
+  const codeHash = computeKeyedHash(secret, email, code);
+  const stored = await database
+    .updateTable('signInCodes')
+    .set(row => ({attemptCount: row('attemptCount', '+', 1)}))
+    .where('emailHash', '=', emailHash)
+    .where('attemptCount', '<', MAX_ATTEMPT_COUNT)
+    .where('expiresAt', '>', now())
+    .returning('codeHash')
+    .executeTakeFirst();
+  if (!stored || !timingSafeEqual(stored.codeHash, codeHash)) {
+    return false;
+  }
+  await database
+    .deleteFrom('signInCodes')
+    .where('emailHash', '=', emailHash)
+    .execute();
+  return true;
+}
