@@ -1,4 +1,5 @@
 import type {ValueRange} from './measure';
+import type {LocalDate} from './time';
 import type {ColorName} from './tone';
 
 /** `min` is at the left or the bottom, and may be the larger, as for pace. */
@@ -26,12 +27,16 @@ interface Paint {
 
 export interface LegendItem extends Paint {
   label: string;
+  /** The item stands for a dashed rule. */
+  dashed?: boolean;
+  /** Lets a document explain that the band is not a reference range. */
+  role?: 'usualRange';
 }
 
 export type Layer = Paint &
   (
     | /** Drawn with space between neighbours. They can rise from zero, float or be stacked. */
-      {kind: 'bars'; bars: Block[]}
+      {kind: 'bars'; bars: Block[]; slim?: boolean}
       /** Drawn edge to edge: sleep stages, zones, shaded stretches. */
     | {kind: 'blocks'; blocks: Block[]}
     /** In order of x. It breaks where points are over `maxGap` apart. */
@@ -57,6 +62,8 @@ export interface Readout {
   y?: number;
   title: string;
   text: string;
+  /** On a chart of days: the last recorded day of the touched column. */
+  date?: LocalDate;
 }
 
 /** A chart at no particular size. Layers are drawn in order. */

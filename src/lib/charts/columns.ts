@@ -1,13 +1,19 @@
-import type {DayMap, DaySummary} from '../../models/days';
-import type {CalendarUnit, DateRange} from '../../models/time';
+import type {DayMap} from '../../models/days';
+import type {ValueRange} from '../../models/measure';
+import type {CalendarUnit, DateRange, LocalDate} from '../../models/time';
 import type {Calendar} from '../calendar/calendar';
-import {datesIn, dayCount, sharedDays} from '../calendar/ranges';
-import {isDefined} from '../collections';
-import {extent, sum} from '../stats';
+import {dayNumber} from '../calendar/dates';
+import {dayCount, includesDate, sharedDays} from '../calendar/ranges';
 
-/** A day or, in a long range, the mean of a week's or month's recorded days. */
-export interface Column extends DaySummary {
+/** How the recorded days of a week or month become its value. */
+export type Aggregation = 'mean' | 'total';
+
+/** A day or, in a long range, a week or month with at least one recorded day. */
+export interface Column extends ValueRange {
   range: DateRange;
+  value: number;
+  recordedDayCount: number;
+  lastRecordedDate: LocalDate;
 }
 
 export function columnUnit(range: DateRange): CalendarUnit {
@@ -23,23 +29,45 @@ export function columnsOf(
   range: DateRange,
   unit: CalendarUnit,
   calendar: Calendar,
+  aggregation: Aggregation = 'mean',
 ): Column[] {
-  return calendar.periodsIn(range, unit).flatMap(period => {
-    const own = sharedDays(period, range) ?? period;
-    const recorded = datesIn(own)
-      .map(date => days.get(date))
-      .filter(isDefined);
-    const extremes = extent(
-      recorded.flatMap(({value, min = value, max = value}) => [min, max]),
-    );
-    return extremes
-      ? [
-          {
-            range: own,
-            value: sum(recorded.map(({value}) => value)) / recorded.length,
-            ...extremes,
-          },
-        ]
-      : [];
+  const columns: Column[] = [];
+  let column: Column | undefined;
+  days.forEach(({value, min = value, max = value}, date) => {
+    if (column && includesDate(column.range, date)) {
+      column.value += value;
+      column.min = Math.min(column.min, min);
+      column.max = Math.max(column.max, max);
+      column.recordedDayCount++;
+      column.lastRecordedDate = date;
+    } else if (includesDate(range, date)) {
+      column = {
+        range: sharedDays(calendar.periodOf(date, unit), range) ?? range,
+        value,
+        min,
+        max,
+        recordedDayCount: 1,
+        lastRecordedDate: date,
+      };
+      columns.push(column);
+    }
   });
+  return aggregation === 'total'
+    ? columns
+    : columns.map(each => ({
+        ...each,
+        value: each.value / each.recordedDayCount,
+      }));
+}
+
+export function findColumn(
+  columns: readonly Column[],
+  date: LocalDate,
+): Column | undefined {
+  return columns.find(({range}) => includesDate(range, date));
+}
+
+/** The middle of `range` on a date axis. */
+export function getRangeCentre({from, to}: DateRange): number {
+  return (dayNumber(from) + dayNumber(to)) / 2;
 }

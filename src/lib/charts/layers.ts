@@ -4,17 +4,18 @@ import {projectRuns, toPixel, type Plot} from './plot';
 
 const BAR_SHARE = 0.7;
 const WIDEST_BAR = 32;
+const WIDEST_SLIM_BAR = 12;
 const CORNER = 4;
 
 function blockPath(
   {from, to, low, high}: Block,
   plot: Plot,
-  spaced: boolean,
+  maxBarWidth?: number,
 ): string {
   const slot = (to - from) * plot.x.factor;
   const width = Math.max(
     1,
-    spaced ? Math.min(WIDEST_BAR, slot * BAR_SHARE) : slot,
+    maxBarWidth ? Math.min(maxBarWidth, slot * BAR_SHARE) : slot,
   );
   // A recorded zero stays visible, unlike a day with no record.
   const height = Math.max(1.5, Math.abs((high - low) * plot.y.factor));
@@ -93,14 +94,18 @@ export function layerShapes(layer: Layer, plot: Plot): PathShape[] {
       return [
         {
           ...paint,
-          d: layer.bars.map(bar => blockPath(bar, plot, true)).join(''),
+          d: layer.bars
+            .map(bar =>
+              blockPath(bar, plot, layer.slim ? WIDEST_SLIM_BAR : WIDEST_BAR),
+            )
+            .join(''),
         },
       ];
     case 'blocks':
       return [
         {
           ...paint,
-          d: layer.blocks.map(block => blockPath(block, plot, false)).join(''),
+          d: layer.blocks.map(block => blockPath(block, plot)).join(''),
         },
       ];
     case 'line':
@@ -111,7 +116,7 @@ export function layerShapes(layer: Layer, plot: Plot): PathShape[] {
           ...paint,
           d: dotsPath(
             projectRuns(layer.points, plot).flat(),
-            layer.points.length > 60 ? 1.6 : 3,
+            layer.points.length > 40 ? 1.8 : 3,
           ),
         },
       ];
