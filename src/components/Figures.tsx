@@ -31,7 +31,13 @@ export interface Stat extends Omit<FigureProps, 'size'> {
 }
 
 /** Figures side by side: three across where they fit, and four as two pairs. */
-export function StatGrid({stats}: {stats: readonly Stat[]}): ReactElement {
+export function StatGrid({
+  stats,
+  size,
+}: {
+  stats: readonly Stat[];
+  size?: FigureProps['size'];
+}): ReactElement {
   const inPairs = stats.length === 2 || stats.length === 4;
   return (
     <View className="-mr-2 flex-row flex-wrap gap-y-3">
@@ -40,7 +46,7 @@ export function StatGrid({stats}: {stats: readonly Stat[]}): ReactElement {
           key={label}
           accessible
           className={`max-w-full pr-2 ${inPairs ? 'min-w-[50%]' : 'min-w-[33.3%]'}`}>
-          <FigureText figure={figure} color={color} />
+          <FigureText figure={figure} color={color} size={size} />
           {/* The words wrap under their figure, and never widen its column. */}
           <View className="flex-row">
             <View className="w-0 grow">
