@@ -1,0 +1,129 @@
+import {SECOND_MS} from '../../models/time';
+import type {SensorValue, Workout} from '../../models/workout';
+import type {
+  Track,
+  TrackPoint,
+  WorkoutRecording,
+} from '../../models/workoutRecording';
+import {getPausedMs} from './pauses';
+import {buildRouteTrack, splitAtPauses} from './routeTrack';
+import {getTrackTotals, scaleTrack} from './track';
+
+const MIN_DISTANCE_SAMPLES = 10;
+const MIN_SENSOR_COVERAGE = 0.9;
+/** A route that misses more than this fraction of both time and distance is partial. */
+const PARTIAL_ROUTE_TOLERANCE = 0.02;
+
+export interface Movement {
+  /** From the route, else the pool lengths, else the distance samples. Empty without any. */
+  track: Track;
+  distanceM?: number;
+  movingS: number;
+  /** The factor that scales GPS steps to the recorded total. */
+  routeScale: number;
+}
+
+/** Accumulates samples whose value is the distance covered during their span. */
+function buildIntervalTrack(
+  intervals: readonly SensorValue[],
+  workout: Workout,
+): Track {
+  const track: TrackPoint[] = [];
+  let distanceM = 0;
+  let movingS = 0;
+  let previousEnd = workout.start;
+  const appendPoint = (t: number, isSegmentStart: boolean): number =>
+    track.push({t, distanceM, movingS, timerS: movingS, isSegmentStart});
+
+  for (const interval of intervals) {
+    const start = Math.max(interval.start, previousEnd);
+    const end = Math.min(interval.end, workout.end);
+    const activeMs =
+      end > start ? end - start - getPausedMs(workout.pauses, start, end) : 0;
+    if (activeMs > 0) {
+      if (track.length === 0 || start > previousEnd) {
+        appendPoint(start, true);
+      }
+      distanceM +=
+        (interval.value * activeMs) / (interval.end - interval.start);
+      movingS += activeMs / SECOND_MS;
+      appendPoint(end, false);
+      previousEnd = end;
+    }
+  }
+  return track;
+}
+
+function measurePoolSwim(workout: Workout): Movement | undefined {
+  const {poolLengthM, laps} = workout;
+  if (!poolLengthM || laps.length === 0) {
+    return undefined;
+  }
+  const track = buildIntervalTrack(
+    laps.map(lap => ({...lap, value: poolLengthM})),
+    workout,
+  );
+  const totals = getTrackTotals(track);
+  const distanceM = workout.distanceM ?? totals.distanceM;
+  // Laps that do not add up to the distance are sets of lengths, not single lengths.
+  return totals.movingS > 0 &&
+    Math.abs(distanceM - totals.distanceM) < poolLengthM
+    ? {track, distanceM, movingS: totals.movingS, routeScale: 1}
+    : undefined;
+}
+
+function buildSensorTrack({
+  workout,
+  sensors,
+}: WorkoutRecording): Track | undefined {
+  if (!workout.distanceM || sensors.distance.length < MIN_DISTANCE_SAMPLES) {
+    return undefined;
+  }
+  const track = buildIntervalTrack(sensors.distance, workout);
+  const {distanceM, timerS} = getTrackTotals(track);
+  return distanceM > 0 && timerS >= MIN_SENSOR_COVERAGE * workout.activeS
+    ? scaleTrack(track, workout.distanceM / distanceM)
+    : undefined;
+}
+
+function measureRoute(recording: WorkoutRecording): Movement | undefined {
+  const {workout, points} = recording;
+  const track = buildRouteTrack(splitAtPauses(points, workout.pauses), workout);
+  const totals = getTrackTotals(track);
+  if (totals.distanceM === 0) {
+    return undefined;
+  }
+  const {activeS, distanceM = totals.distanceM} = workout;
+  const isPartial =
+    totals.timerS < activeS * (1 - PARTIAL_ROUTE_TOLERANCE) &&
+    totals.distanceM < distanceM * (1 - PARTIAL_ROUTE_TOLERANCE);
+  if (isPartial) {
+    // Scaling part of a route to the whole distance would overstate its speed.
+    return {
+      track: buildSensorTrack(recording) ?? track,
+      distanceM,
+      movingS: activeS - (totals.timerS - totals.movingS),
+      routeScale: 1,
+    };
+  }
+  const routeScale = distanceM / totals.distanceM;
+  return {
+    track: scaleTrack(track, routeScale),
+    distanceM,
+    movingS: totals.movingS || activeS,
+    routeScale,
+  };
+}
+
+export function measureMovement(recording: WorkoutRecording): Movement {
+  const {workout} = recording;
+  return (
+    measurePoolSwim(workout) ??
+    measureRoute(recording) ?? {
+      track: buildSensorTrack(recording) ?? [],
+      distanceM: workout.distanceM,
+      movingS: workout.activeS,
+      routeScale: 1,
+    }
+  );
+}

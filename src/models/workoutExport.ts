@@ -1,0 +1,33 @@
+import {z} from 'zod';
+
+export const WORKOUT_FORMATS = [
+  'pdf',
+  'doctor',
+  'memory',
+  'gpx',
+  'csv',
+] as const;
+export type WorkoutFormat = (typeof WORKOUT_FORMATS)[number];
+
+export const MEMORY_SIZES = {
+  story: {width: 1080, height: 1920},
+  square: {width: 1080, height: 1080},
+  landscape: {width: 1920, height: 1080},
+  postcard: {width: 1800, height: 1200},
+} as const;
+export type MemoryLayout = keyof typeof MEMORY_SIZES;
+export const MEMORY_LAYOUTS = Object.keys(MEMORY_SIZES) as MemoryLayout[];
+export const MAX_MEMORY_PHOTOS = 5;
+
+export const DEFAULT_TRIM_M = 200;
+export const MAX_TRIM_M = 1000;
+export const trimSchema = z.number().min(0).max(MAX_TRIM_M);
+
+/** The secret shift of the privacy zones around one location. It never leaves the phone. */
+export const privacyOffsetSchema = z.object({
+  lat: z.number(),
+  lon: z.number(),
+  bearingRad: z.number(),
+  distanceM: z.number(),
+});
+export type PrivacyOffset = z.infer<typeof privacyOffsetSchema>;
