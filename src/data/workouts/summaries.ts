@@ -1,4 +1,4 @@
-import {addDays, fullYearsBetween} from '../../lib/calendar/dates';
+import {addDays} from '../../lib/calendar/dates';
 import {daysEnding} from '../../lib/calendar/ranges';
 import {valuesIn} from '../../lib/health/series';
 import {median} from '../../lib/stats';
@@ -7,6 +7,7 @@ import {getMaxHeartRate} from '../../lib/workouts/zones';
 import type {DateRange} from '../../models/time';
 import type {MaxHeartRate, WorkoutSummary} from '../../models/workoutSummary';
 import type {Core} from '../core';
+import {loadAboutYou} from '../focus/aboutYou';
 import type {WorkoutRead} from '../health/readWorkouts';
 import type {TaskOptions} from '../tasks';
 import {loadExertions} from './exertionCache';
@@ -27,13 +28,13 @@ export async function loadWorkoutSummaries(
 ): Promise<WorkoutSummaryRead> {
   const {health, calendar} = core;
   const {signal} = options;
-  const [{workouts, ...state}, {birthDate, sex}] = await Promise.all([
+  const [{workouts, ...state}, aboutYou] = await Promise.all([
     health.workouts(range, {signal}),
-    health.characteristics(),
+    loadAboutYou(core),
   ]);
   const maxHeartRate = getMaxHeartRate(
-    undefined,
-    birthDate ? fullYearsBetween(birthDate, core.today()) : undefined,
+    aboutYou.maxHeartRate,
+    aboutYou.ageYears,
   );
   if (workouts.length === 0) {
     options.onProgress?.(1);
@@ -59,7 +60,7 @@ export async function loadWorkoutSummaries(
       return summariseWorkout(workout, date, {
         histogram,
         effort,
-        sex,
+        sex: aboutYou.sex,
         maxBpm: maxHeartRate?.bpm,
         restingBpm: median(
           valuesIn(restingDays, daysEnding(date, RESTING_WINDOW_DAYS)),
