@@ -3,6 +3,7 @@ import {zoneNamed} from '../../src/lib/calendar/zone';
 import {memoize} from '../../src/lib/memoize';
 import type {Instant} from '../../src/models/time';
 import type {Services} from '../../src/services';
+import type {Persona} from '../personas';
 import type {Region} from '../standIns/locales';
 import {devServices, type DevServices} from '../standIns/services';
 import {memoryStorage, type MemoryStorage} from '../standIns/storage';
@@ -11,7 +12,7 @@ import {createDevStore, type DevStore} from '../store/devStore';
 import type {HealthSource} from '../store/source';
 
 export interface PhoneOptions {
-  source: HealthSource;
+  source: HealthSource & Partial<Pick<Persona, 'captures'>>;
   now: Instant;
   zone: string;
   region?: Region;
@@ -55,6 +56,7 @@ export async function openPhone({
     region: () => region,
     healthStore: store.bridge,
     openStorage: storage,
+    listCaptures: source.captures,
   });
   services.billing.setPremium(premium);
   const start = (): Promise<Core> => openCore({...services, ...given});

@@ -122,6 +122,7 @@ export async function openPreview(): Promise<Preview> {
       region: () => settings.region,
       healthStore: store.bridge,
       openStorage: storage.open,
+      listCaptures: file ? undefined : persona.captures,
     },
     store,
     persona: file ? undefined : persona,

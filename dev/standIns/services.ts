@@ -1,13 +1,16 @@
+import type {TimeSpan} from '../../src/models/time';
 import type {Services} from '../../src/services';
 import type {Clock} from '../../src/services/device';
 import type {HealthStoreBridge} from '../../src/services/healthStore';
 import type {KeyValueStorage} from '../../src/services/storage';
+import type {Capture} from '../personas/captures';
 import {createDevApiTransport, type DevApiTransport} from './apiTransport';
 import {createDevBilling, type DevBilling} from './billing';
 import {createDocumentServices, type DocumentState} from './documents';
 import {LOCALES, type Region} from './locales';
 import {devNetwork, type DevNetwork} from './network';
 import {devPermissions, type DevPermissions} from './permissions';
+import {createDevPhotoLibrary} from './photoLibrary';
 import {secretsIn} from './storage';
 
 /** What differs between the browser, the command line and a test. */
@@ -17,6 +20,7 @@ export interface Surroundings {
   healthStore: HealthStoreBridge;
   /** The same name gives the same storage. */
   openStorage(name: string): KeyValueStorage;
+  listCaptures?(span: TimeSpan): Capture[];
 }
 
 /** The services, with the handles by which a test or the panel steers them. */
@@ -33,7 +37,9 @@ export function devServices({
   region,
   healthStore,
   openStorage,
+  listCaptures,
 }: Surroundings): DevServices {
+  const permissions = devPermissions();
   return {
     clock,
     device: {
@@ -44,10 +50,11 @@ export function devServices({
     recordStorage: openStorage('records'),
     cacheStorage: openStorage('cache'),
     secrets: secretsIn(openStorage('keychain')),
-    permissions: devPermissions(),
+    permissions,
     healthStore,
     api: createDevApiTransport(),
     billing: createDevBilling(clock, openStorage('billing')),
     ...createDocumentServices(),
+    photoLibrary: createDevPhotoLibrary(permissions, listCaptures),
   };
 }

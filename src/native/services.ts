@@ -3,7 +3,9 @@ import type {Services} from '../services';
 import type {PlatformViews} from '../services/views';
 import {clock, device, network} from './device';
 import {documentServices} from './documents';
+import {mapSnapshots, StreetMap} from './mapbox';
 import {permissions} from './permissions';
+import {photoLibrary} from './photoLibrary';
 import {DatePicker, TimePicker} from './pickers';
 import appSupport from './specs/NativeAppSupport';
 import healthStore from './specs/NativeHealthStoreBridge';
@@ -20,6 +22,8 @@ export const nativeServices: Services = {
   healthStore,
   api: createHttpTransport(appSupport.getConstants().apiUrl),
   ...documentServices,
+  photoLibrary,
+  mapSnapshots,
 };
 
-export const nativeViews: PlatformViews = {DatePicker, TimePicker};
+export const nativeViews: PlatformViews = {DatePicker, TimePicker, StreetMap};

@@ -3,7 +3,9 @@ import type {Billing} from './billing';
 import type {Clock, Device, Network} from './device';
 import type {DocumentServices} from './documents';
 import type {HealthStoreBridge} from './healthStore';
+import type {MapSnapshots} from './maps';
 import type {Permissions} from './permissions';
+import type {PhotoLibrary} from './photoLibrary';
 import type {KeyValueStorage, Secrets} from './storage';
 
 /** Everything outside the app's own code. Each entry hands its own set to `App`. */
@@ -20,4 +22,7 @@ export interface Services extends DocumentServices {
   api: ApiTransport;
   /** Undefined in a build with no store; the Paywall then reports that purchases are unavailable. */
   billing?: Billing;
+  photoLibrary: PhotoLibrary;
+  /** Undefined without a Mapbox token. */
+  mapSnapshots?: MapSnapshots;
 }

@@ -1,6 +1,7 @@
 import type {ComponentType} from 'react';
 import type {Scheme} from '../models/preferences';
 import type {LocalDate} from '../models/time';
+import type {StreetMapProps} from './maps';
 
 interface PickerProps<Value> {
   label: string;
@@ -26,4 +27,6 @@ export interface TimePickerProps extends PickerProps<number> {
 export interface PlatformViews {
   DatePicker: ComponentType<DatePickerProps>;
   TimePicker: ComponentType<TimePickerProps>;
+  /** Undefined without a Mapbox token. */
+  StreetMap?: ComponentType<StreetMapProps>;
 }

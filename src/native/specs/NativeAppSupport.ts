@@ -8,6 +8,11 @@ export interface Spec extends TurboModule {
    * no longer needed, also when the user cancels.
    */
   printPdf(path: string, jobName: string): Promise<void>;
+  /**
+   * Reads a library photo with the user's edits as a base64 JPEG without
+   * metadata, at most `maxSizePx` on its longer side.
+   */
+  readPhoto(uri: string, maxSizePx: number): Promise<string>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('AppSupport');
