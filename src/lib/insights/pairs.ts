@@ -47,7 +47,7 @@ interface ReportScope {
 }
 
 /** A report shows the pairs that include one of its drivers or outcomes. */
-export const REPORT_SCOPES: Partial<Record<ReportId, ReportScope>> = {
+const REPORT_SCOPES: Partial<Record<ReportId, ReportScope>> = {
   sleep: {drivers: ['sleep'], outcomes: ['sleep', 'sleepEfficiency']},
   heart: {drivers: [], outcomes: ['restingHeartRate', 'hrv']},
   activity: {drivers: ['steps', 'exercise'], outcomes: ['steps']},
@@ -59,7 +59,9 @@ export const REPORT_SCOPES: Partial<Record<ReportId, ReportScope>> = {
   vitals: {drivers: [], outcomes: ['glucose', 'mood']},
 };
 
-function isNightOutcome(outcome: InsightOutcome): boolean {
+export function isNightOutcome(
+  outcome: InsightOutcome,
+): outcome is NightOutcome {
   return outcome in NIGHT_MIN_EFFECTS;
 }
 
