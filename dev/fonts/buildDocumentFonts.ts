@@ -6,9 +6,11 @@ import subsetFont from 'subset-font';
 import {FONTS} from '../../src/themes/theme';
 
 const ASSET_DIRECTORY = join(__dirname, '../../src/assets');
-/** Other scripts use the system's fallback fonts. */
-const EMBEDDED_CHARACTER =
-  /^(?!\p{C})[\p{Script=Latin}\p{Script=Cyrillic}\p{Script=Common}]$/u;
+/**
+ * Presentation forms are left out of the character map, so that a PDF maps joined
+ * Arabic letters and ligatures back to the characters that a reader searches for.
+ */
+const EMBEDDED_CHARACTER = /[^\p{C}\uFB00-\uFEFF]/u;
 
 async function buildFont(family: string): Promise<object> {
   const source = readFileSync(join(ASSET_DIRECTORY, 'fonts', `${family}.ttf`));

@@ -1,0 +1,107 @@
+import {escapeXml} from '../escapeXml';
+import {memoize} from '../memoize';
+import {sum} from '../stats';
+import {
+  createDeflateWriter,
+  createPhrase,
+  type DeflateResult,
+} from './deflateWriter';
+import {
+  buildPackageParts,
+  getWorksheetPath,
+  SPREADSHEET_NAMESPACE,
+  STYLE_INDEXES,
+  XML_DECLARATION,
+} from './parts';
+import type {Sheet} from './sheet';
+import {writeWorksheet, type WorkbookContext} from './worksheet';
+import {createZip} from './zip';
+
+const MAX_SHEET_NAME_LENGTH = 31;
+
+/** Characters that XML drops or normalises, and an underscore that would start an escape sequence. */
+// eslint-disable-next-line no-control-regex -- these are the characters to escape
+const ESCAPED_CHARACTER =
+  /[\u0000-\u0008\u000B-\u001F\uFFFE\uFFFF]|_(?=x[\dA-Fa-f]{4})/g;
+
+function escapeCellText(text: string): string {
+  return escapeXml(
+    text.replace(ESCAPED_CHARACTER, character => {
+      const code = character.charCodeAt(0).toString(16).toUpperCase();
+      return `_x${code.padStart(4, '0')}_`;
+    }),
+  );
+}
+
+/** Excel requires names that are unique ignoring case, short, and free of `\/?*:[]`. */
+function getSheetNames(sheets: readonly Sheet[]): string[] {
+  const usedNames = new Set<string>();
+  return sheets.map(sheet => {
+    const stem = sheet.name.replace(/[\\/?*:[\]']/g, ' ').trim();
+    let name = stem.slice(0, MAX_SHEET_NAME_LENGTH);
+    for (let copy = 2; usedNames.has(name.toLowerCase()); copy++) {
+      name = `${stem.slice(0, MAX_SHEET_NAME_LENGTH - 3)} ${copy}`;
+    }
+    usedNames.add(name.toLowerCase());
+    return name;
+  });
+}
+
+function writeSharedStrings(strings: readonly string[]): DeflateResult {
+  const writer = createDeflateWriter();
+  const itemStart = createPhrase('<si><t xml:space="preserve">');
+  const itemEnd = createPhrase('</t></si>');
+  writer.writeText(`${XML_DECLARATION}<sst xmlns="${SPREADSHEET_NAMESPACE}">`);
+  for (const text of strings) {
+    writer.writePhrase(itemStart);
+    writer.writeText(escapeCellText(text));
+    writer.writePhrase(itemEnd);
+  }
+  writer.writeText('</sst>');
+  return writer.finish();
+}
+
+function writePart(xml: string): DeflateResult {
+  const writer = createDeflateWriter();
+  writer.writeText(XML_DECLARATION + xml);
+  return writer.finish();
+}
+
+/** Returns an XLSX file. `onProgress` (0 to 1) is awaited between batches of rows, and may reject to cancel. */
+export async function writeWorkbook(
+  sheets: readonly Sheet[],
+  onProgress?: (progress: number) => Promise<void>,
+): Promise<Uint8Array> {
+  const strings: string[] = [];
+  const numberFormats: string[] = [];
+  const totalRowCount = sum(sheets.map(({rows}) => rows.length));
+  let writtenRowCount = 0;
+  const context: WorkbookContext = {
+    getStringIndex: memoize(text => strings.push(text) - 1),
+    getNumberStyleIndex: memoize(
+      code => STYLE_INDEXES.firstNumber + numberFormats.push(code) - 1,
+    ),
+    async onRowsWritten(rowCount) {
+      writtenRowCount += rowCount;
+      await onProgress?.(writtenRowCount / totalRowCount);
+    },
+  };
+
+  const worksheets = new Map<string, DeflateResult>();
+  for (const [index, sheet] of sheets.entries()) {
+    worksheets.set(
+      `xl/${getWorksheetPath(index)}`,
+      await writeWorksheet(sheet, context),
+    );
+  }
+  const parts = Object.entries(
+    buildPackageParts(getSheetNames(sheets), numberFormats),
+  );
+  return createZip(
+    new Map([
+      ...parts.map(([path, xml]) => [path, writePart(xml)] as const),
+      ['xl/sharedStrings.xml', writeSharedStrings(strings)],
+      ...worksheets,
+    ]),
+  );
+}
