@@ -10,6 +10,7 @@ import {FOCUS_IDS, type FocusId} from '../../models/focus';
 import {REPORT_IDS, type ReportId} from '../../models/report';
 import type {DateRange} from '../../models/time';
 import type {Core} from '../core';
+import {loadLifeStage} from '../cycle/lifeStage';
 import type {Collection} from '../storage/collection';
 import {loadFocus} from './focusPlan';
 
@@ -73,9 +74,15 @@ async function loadAutomaticOrder(
   core: Core,
   focus: FocusId,
 ): Promise<ReportId[]> {
-  const order = getFocusReportOrder(focus, false);
+  const {tracksMenopause} = await loadLifeStage(core);
+  const order = getFocusReportOrder(focus, tracksMenopause);
   const movable = order.slice(LEADING_REPORT_COUNT);
-  const hasData = await Promise.all(movable.map(id => hasRecentData(core, id)));
+  const hasData = await Promise.all(
+    movable.map(
+      async id =>
+        (id === 'menopause' && tracksMenopause) || hasRecentData(core, id),
+    ),
+  );
   return moveEmptyReportsLast(
     order,
     movable.filter((_, index) => !hasData[index]),

@@ -1,5 +1,17 @@
-import {getLatestTarget, isActive, markRetired} from '../../lib/goals/targets';
-import {goalSchema, type Goal} from '../../models/goal';
+import {
+  applyTarget,
+  getLatestTarget,
+  isActive,
+  markRestored,
+  markRetired,
+} from '../../lib/goals/targets';
+import {
+  getGoalId,
+  goalSchema,
+  type DatedTarget,
+  type Goal,
+  type GoalKey,
+} from '../../models/goal';
 import type {Core} from '../core';
 import type {Collection} from '../storage/collection';
 
@@ -14,6 +26,50 @@ export const GOALS: Collection<Goal> = {
 /** The goals that are not retired. */
 export async function loadGoals(core: Core): Promise<Goal[]> {
   return (await core.records.list(GOALS)).filter(isActive);
+}
+
+export async function loadRetiredGoals(core: Core): Promise<Goal[]> {
+  return (await core.records.list(GOALS)).filter(goal => !isActive(goal));
+}
+
+export interface GoalInput extends GoalKey {
+  /** Absent to keep the stored goal's target. */
+  target?: DatedTarget;
+  liveActivityFromHour: number;
+}
+
+/** Creates the goal, or changes and restores the stored one with the same metric and period. */
+export async function saveGoal(
+  core: Core,
+  {target, liveActivityFromHour, ...key}: GoalInput,
+): Promise<void> {
+  const stored = await core.records.get(GOALS, getGoalId(key));
+  const goal = target ? applyTarget(stored, key, target, core.now()) : stored;
+  if (!goal) {
+    throw new Error(`target is required to create goal "${getGoalId(key)}"`);
+  }
+  await core.records.put(GOALS, {
+    ...goal,
+    liveActivityFromHour,
+    origin: 'user',
+  });
+}
+
+/** Stores `goal` under `id`, or deletes that record if `goal` is absent. Undoes any change to a goal. */
+export function replaceGoal(
+  core: Core,
+  id: string,
+  goal?: Goal,
+): Promise<void> {
+  return goal ? core.records.put(GOALS, goal) : core.records.remove(GOALS, id);
+}
+
+export function retireGoal(core: Core, goal: Goal): Promise<void> {
+  return core.records.put(GOALS, markRetired(goal, core.today()));
+}
+
+export function restoreGoal(core: Core, goal: Goal): Promise<void> {
+  return core.records.put(GOALS, markRestored(goal, core.today()));
 }
 
 /** Retires every goal to lose or hold weight. Resolves to whether there was one. */

@@ -11,6 +11,8 @@ export interface AmountFit extends AmountKey {
   limits: GoalLimits;
   baseline: Baseline;
   measuresTimeInBed: boolean;
+  /** Whether a check-in may offer to raise the target. */
+  mayRise: boolean;
   /** Whether anything has recorded the metric in the days read. */
   hasSource: boolean;
   state: ReadState;

@@ -26,7 +26,7 @@ export interface GoalLimits {
 }
 
 export interface LimitContext {
-  focus: FocusId;
+  focus?: FocusId;
   ageYears?: number;
   units: Units;
 }

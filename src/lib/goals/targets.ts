@@ -16,7 +16,6 @@ export const DEFAULT_LIVE_ACTIVITY_HOUR = 17;
 export function createGoal(
   {metric, period}: GoalKey,
   target: DatedTarget,
-  origin: Goal['origin'],
   now: Instant,
 ): Goal {
   return {
@@ -28,7 +27,7 @@ export function createGoal(
     liveActivityFromHour: DEFAULT_LIVE_ACTIVITY_HOUR,
     createdAt: new Date(now).toISOString(),
     targets: [target],
-    origin,
+    origin: 'plan',
     inactiveRanges: [],
   };
 }
@@ -86,4 +85,16 @@ export function markRestored(
   }
   const inactiveRange = {from: retiredOn, to: addDays(today, -1)};
   return {...goal, inactiveRanges: [...goal.inactiveRanges, inactiveRange]};
+}
+
+/** The goal with `target` in force: a new goal, or `stored`, restored if it was retired. */
+export function applyTarget(
+  stored: Goal | undefined,
+  key: GoalKey,
+  target: DatedTarget,
+  now: Instant,
+): Goal {
+  return stored
+    ? setTarget(markRestored(stored, target.from), target)
+    : createGoal(key, target, now);
 }

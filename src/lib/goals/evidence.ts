@@ -1,0 +1,142 @@
+import {textOf} from '../../i18n';
+import type {ChartModel} from '../../models/chart';
+import {addDays} from '../calendar/dates';
+import {isDefined} from '../collections';
+import type {Formatter} from '../format/formatter';
+import {median} from '../stats';
+import {canFit, getSampleScale, type AmountFit} from './fitTarget';
+import {formatAmount, formatPeriodCount, getMetricName} from './goalText';
+import {reachesTarget} from './periods';
+import {buildTargetChart} from './targetChart';
+
+const t = textOf('goals');
+
+/** A target reached on a smaller share of the baseline is called a big step. */
+const AMBITIOUS_SHARE = 0.1;
+
+/** What supports a target: the user's own recent values, drawn and in words. */
+export interface Evidence {
+  text: string;
+  chart?: ChartModel;
+}
+
+export function getUsualValue({baseline}: AmountFit): number | undefined {
+  return median(baseline.samples.map(({value}) => value));
+}
+
+function countReached(fit: AmountFit, target: number): number {
+  return fit.baseline.samples.filter(({value}) =>
+    reachesTarget(value, target / getSampleScale(fit)),
+  ).length;
+}
+
+/** `You usually sleep 6 h 31 min`, without a full stop. */
+export function describeUsual(fit: AmountFit, format: Formatter): string {
+  const subject = fit.measuresTimeInBed ? 'timeInBed' : fit.metric;
+  return t(`evidence.usual.${subject}`, {
+    usual: formatAmount(fit.metric, getUsualValue(fit), format),
+    per: t(`evidence.per.${fit.baseline.unit}`),
+  });
+}
+
+function describeOutlook(
+  fit: AmountFit,
+  target: number,
+  format: Formatter,
+): string | undefined {
+  const {aim = Infinity, floor} = fit.limits;
+  const usual = (getUsualValue(fit) ?? 0) * getSampleScale(fit);
+  if (target === floor && usual < floor) {
+    return t('evidence.floor');
+  }
+  if (
+    countReached(fit, target) <
+    AMBITIOUS_SHARE * fit.baseline.samples.length
+  ) {
+    return t('evidence.ambitious');
+  }
+  if (target >= aim && usual >= aim) {
+    return t('evidence.holding');
+  }
+  return fit.mayRise && target < aim && Number.isFinite(aim)
+    ? t('evidence.building', {aim: formatAmount(fit.metric, aim, format)})
+    : undefined;
+}
+
+function describeStartingPoint(fit: AmountFit): string[] {
+  const {metric, baseline, state, hasSource} = fit;
+  if (state.fault || state.access === 'denied' || state.access === 'notAsked') {
+    return [t('evidence.unreadable')];
+  }
+  const missing = formatPeriodCount(
+    metric,
+    baseline.unit,
+    baseline.missingCount,
+  );
+  return [t(hasSource ? 'evidence.thinData' : 'evidence.noData', {missing})];
+}
+
+function describeFitted(
+  fit: AmountFit,
+  target: number,
+  format: Formatter,
+): (string | undefined)[] {
+  const {metric, period, baseline} = fit;
+  if (
+    baseline.samples.every(({value}) => value === 0) &&
+    metric === 'exercise'
+  ) {
+    return [t('evidence.noExercise')];
+  }
+  return [
+    t(`evidence.reached.${period}`, {
+      usual: describeUsual(fit, format),
+      met: countReached(fit, target),
+      total: formatPeriodCount(metric, baseline.unit, baseline.samples.length),
+    }),
+    describeOutlook(fit, target, format),
+  ];
+}
+
+function buildBaselineChart(
+  fit: AmountFit,
+  periodTarget: number,
+  format: Formatter,
+): ChartModel {
+  const {range, samples, unit} = fit.baseline;
+  const target = periodTarget / getSampleScale(fit);
+  const bars = samples.map(({date, value}) => ({
+    range: {from: date, to: addDays(date, unit === 'week' ? 6 : 0)},
+    value,
+    target,
+  }));
+  const summary = t('evidence.chart', {
+    name: getMetricName(fit.metric, fit.measuresTimeInBed),
+    range: format.range(range),
+    met: countReached(fit, periodTarget),
+    total: samples.length,
+  });
+  return buildTargetChart(
+    {metric: fit.metric, range, bars, targets: [{range, target}], summary},
+    format,
+  );
+}
+
+export function buildAmountEvidence(
+  fit: AmountFit,
+  target: number,
+  format: Formatter,
+): Evidence {
+  const sentences = [
+    ...(canFit(fit)
+      ? describeFitted(fit, target, format)
+      : describeStartingPoint(fit)),
+    fit.measuresTimeInBed ? t('evidence.timeInBed') : undefined,
+    fit.hasSource ? undefined : t(`noSource.${fit.metric}`),
+  ];
+  const hasBars = fit.baseline.samples.some(({value}) => value > 0);
+  return {
+    text: sentences.filter(isDefined).join(' '),
+    chart: hasBars ? buildBaselineChart(fit, target, format) : undefined,
+  };
+}

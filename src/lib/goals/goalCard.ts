@@ -1,0 +1,154 @@
+import {textOf} from '../../i18n';
+import {METRICS} from '../../models/catalogue';
+import type {Goal} from '../../models/goal';
+import type {CalendarUnit} from '../../models/time';
+import type {Tone} from '../../models/tone';
+import {addDays, laterOf} from '../calendar/dates';
+import type {Formatter} from '../format/formatter';
+import {NOMINAL_DAYS} from './goalLimits';
+import type {GoalSeries} from './goalSeries';
+import {
+  describeFrequency,
+  describeRunningPeriod,
+  formatPeriodCount,
+  formatShortAmount,
+  formatValueAndTarget,
+  getGoalName,
+} from './goalText';
+import {evaluatePeriods, type GoalPeriod, type PeriodContext} from './periods';
+import {computeStreak, type Streak} from './streak';
+import {getLatestTarget, getStartDate} from './targets';
+import {findTrendOn, meetsWeightTarget} from './weightTarget';
+
+const t = textOf('goals');
+
+const STRIP_LENGTHS: Record<CalendarUnit, number> = {
+  day: 13,
+  week: 6,
+  month: 6,
+};
+/** How many periods ahead the strip reaches to show a scheduled break. */
+const BREAK_LOOKAHEAD: Record<CalendarUnit, number> = {
+  day: 5,
+  week: 2,
+  month: 1,
+};
+
+export interface GoalCard {
+  goal: Goal;
+  name: string;
+  color: Tone;
+  series: GoalSeries;
+  /** From the goal's first period to the running one. */
+  periods: GoalPeriod[];
+  current: GoalPeriod;
+  /** A fixed-length window around the running period. */
+  recentPeriods: GoalPeriod[];
+  /** Progress in the running period; 1 is the target. */
+  share: number;
+  streak: Streak;
+  progressText: string;
+  periodText: string;
+  streakText: string;
+}
+
+function computeShare(
+  goal: Goal,
+  {value, target}: GoalPeriod,
+  series: GoalSeries,
+): number {
+  if (value === undefined || target === undefined) {
+    return 0;
+  }
+  if (goal.metric !== 'weight') {
+    return Math.round(value) / Math.max(1, Math.round(target));
+  }
+  const {from, weightStage} = getLatestTarget(goal);
+  if (meetsWeightTarget(value, target, weightStage?.direction)) {
+    return 1;
+  }
+  const distanceKg = Math.abs(
+    target - (findTrendOn(series.days, from) ?? value),
+  );
+  return Math.max(0, 1 - Math.abs(target - value) / distanceKg);
+}
+
+function describeProgress(
+  goal: Goal,
+  current: GoalPeriod,
+  series: GoalSeries,
+  format: Formatter,
+): string {
+  const values = {
+    ...formatValueAndTarget(
+      goal.metric,
+      {value: current.value, target: current.target ?? goal.target},
+      format,
+    ),
+    running: describeRunningPeriod(goal),
+    date: format.date(current.range.to),
+  };
+  const hasValue = current.value !== undefined;
+  if (goal.metric === 'weight') {
+    const isHolding = getLatestTarget(goal).weightStage?.direction === 'hold';
+    const key = isHolding ? 'hold' : 'weight';
+    return t(hasValue ? `progress.${key}` : `progress.${key}Empty`, values);
+  }
+  if (hasValue) {
+    return t('progress.amount', values);
+  }
+  const isUnreadable = series.unreadable.has(current.range.from);
+  return t(isUnreadable ? 'progress.unreadable' : 'progress.empty', {
+    target: formatShortAmount(goal.metric, goal.target, format),
+    every: describeFrequency(goal),
+  });
+}
+
+function selectRecentPeriods(
+  unit: CalendarUnit,
+  periods: readonly GoalPeriod[],
+  upcoming: readonly GoalPeriod[],
+): GoalPeriod[] {
+  const length = STRIP_LENGTHS[unit];
+  const lastPausedIndex = upcoming
+    .slice(0, BREAK_LOOKAHEAD[unit])
+    .findLastIndex(({status}) => status === 'paused');
+  const upcomingCount = Math.max(lastPausedIndex + 1, length - periods.length);
+  return [...periods.slice(-length), ...upcoming.slice(0, upcomingCount)].slice(
+    -length,
+  );
+}
+
+export function buildGoalCard(
+  goal: Goal,
+  series: GoalSeries,
+  context: PeriodContext,
+  format: Formatter,
+): GoalCard {
+  const from = getStartDate(goal);
+  // After a flight west, the goal's first day can be later than today.
+  const history = {from, to: laterOf(from, context.today)};
+  const periods = evaluatePeriods(goal, series, history, context);
+  const current = periods[periods.length - 1];
+  const stripDays = STRIP_LENGTHS[goal.period] * NOMINAL_DAYS[goal.period];
+  const future = {
+    from: addDays(current.range.to, 1),
+    to: addDays(current.range.to, stripDays),
+  };
+  const upcoming = evaluatePeriods(goal, series, future, context);
+  const streak = computeStreak(periods);
+  return {
+    goal,
+    name: getGoalName(goal),
+    color: METRICS[goal.metric].tone,
+    series,
+    periods,
+    current,
+    recentPeriods: selectRecentPeriods(goal.period, periods, upcoming),
+    share: computeShare(goal, current, series),
+    streak,
+    progressText: describeProgress(goal, current, series, format),
+    periodText: format.range(current.range, 'withYear'),
+    streakText: formatPeriodCount(goal.metric, goal.period, streak.current),
+  };
+}
