@@ -1,0 +1,50 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../contexts/CoreContext';
+import type {ImageExportInput} from '../../data/export/imageExport';
+import {useImageExport} from '../../hooks/documents';
+import type {DateRange} from '../../models/time';
+import {Sheet} from '../Sheet';
+import {ExportActions} from './ExportActions';
+import {SvgPreview} from './SvgPreview';
+
+interface Props extends Pick<ImageExportInput, 'subject' | 'image'> {
+  title: string;
+  range: DateRange;
+  onClose(): void;
+  /** Controls shown above the preview. */
+  children?: ReactNode;
+}
+
+export function ShareImageSheet({
+  subject,
+  image,
+  title,
+  range,
+  onClose,
+  children,
+}: Props): ReactElement {
+  const {t} = useTranslation('documents');
+  const control = useImageExport();
+  const name = `${title}, ${useFormat().range(range, 'withYear')}`;
+  const input: ImageExportInput = {kind: 'image', subject, name, image};
+  return (
+    <Sheet
+      title={t(`image.title.${subject}`)}
+      onClose={onClose}
+      footer={
+        <ExportActions
+          control={control}
+          input={input}
+          shareLabel={t('image.share')}
+        />
+      }>
+      {children}
+      <SvgPreview
+        image={image}
+        label={t('image.preview', {name})}
+        maxHeight={340}
+      />
+    </Sheet>
+  );
+}
