@@ -15,7 +15,7 @@ import {
   createSourceReducer,
   getSleepingLnHrv,
 } from '../../lib/readiness/observations';
-import {computeSleepEfficiency} from '../../lib/sleep/efficiency';
+import {computeSleepEfficiency} from '../../lib/sleep/quality';
 import {SLEEP_DAYS} from '../../lib/sleep/sleepDays';
 import type {DayMap} from '../../models/days';
 import type {
