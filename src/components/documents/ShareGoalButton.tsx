@@ -32,7 +32,7 @@ export function ShareGoalButton(model: GoalImageModel): ReactElement {
           range={model.range}
           image={createGoalImage(model, shape, format)}
           onClose={() => setIsOpen(false)}>
-          <Segmented
+          <Segmented<GoalImageShape>
             label={t('image.shape.label')}
             segments={GOAL_IMAGE_SHAPES.map(value => ({
               value,
