@@ -7,6 +7,7 @@ import {
   type Diagnosis,
 } from '../../models/diagnosis';
 import type {Core} from '../core';
+import {replaceRecord, type Undo} from '../cycle/entryChanges';
 import type {Collection} from '../storage/collection';
 
 export const CONDITIONS: Collection<Condition> = {
@@ -44,4 +45,12 @@ export async function loadDiagnoses(core: Core): Promise<DiagnosisList> {
       compareText(a.name, b.name),
   );
   return {diagnoses, readState};
+}
+
+export function saveCondition(core: Core, condition: Condition): Promise<Undo> {
+  return replaceRecord(core, CONDITIONS, condition.id, condition);
+}
+
+export function deleteCondition(core: Core, id: string): Promise<Undo> {
+  return replaceRecord(core, CONDITIONS, id, undefined);
 }

@@ -7,8 +7,8 @@ import type {
   StageInterval,
 } from '../../models/lifeStage';
 import type {DateRange, LocalDate} from '../../models/time';
-import {daysBefore, oneDay} from '../calendar/ranges';
-import {computePregnancyProgress} from '../pregnancy/progress';
+import {dayCount, daysBefore, oneDay} from '../calendar/ranges';
+import {computePregnancyProgress, TERM_DAYS} from '../pregnancy/progress';
 
 const AFTER_PREGNANCY_DAYS = 12 * 7;
 
@@ -70,4 +70,20 @@ export function getLifeStageOn(
         overlapsRange(interval, daysBefore(date, AFTER_PREGNANCY_DAYS)),
       ),
   };
+}
+
+/**
+ * Whether a new pregnancy could span `range`. False if one is already recorded in
+ * it, so that a backdated test or period never prompts about a pregnancy that has ended.
+ */
+export function canStartPregnancy(
+  intervals: readonly StageInterval[],
+  range: DateRange,
+): boolean {
+  return (
+    dayCount(range) <= TERM_DAYS &&
+    !filterByKind(intervals, 'pregnancy').some(interval =>
+      overlapsRange(interval, range),
+    )
+  );
 }

@@ -1,0 +1,92 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {IconButton} from '../../components/IconButton';
+import {Loaded} from '../../components/Loaded';
+import {Notice} from '../../components/Notice';
+import {Screen} from '../../components/Screen';
+import {useToday} from '../../contexts/CoreContext';
+import {useCycle} from '../../hooks/cycle';
+import {getLifeStageOn} from '../../lib/cycle/lifeStage';
+import type {PregnancyInterval} from '../../models/lifeStage';
+import {ConditionsCard} from './components/ConditionsCard';
+import {EndPregnancySheet} from './components/EndPregnancySheet';
+import {MilestonesCard} from './components/MilestonesCard';
+import {PregnancyProgressCard} from './components/PregnancyProgressCard';
+import {PregnancySheet} from './components/PregnancySheet';
+import {PregnancyWeightCard} from './components/PregnancyWeightCard';
+import {STAGE_ICONS} from './components/stageIcons';
+
+type OpenSheet =
+  | {name: 'details'; interval?: PregnancyInterval}
+  | {name: 'end'; interval: PregnancyInterval};
+
+export function PregnancyScreen(): ReactElement {
+  const {t} = useTranslation('cycle');
+  const navigation = useNavigation();
+  const today = useToday();
+  const load = useCycle();
+  const [sheet, setSheet] = useState<OpenSheet>();
+  const {pregnancy} = getLifeStageOn(load.data?.intervals ?? [], today);
+  const openDetails = (): void =>
+    setSheet({name: 'details', interval: pregnancy?.interval});
+  const closeSheet = (): void => setSheet(undefined);
+  return (
+    <Screen
+      title={t('stage.pregnancy')}
+      actions={
+        pregnancy && (
+          <IconButton
+            icon={Pencil}
+            label={t('pregnancy.edit')}
+            onPress={openDetails}
+          />
+        )
+      }>
+      <Loaded load={load} skeleton={[180, 420]}>
+        {cycle => (
+          <>
+            {pregnancy ? (
+              <>
+                <PregnancyProgressCard progress={pregnancy} />
+                <PregnancyWeightCard progress={pregnancy} />
+                <MilestonesCard progress={pregnancy} />
+                <ConditionsCard />
+                <Button
+                  look="card"
+                  label={t('pregnancy.end.title')}
+                  onPress={() =>
+                    setSheet({name: 'end', interval: pregnancy.interval})
+                  }
+                />
+              </>
+            ) : (
+              <Notice
+                {...STAGE_ICONS.pregnancy}
+                title={t('pregnancy.offTitle')}
+                body={t('pregnancy.offBody')}
+                action={{label: t('pregnancy.turnOn'), onPress: openDetails}}
+              />
+            )}
+            {sheet?.name === 'details' && (
+              <PregnancySheet
+                cycle={cycle}
+                interval={sheet.interval}
+                onClose={closeSheet}
+              />
+            )}
+            {sheet?.name === 'end' && (
+              <EndPregnancySheet
+                interval={sheet.interval}
+                onClose={closeSheet}
+                onEnded={() => navigation.dispatch(StackActions.popTo('Cycle'))}
+              />
+            )}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

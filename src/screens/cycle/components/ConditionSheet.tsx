@@ -1,0 +1,109 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../../components/Button';
+import {DateField} from '../../../components/forms/DateField';
+import {TextField} from '../../../components/forms/TextField';
+import {Segmented} from '../../../components/Segmented';
+import {FormSheet} from '../../../components/FormSheet';
+import {useToday} from '../../../contexts/CoreContext';
+import {useDraftId, useUndoToast} from '../../../hooks/cycle';
+import {useDeleteCondition, useSaveCondition} from '../../../hooks/diagnoses';
+import {validateCondition} from '../../../lib/diagnoses/conditionForm';
+import {conditionSchema, type Condition} from '../../../models/diagnosis';
+import {useValidatedForm} from './useValidatedForm';
+
+interface Props {
+  /** The condition to edit. Without it the sheet adds one. */
+  condition?: Condition;
+  onClose(): void;
+}
+
+export function ConditionSheet({condition, onClose}: Props): ReactElement {
+  const {t} = useTranslation(['cycle', 'common']);
+  const today = useToday();
+  const id = useDraftId();
+  const showUndoToast = useUndoToast();
+  const save = useSaveCondition();
+  const remove = useDeleteCondition();
+  const initial: Condition = condition ?? {
+    id,
+    name: '',
+    status: 'active',
+    recordedDate: today,
+  };
+  const {draft, errors, isDirty, updateDraft, submitDraft} = useValidatedForm(
+    initial,
+    form => validateCondition(form, today),
+  );
+
+  function saveCondition(value: Condition): void {
+    save.mutate(value, {
+      onSuccess(undo) {
+        onClose();
+        showUndoToast(t('condition.saved'), undo);
+      },
+    });
+  }
+
+  function deleteCondition(): void {
+    remove.mutate(draft.id, {
+      onSuccess(undo) {
+        onClose();
+        showUndoToast(t('condition.deleted'), undo);
+      },
+    });
+  }
+
+  return (
+    <FormSheet
+      title={t(condition ? 'condition.edit' : 'condition.add')}
+      isDirty={isDirty}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('common:action.save')}
+          busy={save.isPending}
+          onPress={() => submitDraft(saveCondition)}
+        />
+      }>
+      <TextField
+        label={t('condition.name')}
+        value={draft.name}
+        error={errors.name}
+        onChangeText={name => updateDraft({name})}
+      />
+      <Segmented
+        label={t('condition.statusLabel')}
+        segments={conditionSchema.shape.status.options.map(value => ({
+          value,
+          label: t(`condition.status.${value}`),
+        }))}
+        value={draft.status}
+        onChange={status => updateDraft({status})}
+      />
+      <DateField
+        label={t('condition.onset')}
+        value={draft.onsetDate}
+        max={today}
+        error={errors.onsetDate}
+        onChange={onsetDate => updateDraft({onsetDate})}
+      />
+      <TextField
+        multiline
+        label={t('condition.note')}
+        value={draft.note ?? ''}
+        error={errors.note}
+        onChangeText={note => updateDraft({note})}
+      />
+      {condition && (
+        <Button
+          compact
+          look="danger"
+          label={t('common:action.delete')}
+          busy={remove.isPending}
+          onPress={deleteCondition}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,84 @@
+import {useNavigation} from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Flower from 'lucide-react-native/icons/flower-2';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AccessNote} from '../../../components/AccessNote';
+import {Card} from '../../../components/Card';
+import {Icon, IconDisc} from '../../../components/Icon';
+import {Loaded} from '../../../components/Loaded';
+import {useFormat, useToday} from '../../../contexts/CoreContext';
+import type {CycleOverview} from '../../../data/cycle/cycle';
+import {useMenopause} from '../../../hooks/menopause';
+import {describePrediction} from '../../../lib/cycle/cycleText';
+import {getLifeStageOn} from '../../../lib/cycle/lifeStage';
+import {DEFAULT_CYCLE_DAYS} from '../../../lib/cycle/pastPeriod';
+import {CountRing, Headline} from './Headline';
+import {PeriodGapHeadline} from './PeriodGapHeadline';
+import {PregnancyHeadline} from './PregnancyProgressCard';
+
+interface Props {
+  cycle: CycleOverview;
+}
+
+function PredictionCard({cycle}: Props): ReactElement {
+  const {t} = useTranslation('cycle');
+  const format = useFormat();
+  const {cycleDay, prediction, flowDays, readState} = cycle;
+  const graphic =
+    cycleDay === undefined ? (
+      <IconDisc icon={Flower} color="cycle" size={64} />
+    ) : (
+      <CountRing
+        color="cycle"
+        caption={t('summary.day')}
+        count={cycleDay}
+        total={
+          prediction.status === 'estimated'
+            ? prediction.cycleLengthDays
+            : DEFAULT_CYCLE_DAYS
+        }
+      />
+    );
+  return (
+    <Card>
+      <Headline graphic={graphic} {...describePrediction(prediction, format)} />
+      <AccessNote
+        state={readState}
+        kind="menstrualFlow"
+        isEmpty={flowDays.size === 0}
+      />
+    </Card>
+  );
+}
+
+/** Leads with what matters in the current life stage. */
+export function CycleSummary({cycle}: Props): ReactElement {
+  const navigation = useNavigation();
+  const menopause = useMenopause();
+  const {stage, pregnancy} = getLifeStageOn(cycle.intervals, useToday());
+  const chevron = <Icon icon={ChevronRight} color="muted" size={18} />;
+  if (pregnancy) {
+    return (
+      <Card onPress={() => navigation.navigate('Pregnancy')}>
+        <PregnancyHeadline progress={pregnancy} trailing={chevron} />
+      </Card>
+    );
+  }
+  if (cycle.cycleDay !== undefined) {
+    return <PredictionCard cycle={cycle} />;
+  }
+  return (
+    <Loaded load={menopause} skeleton={[116]}>
+      {({gap, interval}) =>
+        gap && stage !== 'lactation' && (interval || gap.meetsDefinition) ? (
+          <Card onPress={() => navigation.navigate('Menopause')}>
+            <PeriodGapHeadline gap={gap} trailing={chevron} />
+          </Card>
+        ) : (
+          <PredictionCard cycle={cycle} />
+        )
+      }
+    </Loaded>
+  );
+}
