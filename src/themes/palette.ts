@@ -96,7 +96,7 @@ export const TONES: Record<Scheme, Record<Tone, string>> = {
     medication: '#A348D0',
     workout: '#0A8F87',
     body: '#A87508',
-    cycle: '#D23C8E',
+    cycle: '#CE3689',
   },
   dark: {
     sleep: '#9497FF',
