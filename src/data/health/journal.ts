@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {textOf} from '../../i18n';
 import {byStart, touchesSpan} from '../../lib/calendar/spans';
-import {groupBy} from '../../lib/collections';
+import {groupIntoEntries} from '../../lib/log/entries';
 import {memoize} from '../../lib/memoize';
 import {METRIC_IDS, METRICS, type MetricId} from '../../models/catalogue';
 import {
@@ -15,6 +15,10 @@ import type {Collection} from '../storage/collection';
 import type {Records} from '../storage/records';
 
 const t = textOf('common');
+
+export const LOGGED_METRICS = METRIC_IDS.filter(
+  metric => METRICS[metric].logged,
+);
 
 const journalRowSchema = readingSchema.extend({entryId: z.string()});
 type JournalRow = z.infer<typeof journalRowSchema>;
@@ -107,12 +111,7 @@ export function withJournal(
 /** Every entry that exists on this phone alone. */
 export async function journalEntries(records: Records): Promise<Entry[]> {
   const rows = await Promise.all(
-    METRIC_IDS.filter(metric => METRICS[metric].logged).map(metric =>
-      records.list(journalOf(metric)),
-    ),
+    LOGGED_METRICS.map(metric => records.list(journalOf(metric))),
   );
-  return [...groupBy(rows.flat(), ({entryId}) => entryId)].map(([id, own]) => ({
-    id,
-    readings: own.map(row => readingSchema.parse(row)),
-  }));
+  return groupIntoEntries(rows.flat());
 }

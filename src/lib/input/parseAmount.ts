@@ -11,11 +11,15 @@ export type Parsed<Value> =
   {ok: true; value: Value} | {ok: false; error: string};
 
 const t = textOf('common');
-const LONGEST_TEXT = 40;
+const MAX_TEXT_LENGTH = 40;
 const AMOUNT =
   /^([-+]?) ?([\d.,]+(?:[ ']\d{3}[\d.,]*)*) ?(\D*?) ?(?:(\d{1,2}(?:[.,]\d+)?) ?(\D*))?$/;
-/** Room for a unit conversion's rounding, so that a limit itself passes. */
-const SLACK = 1e-9;
+/** Absorbs the rounding error of a unit conversion, so that a limit itself passes. */
+const TOLERANCE = 1e-9;
+
+export function isInRange(value: number, {min, max}: ValueRange): boolean {
+  return value >= min - TOLERANCE && value <= max + TOLERANCE;
+}
 
 /** The unit of a number that is typed alone. */
 function entryUnit(measure: Measure, format: Formatter): Unit {
@@ -100,8 +104,8 @@ function rangeError(
       fromUnit(round(toUnit(value, unit) * scale) / scale, unit),
     );
   return t('input.outOfRange', {
-    min: limit(range.min - SLACK, Math.ceil),
-    max: limit(range.max + SLACK, Math.floor),
+    min: limit(range.min - TOLERANCE, Math.ceil),
+    max: limit(range.max + TOLERANCE, Math.floor),
   });
 }
 
@@ -119,7 +123,7 @@ export function parseAmount(
   if (typed === '') {
     return {ok: false, error: t('input.empty')};
   }
-  if (typed.length > LONGEST_TEXT) {
+  if (typed.length > MAX_TEXT_LENGTH) {
     return {
       ok: false,
       error: t('input.notNumber', {text: `${typed.slice(0, 12)}…`}),
@@ -129,9 +133,7 @@ export function parseAmount(
   if (!read.ok) {
     return read;
   }
-  const allowed = read.value.filter(
-    ({value}) => value >= range.min - SLACK && value <= range.max + SLACK,
-  );
+  const allowed = read.value.filter(({value}) => isInRange(value, range));
   if (allowed.length === 0) {
     return {ok: false, error: rangeError(measure, range, format)};
   }

@@ -1,6 +1,8 @@
 import {textOf} from '../../i18n';
+import type {MetricId} from '../../models/catalogue';
 import {DOSE} from '../../models/categories';
 import {readingSchema, type Entry, type Reading} from '../../models/sample';
+import type {Instant} from '../../models/time';
 import {groupBy} from '../collections';
 
 const t = textOf('log');
@@ -14,6 +16,20 @@ export function groupIntoEntries(
       ? []
       : [{id, readings: group.map(row => readingSchema.parse(row))}],
   );
+}
+
+export function findValue(
+  {readings}: Entry,
+  metric: MetricId,
+): number | undefined {
+  return readings.find(reading => reading.metric === metric)?.value;
+}
+
+/** Sleep and exercise are dated by their end, all other entries by their start. */
+export function getEntryTime({
+  readings: [{metric, start, end}],
+}: Entry): Instant {
+  return metric === 'sleep' || metric === 'exercise' ? end : start;
 }
 
 export function getDoseStatusName(status: number): string {

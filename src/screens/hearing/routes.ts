@@ -1,1 +1,5 @@
-export const hearingRoutes = {};
+import {HearingScreen} from './HearingScreen';
+
+export const hearingRoutes = {
+  Hearing: {screen: HearingScreen, linking: 'hearing'},
+};

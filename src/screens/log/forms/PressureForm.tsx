@@ -1,0 +1,71 @@
+import {useRef, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Platform, View, type TextInput} from 'react-native';
+import {MomentField} from '../../../components/forms/MomentField';
+import {AmountField} from '../../../components/forms/TextField';
+import {useEntryForm} from '../../../hooks/useEntryForm';
+import {metricName} from '../../../lib/health/names';
+import {getEntryKindName} from '../../../lib/log/entryKinds';
+import {
+  PRESSURE_FORM,
+  splitPressure,
+} from '../../../lib/log/forms/pressureForm';
+import {FormFrame, type FormProps} from './FormFrame';
+
+/** Each platform's numeric keyboard that has a slash. */
+const PAIR_KEYBOARD =
+  Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad';
+
+export function PressureForm(props: FormProps): ReactElement {
+  const {t} = useTranslation('log');
+  const form = useEntryForm(PRESSURE_FORM, props);
+  const {draft, errors, update} = form;
+  const diastolicInput = useRef<TextInput>(null);
+
+  function changeSystolic(text: string): void {
+    const pair = splitPressure(text);
+    update(pair ?? {systolic: text});
+    if (pair) {
+      diastolicInput.current?.focus();
+    }
+  }
+
+  return (
+    <FormFrame {...props} title={getEntryKindName('pressure')} form={form}>
+      <View className="flex-row flex-wrap gap-2.5">
+        <AmountField
+          measure="pressure"
+          label={metricName('systolic')}
+          hint={t('field.upperNumber')}
+          keyboardType={PAIR_KEYBOARD}
+          returnKeyType="next"
+          submitBehavior="submit"
+          autoFocus={!props.original}
+          className="grow basis-[7.5rem]"
+          value={draft.systolic}
+          error={errors.systolic}
+          onChangeText={changeSystolic}
+          onSubmitEditing={() => diastolicInput.current?.focus()}
+        />
+        <AmountField
+          ref={diastolicInput}
+          measure="pressure"
+          label={metricName('diastolic')}
+          hint={t('field.lowerNumber')}
+          keyboardType={PAIR_KEYBOARD}
+          selectTextOnFocus={false}
+          className="grow basis-[7.5rem]"
+          value={draft.diastolic}
+          error={errors.diastolic}
+          onChangeText={diastolic => update({diastolic})}
+          onSubmitEditing={() => form.submit()}
+        />
+      </View>
+      <MomentField
+        value={draft.time}
+        error={errors.time}
+        onChange={time => update({time})}
+      />
+    </FormFrame>
+  );
+}
