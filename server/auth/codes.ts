@@ -1,5 +1,5 @@
 import {randomInt, timingSafeEqual} from 'node:crypto';
-import {textOf} from '../../src/i18n';
+import {buildCodeMail} from '../../src/lib/account/codeMail';
 import {CODE_LENGTH, CODE_LIFETIME_MIN} from '../../src/models/account';
 import {MINUTE_MS} from '../../src/models/time';
 import type {ServerContext} from '../context';
@@ -10,13 +10,8 @@ export async function issueCode(
   {database, mailer, secret, now}: ServerContext,
   email: string,
 ): Promise<void> {
-  const t = textOf('account');
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  await mailer.sendMail({
-    to: email,
-    subject: t('mail.subject'),
-    text: t('mail.text', {code, minutes: CODE_LIFETIME_MIN}),
-  });
+  await mailer.sendMail({to: email, ...buildCodeMail(code)});
   const row = {
     codeHash: computeKeyedHash(secret, email, code),
     attemptCount: 0,

@@ -20,6 +20,8 @@ export interface StoredRecord<Value> {
   version: number;
   changedAt: Instant;
   value?: Value;
+  /** The server holds exactly this state. A local edit clears it. */
+  isSynced?: boolean;
 }
 
 export const ONLY_KEY = 'only';

@@ -1,4 +1,5 @@
 import {compareText, isDefined} from '../../lib/collections';
+import type {Instant} from '../../models/time';
 import type {Clock} from '../../services/device';
 import {createEmitter} from '../emitter';
 import {createQueue, loadOnce} from '../tasks';
@@ -10,6 +11,20 @@ export interface RecordChange {
   collection: Collection<unknown>;
   key: string;
   value?: unknown;
+  /** Set by sync alone. A local edit is stamped with the clock. */
+  changedAt?: Instant;
+  isSynced?: boolean;
+}
+
+/** The `changedAt` of an erased record, which is removed from storage on the next load. */
+const ERASED_AT = 0;
+
+/** Removes a record from this phone without a deletion mark, so other phones keep it. */
+export function createErasure(
+  collection: Collection<unknown>,
+  key: string,
+): RecordChange {
+  return {collection, key, changedAt: ERASED_AT};
 }
 
 export function saving<Value>(
@@ -48,6 +63,14 @@ export interface Records {
   remove<Value>(collection: Collection<Value>, key?: string): Promise<void>;
   /** Makes all of the changes or none. */
   apply(changes: readonly RecordChange[]): Promise<void>;
+  /** Like `apply`, with no other change between `buildChanges`'s reads and the write. It must not write itself. */
+  runTransaction(
+    buildChanges: () => Promise<readonly RecordChange[]>,
+  ): Promise<void>;
+  /** With their metadata, deletion marks included. */
+  listStored<Value>(
+    collection: Collection<Value>,
+  ): Promise<StoredRecord<Value>[]>;
   /** Called with the names of the collections that changed. */
   subscribe(listener: (collections: string[]) => void): () => void;
 }
@@ -56,28 +79,31 @@ type Table<Value> = Map<string, StoredRecord<Value>>;
 
 export function createRecords(vault: Vault, clock: Clock): Records {
   const tables = new Map<string, Promise<Table<unknown>>>();
-  const inTurn = createQueue();
+  const enqueue = createQueue();
   const changed = createEmitter<string[]>();
 
-  function tableOf<Value>({
+  function loadTable<Value>({
     name,
     version,
     marksDeletions,
     upgrade,
   }: Collection<Value>): Promise<Table<Value>> {
-    const upgraded = (record: StoredRecord<unknown>): StoredRecord<unknown> =>
+    const upgradeRecord = (
+      record: StoredRecord<unknown>,
+    ): StoredRecord<unknown> =>
       upgrade && record.version < version && record.value !== undefined
         ? {...record, version, value: upgrade(record.value, record.version)}
         : record;
     return loadOnce(tables, name, async () => {
       const stored = await vault.readAll<StoredRecord<unknown>>(name);
-      const spent = marksDeletions
-        ? []
-        : stored.filter(({value}) => value === undefined).map(({key}) => key);
-      if (spent.length > 0) {
-        await vault.remove(name, spent).catch(() => undefined);
+      const obsoleteKeys = stored
+        .filter(({value}) => value === undefined)
+        .filter(({changedAt}) => !marksDeletions || changedAt === ERASED_AT)
+        .map(({key}) => key);
+      if (obsoleteKeys.length > 0) {
+        await vault.remove(name, obsoleteKeys).catch(() => undefined);
       }
-      return new Map(stored.map(record => [record.key, upgraded(record)]));
+      return new Map(stored.map(record => [record.key, upgradeRecord(record)]));
     }) as Promise<Table<Value>>;
   }
 
@@ -85,23 +111,25 @@ export function createRecords(vault: Vault, clock: Clock): Records {
     collection: Collection<Value>,
     key = ONLY_KEY,
   ): Promise<Value | undefined> {
-    return (await tableOf(collection)).get(key)?.value;
+    return (await loadTable(collection)).get(key)?.value;
   }
 
-  async function commit(changes: readonly RecordChange[]): Promise<void> {
+  async function commitChanges(
+    changes: readonly RecordChange[],
+  ): Promise<void> {
     const writes = await Promise.all(
-      changes.map(async ({collection, key, value}) => {
-        const table = await tableOf(collection);
+      changes.map(async change => {
+        const {collection, key, value, isSynced} = change;
+        const table = await loadTable(collection);
         // A later change stays later even if the clock was set back.
-        const changedAt = Math.max(
-          clock.now(),
-          (table.get(key)?.changedAt ?? 0) + 1,
-        );
+        const changedAt =
+          change.changedAt ??
+          Math.max(clock.now(), (table.get(key)?.changedAt ?? 0) + 1);
         return {
           table,
           folder: collection.name,
           name: key,
-          value: {key, version: collection.version, changedAt, value},
+          value: {key, version: collection.version, changedAt, value, isSynced},
         };
       }),
     );
@@ -114,7 +142,7 @@ export function createRecords(vault: Vault, clock: Clock): Records {
 
   return {
     async list(collection) {
-      const records = [...(await tableOf(collection)).values()];
+      const records = [...(await loadTable(collection)).values()];
       return records
         .sort((a, b) => compareText(a.key, b.key))
         .map(({value}) => value)
@@ -122,14 +150,22 @@ export function createRecords(vault: Vault, clock: Clock): Records {
     },
     get,
     put: (collection, ...values) =>
-      inTurn(() => commit(values.map(value => saving(collection, value)))),
+      enqueue(() =>
+        commitChanges(values.map(value => saving(collection, value))),
+      ),
     update: (collection, change, key) =>
-      inTurn(async () =>
-        commit([saving(collection, change(await get(collection, key)))]),
+      enqueue(async () =>
+        commitChanges([saving(collection, change(await get(collection, key)))]),
       ),
     remove: (collection, key = ONLY_KEY) =>
-      inTurn(() => commit([deleting(collection, key)])),
-    apply: changes => inTurn(() => commit(changes)),
+      enqueue(() => commitChanges([deleting(collection, key)])),
+    apply: changes => enqueue(() => commitChanges(changes)),
+    runTransaction: buildChanges =>
+      enqueue(async () => commitChanges(await buildChanges())),
+    async listStored(collection) {
+      const records = [...(await loadTable(collection)).values()];
+      return records.filter(({changedAt}) => changedAt !== ERASED_AT);
+    },
     subscribe: changed.subscribe,
   };
 }

@@ -2,12 +2,12 @@ import {QueryClientProvider} from '@tanstack/react-query';
 import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
 import {useCore} from '../../contexts/CoreContext';
 import {createQueryClient, reloadOnChange} from './client';
-import {keepCurrent} from './foreground';
+import {startForegroundRefresh} from './foreground';
 
 export function QueryScope({children}: {children: ReactNode}): ReactElement {
   const core = useCore();
   const [client] = useState(createQueryClient);
   useEffect(() => reloadOnChange(client, core), [client, core]);
-  useEffect(() => keepCurrent(core), [core]);
+  useEffect(() => startForegroundRefresh(core), [core]);
   return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
 }

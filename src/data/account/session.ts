@@ -1,0 +1,62 @@
+import {
+  deleteAccountData,
+  deleteSession,
+  postCodeRequest,
+  postSession,
+} from '../../api/account/accountApi';
+import {createApiClient} from '../../api/client';
+import type {Core} from '../core';
+import {linkAccount, unlinkAccount} from '../sync/ownership';
+import {syncAccount} from '../sync/sync';
+import {
+  callApi,
+  expireSession,
+  loadAccount,
+  TOKEN_SECRET_NAME,
+} from './account';
+
+export interface Credentials {
+  email: string;
+  code: string;
+}
+
+export function requestCode(core: Core, email: string): Promise<void> {
+  return postCodeRequest(createApiClient(core.services), email);
+}
+
+export async function signIn(
+  core: Core,
+  credentials: Credentials,
+): Promise<void> {
+  const client = createApiClient(core.services);
+  const {token, profile} = await postSession(client, credentials);
+  // The previous session ends first, so its records are never sent with the new token.
+  const previous = await loadAccount(core);
+  if (previous?.sessionId) {
+    await expireSession(core, previous.sessionId);
+  }
+  if (previous && previous.profile.id !== profile.id) {
+    await unlinkAccount(core, {stashesPending: true});
+  }
+  await core.services.secrets.set(TOKEN_SECRET_NAME, token);
+  await linkAccount(core, profile);
+  // The code is spent, so a failed first sync must not fail the sign-in. It is retried later.
+  await syncAccount(core).catch(() => undefined);
+}
+
+/** Works offline: changes that cannot be uploaded are stashed for this account's next sign-in. */
+export async function signOut(core: Core): Promise<void> {
+  await syncAccount(core).catch(() => undefined);
+  const token = await core.services.secrets.get(TOKEN_SECRET_NAME);
+  await unlinkAccount(core, {stashesPending: true});
+  await core.services.secrets.remove(TOKEN_SECRET_NAME);
+  await deleteSession(createApiClient(core.services, token)).catch(
+    () => undefined,
+  );
+}
+
+export async function deleteAccount(core: Core): Promise<void> {
+  await callApi(core, deleteAccountData);
+  await unlinkAccount(core, {stashesPending: false});
+  await core.services.secrets.remove(TOKEN_SECRET_NAME);
+}

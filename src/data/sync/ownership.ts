@@ -1,0 +1,113 @@
+import {z} from 'zod';
+import type {Profile} from '../../models/account';
+import {isUntouchedDefault, type Goal} from '../../models/goal';
+import {LINKED_ACCOUNT, loadAccount} from '../account/account';
+import type {Core} from '../core';
+import {FOCUS_PLAN} from '../focus/focusPlan';
+import {GOALS} from '../goals/goals';
+import {ONLY_KEY, type Collection} from '../storage/collection';
+import {createErasure, deleting, saving} from '../storage/records';
+import {
+  listLocalRecords,
+  selectWinners,
+  SYNCED_COLLECTIONS,
+  type LocalRecord,
+} from './collections';
+
+/** The earliest valid `changedAt`, which loses to any record that the account has. */
+const EARLIEST_CHANGE = 1;
+
+const stashedRecordSchema = z.object({
+  accountId: z.string(),
+  collectionName: z.string(),
+  record: z.object({
+    key: z.string(),
+    version: z.int(),
+    changedAt: z.number(),
+    value: z.unknown().optional(),
+  }),
+});
+
+/** Changes that were pending when their account left the phone. */
+const STASHED_RECORDS: Collection<z.infer<typeof stashedRecordSchema>> = {
+  name: 'stashedRecords',
+  version: 1,
+  schema: stashedRecordSchema,
+  keyOf: ({accountId, collectionName, record}) =>
+    `${accountId}/${collectionName}/${record.key}`,
+};
+
+function isOnboardingDefault({collection, value}: LocalRecord): boolean {
+  return (
+    collection === FOCUS_PLAN ||
+    (collection === GOALS && isUntouchedDefault(value as Goal))
+  );
+}
+
+/** A deletion or onboarding default made without an account must not replace the account's own record. */
+function adoptRecord(record: LocalRecord): LocalRecord {
+  return record.value === undefined || isOnboardingDefault(record)
+    ? {...record, changedAt: EARLIEST_CHANGE}
+    : record;
+}
+
+/**
+ * Starts a session. The phone's records must belong to `profile`'s account or to
+ * none. All are queued and the cursors reset, which also repairs a restored server.
+ */
+export function linkAccount(core: Core, profile: Profile): Promise<void> {
+  return core.records.runTransaction(async () => {
+    const isAlreadyOwner = (await loadAccount(core)) !== undefined;
+    const queued = (await listLocalRecords(core))
+      .map(record => (isAlreadyOwner ? record : adoptRecord(record)))
+      .map(record => ({...record, isSynced: false}));
+    const stash = (await core.records.list(STASHED_RECORDS)).filter(
+      ({accountId}) => accountId === profile.id,
+    );
+    const restored = SYNCED_COLLECTIONS.flatMap(collection =>
+      stash
+        .filter(({collectionName}) => collectionName === collection.name)
+        .map(({record}) => ({...record, collection})),
+    );
+    return [
+      ...queued,
+      ...selectWinners(queued, restored),
+      ...stash.map(item =>
+        deleting(STASHED_RECORDS, STASHED_RECORDS.keyOf(item)),
+      ),
+      saving(LINKED_ACCOUNT, {
+        profile,
+        sessionId: core.newId(),
+        cursors: {goals: 0, plan: 0},
+      }),
+    ];
+  });
+}
+
+/** Removes the account and its synced records from the phone, atomically. */
+export function unlinkAccount(
+  core: Core,
+  {stashesPending}: {stashesPending: boolean},
+): Promise<void> {
+  return core.records.runTransaction(async () => {
+    const account = await loadAccount(core);
+    if (!account) {
+      return [];
+    }
+    const records = await listLocalRecords(core);
+    const stashed = records
+      .filter(({isSynced}) => stashesPending && !isSynced)
+      .map(({collection, ...record}) =>
+        saving(STASHED_RECORDS, {
+          accountId: account.profile.id,
+          collectionName: collection.name,
+          record,
+        }),
+      );
+    return [
+      ...stashed,
+      ...records.map(({collection, key}) => createErasure(collection, key)),
+      deleting(LINKED_ACCOUNT, ONLY_KEY),
+    ];
+  });
+}
