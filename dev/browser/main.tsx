@@ -3,6 +3,7 @@ import {App} from '../../src/App';
 import {mountPanel} from '../panel/mount';
 import {showProblem} from '../preview/notice';
 import {openPreview} from '../preview/preview';
+import {signInFromFlag} from '../preview/server';
 import {skipOnboarding} from '../preview/skipOnboarding';
 import {browserServices, browserViews} from './services';
 
@@ -11,6 +12,7 @@ async function start(): Promise<void> {
   const services = browserServices(preview.surroundings);
   mountPanel(preview, services);
   await skipOnboarding(preview, services);
+  await signInFromFlag(preview.address, services);
   AppRegistry.registerComponent('Daykeel', () => () => (
     <App services={services} views={browserViews} />
   ));
