@@ -1,5 +1,5 @@
 import type {Figure} from '../lib/format/numbers';
-import type {DataKind, MetricId} from './catalogue';
+import type {DataKind} from './catalogue';
 import type {ChartModel, LegendItem} from './chart';
 import type {DayMap, ReadState} from './days';
 import type {Measure} from './measure';
@@ -75,11 +75,16 @@ export interface TextTable {
 
 export interface CalendarDay {
   level: 'full' | 'partial' | 'none';
-  text: string;
 }
 
 export type ReportBlock =
-  | {kind: 'chart'; chart: ChartModel; legend?: LegendItem[]}
+  | {
+      kind: 'chart';
+      chart: ChartModel;
+      legend?: LegendItem[];
+      /** Set when the chart's rows need a particular height, in points. */
+      height?: number;
+    }
   | {kind: 'stats'; stats: ReportStat[]}
   /** Labelled horizontal bars. */
   | {kind: 'breakdown'; rows: BreakdownRow[]}
@@ -104,8 +109,8 @@ export interface ReportSection {
   /** `Within your usual range`. */
   status?: string;
   blocks: ReportBlock[];
-  /** Where the section's single readings are: the metric and its last recorded day. */
-  readings?: {metric: MetricId; date: LocalDate};
+  /** Where the section's single readings are: their kind and its last recorded day. */
+  readings?: {kind: DataKind; date: LocalDate};
 }
 
 /** One value a day, in the base unit of `measure` (`BASE_UNITS`). */
@@ -113,12 +118,14 @@ export interface ReportSeries {
   /** A `MetricId`, or the id of a derived figure such as `deepSleep`. */
   id: string;
   name: string;
-  /** `clock` is a time of day, in minutes after midnight. */
+  /** `clock` is a time of day, in minutes after midnight (0 to 1439). */
   measure: Measure | 'clock';
   /** Whether a day's value grows until midnight, so that averages leave out today. */
   isTotal: boolean;
   /** Never empty, and only days of the report's range. */
   days: DayMap;
+  /** Days that could not be read in full, which averages leave out. */
+  unreadable?: ReadonlySet<LocalDate>;
 }
 
 export interface KindState {

@@ -51,14 +51,19 @@ export function getClockMinutes(
     .map(span => calendar.clockMinuteOf(span[edge]));
 }
 
-/** The standard deviation of bedtimes, in minutes. Needs `MIN_TIMING_NIGHTS` nights. */
+/** The standard deviation of clock minutes. Needs `MIN_TIMING_NIGHTS` of them. */
+export function computeClockSpread(
+  minutes: readonly number[],
+): number | undefined {
+  const centre = computeMeanClockMinute(minutes) ?? minutes[0];
+  return minutes.length < MIN_TIMING_NIGHTS
+    ? undefined
+    : standardDeviation(minutes.map(at => subtractClockMinutes(at, centre)));
+}
+
 export function computeBedtimeSpread(
   nights: readonly SleepDay[],
   calendar: Calendar,
 ): number | undefined {
-  const bedtimes = getClockMinutes(nights, 'start', calendar);
-  const centre = computeMeanClockMinute(bedtimes) ?? bedtimes[0];
-  return bedtimes.length < MIN_TIMING_NIGHTS
-    ? undefined
-    : standardDeviation(bedtimes.map(at => subtractClockMinutes(at, centre)));
+  return computeClockSpread(getClockMinutes(nights, 'start', calendar));
 }

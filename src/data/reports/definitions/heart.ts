@@ -1,0 +1,53 @@
+import {createHeartEventsSection} from '../../../lib/reports/sections/heartEvents';
+import {
+  defineMetricSection,
+  defineSection,
+  LEVEL_OPTIONS,
+  SPREAD_OPTIONS,
+  type ReportDefinition,
+} from '../definition';
+import {loadHeartEventTable} from '../recordTables';
+
+const EVENTS = [
+  'highHeartRateEvent',
+  'lowHeartRateEvent',
+  'irregularRhythmEvent',
+] as const;
+
+export const RESTING_RATE = defineMetricSection(
+  'restingHeartRate',
+  LEVEL_OPTIONS,
+);
+export const DAILY_RANGE = defineMetricSection('heartRate', SPREAD_OPTIONS);
+export const VARIABILITY = defineMetricSection('hrv', LEVEL_OPTIONS);
+export const CARDIO_FITNESS = defineMetricSection(
+  'cardioFitness',
+  LEVEL_OPTIONS,
+);
+const RECOVERY = defineMetricSection('heartRateRecovery', LEVEL_OPTIONS);
+
+export const HEART_REPORT: ReportDefinition = {
+  kinds: [
+    'restingHeartRate',
+    'heartRate',
+    'hrv',
+    'walkingHeartRate',
+    'heartRateRecovery',
+    'cardioFitness',
+    ...EVENTS,
+  ],
+  sections: [
+    RESTING_RATE,
+    DAILY_RANGE,
+    VARIABILITY,
+    defineMetricSection('walkingHeartRate', LEVEL_OPTIONS),
+    RECOVERY,
+    CARDIO_FITNESS,
+    defineSection(
+      reader => Promise.all(EVENTS.map(metric => reader.readFigure(metric))),
+      createHeartEventsSection,
+    ),
+  ],
+  leadsByFocus: {stress: [VARIABILITY], sport: [CARDIO_FITNESS, RECOVERY]},
+  recordTables: [reader => loadHeartEventTable(reader, EVENTS)],
+};

@@ -1,0 +1,89 @@
+import {addDays} from '../../../lib/calendar/dates';
+import {dayCount} from '../../../lib/calendar/ranges';
+import {createFigureSection} from '../../../lib/reports/figureSection';
+import {
+  createBedtimeCaffeineStat,
+  createMacronutrientSection,
+} from '../../../lib/reports/sections/nutrition';
+import {createReadingsReducer} from '../../../lib/reports/readingReducers';
+import {SLEEP_DAYS} from '../../../lib/sleep/sleepDays';
+import type {ReportStat} from '../../../models/report';
+import {
+  defineMetricSection,
+  defineSection,
+  EVENT_OPTIONS,
+  INTAKE_OPTIONS,
+  MAX_INTRADAY_DAYS,
+  type ReportDefinition,
+} from '../definition';
+import type {ReportReader} from '../reader';
+import {readIsPregnant} from '../sharedReads';
+
+const MACRONUTRIENTS = ['carbohydrates', 'protein', 'fat'] as const;
+
+/** Hidden in pregnancy, where caffeine's half-life is far longer than the estimate assumes. */
+async function readBedtimeCaffeine(
+  reader: ReportReader,
+): Promise<ReportStat | undefined> {
+  const {core, scope, signal} = reader;
+  const {range} = scope;
+  if (dayCount(range) > MAX_INTRADAY_DAYS || (await readIsPregnant(reader))) {
+    return undefined;
+  }
+  const [doses, nights] = await Promise.all([
+    core.health.reduce(
+      createReadingsReducer('caffeine'),
+      {...range, from: addDays(range.from, -1)},
+      {signal},
+    ),
+    core.health.reduce(SLEEP_DAYS, range, {signal}),
+  ]);
+  return createBedtimeCaffeineStat(
+    doses.days,
+    [...nights.days.values()],
+    scope,
+  );
+}
+
+const MACRONUTRIENT_SECTION = defineSection(
+  reader =>
+    Promise.all(MACRONUTRIENTS.map(metric => reader.readFigure(metric))),
+  createMacronutrientSection,
+);
+const ENERGY = defineMetricSection('dietaryEnergy', INTAKE_OPTIONS);
+const SUGAR = defineMetricSection('sugar', INTAKE_OPTIONS);
+const FIBRE = defineMetricSection('fibre', INTAKE_OPTIONS);
+const ALCOHOL = defineMetricSection('alcohol', EVENT_OPTIONS);
+const CAFFEINE = defineSection(
+  reader =>
+    Promise.all([reader.readFigure('caffeine'), readBedtimeCaffeine(reader)]),
+  ([figure, stat], scope) =>
+    createFigureSection(figure, {...INTAKE_OPTIONS, extraStats: [stat]}, scope),
+);
+
+export const NUTRITION_REPORT: ReportDefinition = {
+  kinds: [
+    'dietaryEnergy',
+    ...MACRONUTRIENTS,
+    'water',
+    'fibre',
+    'sugar',
+    'sodium',
+    'caffeine',
+    'alcohol',
+  ],
+  sections: [
+    ENERGY,
+    MACRONUTRIENT_SECTION,
+    defineMetricSection('water', INTAKE_OPTIONS),
+    FIBRE,
+    SUGAR,
+    defineMetricSection('sodium', INTAKE_OPTIONS),
+    CAFFEINE,
+    ALCOHOL,
+  ],
+  leadsByFocus: {
+    glucose: [ENERGY, MACRONUTRIENT_SECTION, SUGAR, FIBRE],
+    sleep: [ENERGY, CAFFEINE, ALCOHOL],
+  },
+};

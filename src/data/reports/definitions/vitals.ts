@@ -1,0 +1,101 @@
+import {laterOf} from '../../../lib/calendar/dates';
+import {dayCount, daysEnding} from '../../../lib/calendar/ranges';
+import {mapValues} from '../../../lib/collections';
+import {createReadingsReducer} from '../../../lib/reports/readingReducers';
+import {getLastDate, selectDays} from '../../../lib/reports/scope';
+import {createPressureSection} from '../../../lib/reports/sections/bloodPressure';
+import {createGlucoseProfileSection} from '../../../lib/reports/sections/glucoseProfile';
+import {
+  createGlucoseRangeSection,
+  type GlucoseInput,
+} from '../../../lib/reports/sections/glucoseRange';
+import {createMoodSection} from '../../../lib/reports/sections/mood';
+import {createSymptomsSection} from '../../../lib/reports/sections/symptoms';
+import {
+  pairPressures,
+  type PressureReading,
+} from '../../../lib/vitals/bloodPressure';
+import {GLUCOSE_DAYS} from '../../../lib/vitals/glucoseDays';
+import {SYMPTOM_IDS} from '../../../models/catalogue/symptoms';
+import type {DayMap} from '../../../models/days';
+import {
+  defineMetricSection,
+  defineSection,
+  EVENT_OPTIONS,
+  LEVEL_OPTIONS,
+  MAX_INTRADAY_DAYS,
+  SPREAD_OPTIONS,
+  type ReportDefinition,
+} from '../definition';
+import type {ReportReader} from '../reader';
+import {
+  loadGlucoseTable,
+  loadPressureTable,
+  loadSymptomTable,
+} from '../recordTables';
+import {readIsPregnant, readSymptoms} from '../sharedReads';
+
+async function readPressures(
+  reader: ReportReader,
+): Promise<DayMap<PressureReading[]>> {
+  const [systolic, diastolic] = await Promise.all([
+    reader.reduceDays(createReadingsReducer('systolic')),
+    reader.reduceDays(createReadingsReducer('diastolic')),
+  ]);
+  return mapValues(systolic.days, (samples, date) => {
+    const readings = pairPressures(samples, diastolic.days.get(date) ?? []);
+    return readings.length > 0 ? readings : undefined;
+  });
+}
+
+/** Of a long range, only the last three months with readings are read sample by sample. */
+async function readGlucose(reader: ReportReader): Promise<GlucoseInput> {
+  const {range} = reader.scope;
+  let window = range;
+  if (dayCount(range) > MAX_INTRADAY_DAYS) {
+    const {days} = await reader.readFigure('glucose');
+    const to = getLastDate(selectDays(days, range)) ?? range.to;
+    window = {
+      from: laterOf(range.from, daysEnding(to, MAX_INTRADAY_DAYS).from),
+      to,
+    };
+  }
+  const [{days}, isPregnant] = await Promise.all([
+    reader.reduceDays(GLUCOSE_DAYS, window),
+    readIsPregnant(reader),
+  ]);
+  return {window, days: [...days.values()], isPregnant};
+}
+
+const GLUCOSE_SECTIONS = [
+  defineMetricSection('glucose', SPREAD_OPTIONS),
+  defineSection(readGlucose, createGlucoseRangeSection),
+  defineSection(readGlucose, createGlucoseProfileSection),
+];
+
+export const VITALS_REPORT: ReportDefinition = {
+  kinds: [
+    'systolic',
+    'glucose',
+    'temperature',
+    'wristTemperature',
+    'mood',
+    'mindfulMinutes',
+    ...SYMPTOM_IDS,
+  ],
+  sections: [
+    defineSection(readPressures, createPressureSection),
+    ...GLUCOSE_SECTIONS,
+    defineMetricSection('temperature', SPREAD_OPTIONS),
+    defineMetricSection('wristTemperature', LEVEL_OPTIONS),
+    defineSection(readSymptoms, createSymptomsSection),
+    defineSection(reader => reader.readFigure('mood'), createMoodSection),
+    defineMetricSection('mindfulMinutes', EVENT_OPTIONS),
+  ],
+  leadsByFocus: {glucose: GLUCOSE_SECTIONS},
+  recordTables: [
+    loadPressureTable,
+    loadGlucoseTable,
+    reader => loadSymptomTable(reader, SYMPTOM_IDS),
+  ],
+};

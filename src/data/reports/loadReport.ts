@@ -1,0 +1,113 @@
+import {isDefined, unique} from '../../lib/collections';
+import {assembleReport} from '../../lib/reports/assembleReport';
+import {getPeriodRange} from '../../lib/reports/periods';
+import type {SectionResult} from '../../lib/reports/scope';
+import type {
+  DetailedReport,
+  PeriodId,
+  Report,
+  ReportId,
+} from '../../models/report';
+import type {DateRange, LocalDate} from '../../models/time';
+import type {Core} from '../core';
+import {loadFocus} from '../focus/focusPlan';
+import {breathe, type TaskOptions} from '../tasks';
+import type {SectionDefinition} from './definition';
+import {REPORT_DEFINITIONS} from './definitions';
+import {createReportReader, type ReportReader} from './reader';
+
+/** The report's sections in the order of the user's focus. None if the report does not apply. */
+export async function listSections(
+  reader: ReportReader,
+  id: ReportId,
+): Promise<SectionDefinition[]> {
+  const {sections, leadsByFocus, isApplicable} = REPORT_DEFINITIONS[id];
+  if (isApplicable && !(await isApplicable(reader))) {
+    return [];
+  }
+  const leads = leadsByFocus?.[await loadFocus(reader.core)] ?? [];
+  return unique([...leads, ...sections]);
+}
+
+/** The first of `sections` that has a summary. Later ones are not read. */
+export async function loadLeadSection(
+  reader: ReportReader,
+  sections: readonly SectionDefinition[],
+): Promise<SectionResult | undefined> {
+  for (const readSection of sections) {
+    const section = await reader.runInTurn(await readSection(reader));
+    if (section?.summary) {
+      return section;
+    }
+  }
+  return undefined;
+}
+
+async function readReport(reader: ReportReader, id: ReportId): Promise<Report> {
+  const definitions = await listSections(reader, id);
+  const sections = await Promise.all(
+    definitions.map(async readSection =>
+      reader.runInTurn(await readSection(reader)),
+    ),
+  );
+  const states = REPORT_DEFINITIONS[id].kinds
+    .map(reader.getState)
+    .filter(isDefined);
+  await breathe(reader.signal);
+  return assembleReport(id, sections.filter(isDefined), states, reader.scope);
+}
+
+/** For any `range`. The caller checks premium. */
+export async function loadReport(
+  core: Core,
+  id: ReportId,
+  range: DateRange,
+  task: TaskOptions = {},
+): Promise<Report> {
+  const report = await readReport(
+    await createReportReader(core, range, task),
+    id,
+  );
+  task.onProgress?.(1);
+  return report;
+}
+
+/** The report with its single readings, for a file. The caller checks premium. */
+export async function loadDetailedReport(
+  core: Core,
+  id: ReportId,
+  range: DateRange,
+  task: TaskOptions = {},
+): Promise<DetailedReport> {
+  const reader = await createReportReader(core, range, task);
+  const {recordTables = []} = REPORT_DEFINITIONS[id];
+  const [report, tables] = await Promise.all([
+    readReport(reader, id),
+    Promise.all(recordTables.map(loadTable => loadTable(reader))),
+  ]);
+  task.onProgress?.(1);
+  const records =
+    report.sections.length === 0
+      ? []
+      : tables.filter(({rows}) => rows.length > 0);
+  return {...report, records};
+}
+
+/** The first day with a record that any of the reports shows. */
+export function loadFirstDate(
+  core: Core,
+  ids: readonly ReportId[],
+): Promise<LocalDate | undefined> {
+  return core.health.firstDate(ids.flatMap(id => REPORT_DEFINITIONS[id].kinds));
+}
+
+/** The days of `period` up to today. `all` starts with the reports' first record. */
+export async function loadPeriodRange(
+  core: Core,
+  ids: readonly ReportId[],
+  period: PeriodId,
+): Promise<DateRange> {
+  const firstDate =
+    period === 'all' ? await loadFirstDate(core, ids) : undefined;
+  return getPeriodRange(period, core.today(), firstDate);
+}

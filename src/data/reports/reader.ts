@@ -1,0 +1,142 @@
+import {addDays} from '../../lib/calendar/dates';
+import {dayCount} from '../../lib/calendar/ranges';
+import {mapValues} from '../../lib/collections';
+import type {DayReducer} from '../../lib/health/dayReducer';
+import {USUAL_DAYS} from '../../lib/health/series';
+import {
+  createMetricFigure,
+  type DailyFigure,
+} from '../../lib/reports/dailyFigure';
+import {getLastDate, type ReportScope} from '../../lib/reports/scope';
+import {sum} from '../../lib/stats';
+import {tagLabel} from '../../lib/tags/tags';
+import type {DataKind, MetricId} from '../../models/catalogue';
+import type {DaySeries} from '../../models/days';
+import type {KindState} from '../../models/report';
+import type {DateRange} from '../../models/time';
+import type {Core} from '../core';
+import {BREAKS} from '../goals/breaks';
+import {GOALS} from '../goals/goals';
+import {tagsByDay} from '../tags/dayTags';
+import {breathe, createQueue, loadOnce, type TaskOptions} from '../tasks';
+
+/** The reads behind the sections of one range. */
+export interface ReportReader {
+  core: Core;
+  scope: ReportScope;
+  signal?: AbortSignal;
+  /** The scope's range, with the previous period and the usual range's days before it. */
+  historyRange: DateRange;
+  /** Runs `read` as a part of the load's progress, and notes its outcome under `kind`. */
+  readDays<T>(
+    kind: DataKind,
+    read: (task: TaskOptions) => Promise<DaySeries<T>>,
+  ): Promise<DaySeries<T>>;
+  readFigure(metric: MetricId, range?: DateRange): Promise<DailyFigure>;
+  reduceDays<T>(
+    reducer: DayReducer<T>,
+    range?: DateRange,
+  ): Promise<DaySeries<T>>;
+  /** Options for another part of the load's progress. */
+  createSubtask(): TaskOptions;
+  /** Runs `load` once, however many sections ask for it. */
+  loadShared<Value>(
+    load: (reader: ReportReader) => Promise<Value>,
+  ): Promise<Value>;
+  /** Runs `build` after earlier builds, and lets the screen draw between them. */
+  runInTurn<Result>(build: () => Result): Promise<Result>;
+  getState(kind: DataKind): KindState | undefined;
+}
+
+async function loadScope(core: Core, range: DateRange): Promise<ReportScope> {
+  const [tags, breaks, goals] = await Promise.all([
+    tagsByDay(core, range),
+    core.records.list(BREAKS),
+    core.records.list(GOALS),
+  ]);
+  return {
+    range,
+    today: core.today(),
+    now: core.now(),
+    format: core.format,
+    tags: mapValues(tags, dayTags => dayTags.map(tagLabel).join(', ')),
+    breaks: breaks.map(({start, end}) => ({from: start, to: end})),
+    goals,
+  };
+}
+
+/** Unlike `splitTask`, the number of parts is not known in advance. Progress never moves back. */
+function createSubtaskFactory({
+  signal,
+  onProgress,
+}: TaskOptions): () => TaskOptions {
+  const shares: number[] = [];
+  let reportedShare = 0;
+  return () => {
+    const index = shares.push(0) - 1;
+    return {
+      signal,
+      onProgress(share) {
+        shares[index] = share;
+        reportedShare = Math.max(reportedShare, sum(shares) / shares.length);
+        onProgress?.(reportedShare);
+      },
+    };
+  };
+}
+
+export async function createReportReader(
+  core: Core,
+  range: DateRange,
+  task: TaskOptions = {},
+): Promise<ReportReader> {
+  const states = new Map<DataKind, KindState>();
+  const sharedLoads = new Map<unknown, Promise<unknown>>();
+  const enqueue = createQueue();
+  const historyRange = {
+    from: addDays(range.from, -Math.max(USUAL_DAYS, dayCount(range))),
+    to: range.to,
+  };
+  const reader: ReportReader = {
+    core,
+    scope: await loadScope(core, range),
+    signal: task.signal,
+    historyRange,
+    createSubtask: createSubtaskFactory(task),
+    async readDays(kind, read) {
+      const series = await read(reader.createSubtask());
+      const {days, access, fault, cachedAt, readableFrom = range.from} = series;
+      states.set(kind, {
+        kind,
+        state: {
+          access,
+          fault,
+          cachedAt,
+          readableFrom: readableFrom > range.from ? readableFrom : undefined,
+        },
+        isEmpty: (getLastDate(days) ?? '') < range.from,
+      });
+      return series;
+    },
+    readFigure: async (metric, days = historyRange) =>
+      createMetricFigure(
+        metric,
+        await reader.readDays(metric, subtask =>
+          core.health.days(metric, days, subtask),
+        ),
+      ),
+    reduceDays: (reducer, days = historyRange) =>
+      reader.readDays(reducer.metric, subtask =>
+        core.health.reduce(reducer, days, subtask),
+      ),
+    loadShared: <Value>(load: (shared: ReportReader) => Promise<Value>) =>
+      loadOnce(sharedLoads, load, () => load(reader)) as Promise<Value>,
+    runInTurn: build =>
+      enqueue(async () => {
+        await breathe(task.signal);
+        return build();
+      }),
+    getState: kind => states.get(kind),
+  };
+  return reader;
+}

@@ -1,0 +1,38 @@
+import type {SymptomOccurrence} from '../../lib/reports/sections/symptoms';
+import {getLifeStageOn} from '../../lib/cycle/lifeStage';
+import {SLEEP_DAYS} from '../../lib/sleep/sleepDays';
+import type {SymptomId} from '../../models/catalogue/symptoms';
+import {INTENSITY} from '../../models/categories';
+import type {DaySeries} from '../../models/days';
+import type {StageInterval} from '../../models/lifeStage';
+import type {SleepDay} from '../../models/sleep';
+import {loadStageIntervals} from '../cycle/lifeStage';
+import {loadSymptomDays} from '../symptoms/symptoms';
+import type {ReportReader} from './reader';
+
+export function readNights(reader: ReportReader): Promise<DaySeries<SleepDay>> {
+  return reader.reduceDays(SLEEP_DAYS);
+}
+
+export function readStageIntervals({
+  core,
+}: ReportReader): Promise<StageInterval[]> {
+  return loadStageIntervals(core);
+}
+
+/** On the last day of the reader's range. */
+export async function readIsPregnant(reader: ReportReader): Promise<boolean> {
+  const intervals = await reader.loadShared(readStageIntervals);
+  return getLifeStageOn(intervals, reader.scope.range.to).stage === 'pregnancy';
+}
+
+/** Of `symptoms`, or of all types. */
+export async function readSymptoms(
+  {core, scope}: ReportReader,
+  symptoms?: readonly SymptomId[],
+): Promise<SymptomOccurrence[]> {
+  const days = await loadSymptomDays(core, scope.range, symptoms);
+  return [...days.values()]
+    .flat()
+    .filter(({intensity}) => intensity > INTENSITY.notPresent);
+}

@@ -1,0 +1,82 @@
+import {textOf} from '../../i18n';
+import type {LegendItem} from '../../models/chart';
+import type {
+  KindState,
+  Report,
+  ReportBlock,
+  ReportId,
+  ReportSection,
+} from '../../models/report';
+import {BREAK_PAINT, TAG_PAINT} from '../charts/dateChart';
+import {getReportName} from './names';
+import type {ReportScope, SectionResult} from './scope';
+
+const t = textOf('reports');
+
+/** Adds the break and tag marks that the block's chart draws to its legend. */
+function explainMarks(block: ReportBlock): ReportBlock {
+  if (block.kind !== 'chart') {
+    return block;
+  }
+  const marks = block.chart.layers.flatMap((layer): LegendItem[] => {
+    if (layer.kind === 'marks') {
+      return [{...TAG_PAINT, label: t('legend.tagged')}];
+    }
+    const hasBreaks =
+      layer.kind === 'blocks' &&
+      layer.color === BREAK_PAINT.color &&
+      layer.blocks.length > 0;
+    return hasBreaks
+      ? [{...BREAK_PAINT, opacity: 0.3, label: textOf('common')('chart.break')}]
+      : [];
+  });
+  return {...block, legend: [...(block.legend ?? []), ...marks]};
+}
+
+/** The lead section also gets its sentence and the legend of the marks. */
+function finishSection(
+  {leadSentence, series: _series, ...section}: SectionResult,
+  isLead: boolean,
+): ReportSection {
+  if (!isLead) {
+    return section;
+  }
+  const blocks = section.blocks.map(explainMarks);
+  if (leadSentence) {
+    blocks.splice(1, 0, {kind: 'sentence', text: leadSentence});
+  }
+  return {...section, blocks};
+}
+
+function summariseSections(sections: readonly SectionResult[]): string {
+  const lead = sections.find(({summary}) => summary);
+  if (!lead?.summary) {
+    return sections.at(0)?.title ?? t('empty.period');
+  }
+  const change = lead.headline?.change;
+  return change && change.direction !== 'flat'
+    ? t('summary.changed', {summary: lead.summary, change: change.text})
+    : lead.summary;
+}
+
+export function assembleReport(
+  id: ReportId,
+  sections: readonly SectionResult[],
+  states: KindState[],
+  {range, tags}: ReportScope,
+): Report {
+  return {
+    id,
+    title: getReportName(id),
+    range,
+    summary: summariseSections(sections),
+    sections: sections.map((section, index) =>
+      finishSection(section, index === 0),
+    ),
+    series: sections
+      .flatMap(({series = []}) => series)
+      .filter(({days}) => days.size > 0),
+    tags,
+    states,
+  };
+}

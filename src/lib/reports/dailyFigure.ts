@@ -1,0 +1,66 @@
+import {METRICS, type DataKind, type MetricId} from '../../models/catalogue';
+import type {DaySummary} from '../../models/days';
+import type {Measure} from '../../models/measure';
+import type {ReportSeries} from '../../models/report';
+import type {DateRange} from '../../models/time';
+import type {Tone} from '../../models/tone';
+import {metricName} from '../health/names';
+import {
+  growsThroughDay,
+  recordedIn,
+  type Days,
+  type DayValue,
+} from '../health/series';
+import {selectDays, type ReportScope} from './scope';
+
+/** A metric, or a figure derived from one. Its days include the period before the report's. */
+export interface DailyFigure extends Days<DaySummary> {
+  id: string;
+  name: string;
+  measure: Measure;
+  tone: Tone;
+  /** Whether a day's value grows until midnight. */
+  isTotal: boolean;
+  /** The kind of the single readings behind it. */
+  kind: DataKind;
+}
+
+export function createMetricFigure(
+  metric: MetricId,
+  {days, unreadable}: Days<DaySummary>,
+): DailyFigure {
+  const {measure, tone} = METRICS[metric];
+  return {
+    id: metric,
+    kind: metric,
+    name: metricName(metric),
+    measure,
+    tone,
+    isTotal: growsThroughDay(metric),
+    days,
+    unreadable,
+  };
+}
+
+/** The days that an average may use: recorded, read in full and no longer growing. */
+export function listCompleteDays(
+  figure: DailyFigure,
+  {range, today}: ReportScope,
+): DayValue[] {
+  const recorded = recordedIn(figure, range);
+  return figure.isTotal ? recorded.filter(({date}) => date < today) : recorded;
+}
+
+export function createSeries(
+  {id, name, measure, isTotal, days, unreadable}: ReportSeries,
+  range: DateRange,
+): ReportSeries {
+  return {
+    id,
+    name,
+    measure,
+    isTotal,
+    unreadable,
+    days: selectDays(days, range),
+  };
+}

@@ -1,0 +1,183 @@
+import {textOf} from '../../i18n';
+import type {LegendItem} from '../../models/chart';
+import type {ValueRange} from '../../models/measure';
+import type {Headline, ReportBlock, ReportStat} from '../../models/report';
+import {dayCount} from '../calendar/ranges';
+import {
+  dailyChart,
+  formatValueRange,
+  type DailyChartOptions,
+} from '../charts/dailyChart';
+import {isDefined} from '../collections';
+import {figureText} from '../format/numbers';
+import {FEWEST_USUAL_DAYS, usualRange} from '../health/series';
+import {mean} from '../stats';
+import {compareWithUsual, explainChange, joinSentences} from './comparison';
+import {createSeries, listCompleteDays, type DailyFigure} from './dailyFigure';
+import {
+  createStatBlocks,
+  STATS,
+  type StatId,
+  type StatInput,
+} from './figureStats';
+import {createMeanHeadline, createTotalHeadline} from './headline';
+import {
+  createGoalLookup,
+  getChartOptions,
+  getLastDate,
+  type ReportScope,
+  type SectionResult,
+} from './scope';
+
+export interface FigureOptions extends Pick<
+  DailyChartOptions,
+  'style' | 'aggregation' | 'trend'
+> {
+  stats?: readonly StatId[];
+  extraStats?: readonly (ReportStat | undefined)[];
+  extraLegend?: readonly LegendItem[];
+  /** Small print that says what the figure is. */
+  note?: string;
+}
+
+/** A longer range rarely has history before it, so its missing usual range goes unexplained. */
+const MAX_EXPLAINED_RANGE_DAYS = 31;
+const SELF_NAMING_MEASURES = ['steps', 'floors', 'drinks'];
+
+const t = textOf('reports');
+
+export function createNoteBlocks(text: string | undefined): ReportBlock[] {
+  return text === undefined ? [] : [{kind: 'note', text}];
+}
+
+function createLegend(
+  {measure, tone}: DailyFigure,
+  usual: ValueRange | undefined,
+  target: number | undefined,
+  {format}: ReportScope,
+): LegendItem[] {
+  const usualItem: LegendItem | undefined = usual && {
+    label: t('legend.usual', {range: formatValueRange(usual, measure, format)}),
+    color: tone,
+    opacity: 0.25,
+    role: 'usualRange',
+  };
+  const goalItem: LegendItem = {
+    label: t('legend.goal', {amount: format.amount(measure, target)}),
+    color: 'ink',
+    dashed: true,
+  };
+  return [usualItem, target ? goalItem : undefined].filter(isDefined);
+}
+
+function explainUsualRange(
+  usual: ValueRange | undefined,
+  {figure, completeDays, scope}: StatInput,
+): string | undefined {
+  if (!usual) {
+    return dayCount(scope.range) <= MAX_EXPLAINED_RANGE_DAYS
+      ? t('usual.needsDays', {count: FEWEST_USUAL_DAYS})
+      : undefined;
+  }
+  if (completeDays.length < 2) {
+    return undefined;
+  }
+  const count = completeDays.filter(
+    ({value}) =>
+      compareWithUsual(value, usual, figure.measure, scope.format) !== 'within',
+  ).length;
+  const unit = figure.kind === 'sleep' ? 'nights' : 'days';
+  return count === 0
+    ? t(`usual.allWithin.${unit}`)
+    : t(`usual.outside.${unit}`, {count, total: completeDays.length});
+}
+
+function createSummary(
+  {name, measure, isTotal, kind}: DailyFigure,
+  {figure, caption}: Headline,
+  isMean: boolean,
+): string {
+  const amount = figureText(figure);
+  const isNamed = !SELF_NAMING_MEASURES.includes(measure);
+  const subject = isNamed ? t('summary.named', {name, amount}) : amount;
+  if (kind === 'sleep') {
+    return t('summary.nightly', {subject});
+  }
+  if (!isTotal) {
+    return subject;
+  }
+  return isMean ? t('summary.daily', {subject}) : `${subject} ${caption}`;
+}
+
+/** A headline, chart and stats of one daily figure. Undefined if the range has no record of it. */
+export function createFigureSection(
+  figure: DailyFigure,
+  options: FigureOptions,
+  scope: ReportScope,
+): SectionResult | undefined {
+  const {id, name, measure, tone, isTotal, kind} = figure;
+  const {range, today, format} = scope;
+  const {
+    stats = [],
+    extraStats = [],
+    extraLegend = [],
+    note,
+    ...look
+  } = options;
+  const series = createSeries(figure, range);
+  const lastDate = getLastDate(series.days);
+  if (lastDate === undefined) {
+    return undefined;
+  }
+  const isSummed = options.aggregation === 'total';
+  const completeDays = listCompleteDays(figure, scope);
+  const input = {figure, days: series.days, completeDays, scope};
+  const average = mean(completeDays.map(({value}) => value));
+  const usual = isSummed ? undefined : usualRange(figure, range.from);
+  const goalOn = createGoalLookup(scope.goals, id);
+  const headline = isSummed
+    ? createTotalHeadline(figure, scope)
+    : createMeanHeadline(figure, completeDays, scope);
+  const chart = dailyChart(
+    {
+      ...getChartOptions(name, scope),
+      ...look,
+      days: series.days,
+      measure,
+      color: tone,
+      runningDay: isTotal ? today : undefined,
+      goalOn,
+      usual,
+    },
+    format,
+  );
+  const legend = createLegend(figure, usual, goalOn?.(range.to), scope);
+  return {
+    id,
+    title: name,
+    headline,
+    summary: createSummary(
+      figure,
+      headline,
+      !isSummed && average !== undefined,
+    ),
+    status:
+      usual && average !== undefined
+        ? t(`usual.${compareWithUsual(average, usual, measure, format)}`)
+        : undefined,
+    leadSentence: joinSentences(
+      explainChange(headline.change, range),
+      isSummed ? undefined : explainUsualRange(usual, input),
+    ),
+    blocks: [
+      {kind: 'chart', chart, legend: [...extraLegend, ...legend]},
+      ...createStatBlocks([
+        ...extraStats,
+        ...stats.map(stat => STATS[stat](input)),
+      ]),
+      ...createNoteBlocks(note),
+    ],
+    readings: {kind, date: lastDate},
+    series: [series],
+  };
+}

@@ -1,0 +1,167 @@
+import {textOf} from '../../i18n';
+import type {DayMap} from '../../models/days';
+import type {ReportBlock, ReportStat} from '../../models/report';
+import type {LocalDate} from '../../models/time';
+import {yearOf} from '../calendar/dates';
+import {dayCount, includesDate} from '../calendar/ranges';
+import {isDefined, maxBy} from '../collections';
+import {NO_VALUE, type Figure} from '../format/numbers';
+import type {DayValue} from '../health/series';
+import {sum} from '../stats';
+import type {DailyFigure} from './dailyFigure';
+import {createGoalLookup, getLastDate, type ReportScope} from './scope';
+
+export interface StatInput {
+  figure: DailyFigure;
+  /** The figure's days in the report's range. Never empty. */
+  days: DayMap;
+  completeDays: readonly DayValue[];
+  scope: ReportScope;
+}
+
+/** Returns undefined when the stat would add nothing to the headline. */
+export type StatBuilder = (input: StatInput) => ReportStat | undefined;
+
+const MAX_YEARLESS_RANGE_DAYS = 200;
+const MIN_WEEKLY_RATE_DAYS = 14;
+
+const t = textOf('reports');
+
+/** A day of the report's range, with its year only where the range leaves that unclear. */
+export function formatRangeDate(
+  date: LocalDate,
+  {range, format}: ReportScope,
+): string {
+  const needsYear =
+    dayCount(range) > MAX_YEARLESS_RANGE_DAYS &&
+    yearOf(range.from) !== yearOf(range.to);
+  return format.date(date, needsYear ? 'withYear' : 'withWeekday');
+}
+
+/** `3 of 7`. */
+export function createRatioFigure(
+  count: number,
+  total: number,
+  {format}: ReportScope,
+): Figure {
+  return {
+    value: format.number(count),
+    unit: t('stat.of', {total: format.number(total)}),
+  };
+}
+
+export function createMissingStat(label: string, note: string): ReportStat {
+  return {label, note, figure: {value: NO_VALUE, unit: ''}};
+}
+
+/** A `stats` block of the defined `stats`, or no block. */
+export function createStatBlocks(
+  stats: readonly (ReportStat | undefined)[],
+): ReportBlock[] {
+  const defined = stats.filter(isDefined);
+  return defined.length > 0 ? [{kind: 'stats', stats: defined}] : [];
+}
+
+function createDayStat(
+  label: string,
+  day: DayValue | undefined,
+  {figure, scope}: StatInput,
+): ReportStat | undefined {
+  return (
+    day && {
+      label,
+      figure: scope.format.figure(figure.measure, day.value),
+      note: formatRangeDate(day.date, scope),
+    }
+  );
+}
+
+function createExtremeStat(
+  edge: 'min' | 'max',
+  input: StatInput,
+): ReportStat | undefined {
+  const sign = edge === 'max' ? 1 : -1;
+  const day = maxBy(input.completeDays, ({value}) => sign * value);
+  return input.completeDays.length < 2
+    ? undefined
+    : createDayStat(t(`stat.${edge}`), day, input);
+}
+
+function createExtremeReadingStat(
+  edge: 'min' | 'max',
+  input: StatInput,
+): ReportStat | undefined {
+  const completeDays = [...input.days].map(([date, day]) => ({
+    date,
+    value: day[edge] ?? day.value,
+  }));
+  return createExtremeStat(edge, {...input, completeDays});
+}
+
+export const STATS = {
+  lowestDay: input => createExtremeStat('min', input),
+  highestDay: input => createExtremeStat('max', input),
+  lowestReading: input => createExtremeReadingStat('min', input),
+  highestReading: input => createExtremeReadingStat('max', input),
+  latest(input) {
+    const date = getLastDate(input.days) ?? input.scope.range.to;
+    const day = input.days.size > 1 ? input.days.get(date) : undefined;
+    return createDayStat(t('stat.latest'), day && {date, ...day}, input);
+  },
+  total: ({figure, days, scope}) => ({
+    label: t('stat.total'),
+    figure: scope.format.figure(
+      figure.measure,
+      sum([...days.values()].map(({value}) => value)),
+    ),
+    note: textOf('common')('count.day', {count: days.size}),
+  }),
+  daysWithAny: ({days, scope}) => ({
+    label: t('stat.daysWithAny'),
+    figure: createRatioFigure(
+      [...days.values()].filter(({value}) => value > 0).length,
+      dayCount(scope.range),
+      scope,
+    ),
+  }),
+  /** Per 7 days, from the figure's first record or the start of the range, whichever is later. */
+  weeklyRate({figure, days, scope}) {
+    const [firstDate] = figure.days.keys();
+    const coveredDays = Math.min(
+      dayCount(scope.range),
+      dayCount({from: firstDate, to: scope.range.to}),
+    );
+    const total = sum([...days.values()].map(({value}) => value));
+    return coveredDays < MIN_WEEKLY_RATE_DAYS
+      ? undefined
+      : {
+          label: t('stat.weeklyRate'),
+          figure: scope.format.figure(
+            figure.measure,
+            (7 * total) / coveredDays,
+          ),
+        };
+  },
+  /** Of the complete days that had a goal and no break. */
+  goalMet({figure, completeDays, scope}) {
+    const getTarget = createGoalLookup(scope.goals, figure.id);
+    const outcomes = (getTarget ? completeDays : []).flatMap(
+      ({date, value}) => {
+        const target = getTarget?.(date);
+        return target === undefined ||
+          scope.breaks.some(pause => includesDate(pause, date))
+          ? []
+          : [value >= target];
+      },
+    );
+    const metCount = outcomes.filter(Boolean).length;
+    return outcomes.length === 0
+      ? undefined
+      : {
+          label: t('stat.goalMet'),
+          figure: createRatioFigure(metCount, outcomes.length, scope),
+        };
+  },
+} satisfies Record<string, StatBuilder>;
+
+export type StatId = keyof typeof STATS;

@@ -1,0 +1,90 @@
+import {textOf} from '../../i18n';
+import type {Change, Headline} from '../../models/report';
+import {daysBetween} from '../calendar/dates';
+import {dayCount} from '../calendar/ranges';
+import {averageIn, latestOf, type DayValue} from '../health/series';
+import {mean, sum} from '../stats';
+import {describeChange, formatRangeLength, isComparable} from './comparison';
+import type {DailyFigure} from './dailyFigure';
+import {getPreviousRange} from './periods';
+import {selectDays, type ReportScope} from './scope';
+
+/** Records must begin within this share of the previous period for its total to be compared. */
+const MAX_UNCOVERED_SHARE = 0.1;
+
+const t = textOf('reports');
+
+function getCaptionKey({
+  kind,
+  isTotal,
+}: DailyFigure): 'nights' | 'totals' | 'days' {
+  if (kind === 'sleep') {
+    return 'nights';
+  }
+  return isTotal ? 'totals' : 'days';
+}
+
+/** The mean of `completeDays` or, with none, the last day that has a value. */
+export function createMeanHeadline(
+  figure: DailyFigure,
+  completeDays: readonly DayValue[],
+  {range, today, format}: ReportScope,
+): Headline {
+  const {measure, isTotal} = figure;
+  const count = completeDays.length;
+  const average = mean(completeDays.map(({value}) => value));
+  const previous = averageIn(figure, getPreviousRange(range));
+  const change =
+    average !== undefined && previous && isComparable(count, previous.dayCount)
+      ? describeChange(average - previous.value, measure, format)
+      : undefined;
+  if (count > 1) {
+    const caption = t(`caption.${getCaptionKey(figure)}`, {count});
+    return {figure: format.figure(measure, average), caption, change};
+  }
+  const day =
+    completeDays.at(0) ??
+    latestOf({...figure, days: selectDays(figure.days, range)});
+  const date = day?.date ?? range.to;
+  return {
+    figure: format.figure(measure, day?.value),
+    caption:
+      isTotal && date === today
+        ? t('caption.soFar')
+        : t('caption.on', {date: format.date(date, 'withWeekday')}),
+    change,
+  };
+}
+
+function sumRange({days}: DailyFigure, range: ReportScope['range']): number {
+  return sum([...selectDays(days, range).values()].map(({value}) => value));
+}
+
+function compareTotals(
+  figure: DailyFigure,
+  {range, format}: ReportScope,
+): Change | undefined {
+  const previous = getPreviousRange(range);
+  const [firstDate] = figure.days.keys();
+  const isCovered =
+    daysBetween(previous.from, firstDate) <=
+      dayCount(previous) * MAX_UNCOVERED_SHARE &&
+    ![...figure.unreadable].some(date => date >= previous.from);
+  const difference = sumRange(figure, range) - sumRange(figure, previous);
+  return isCovered
+    ? describeChange(difference, figure.measure, format)
+    : undefined;
+}
+
+/** The sum over the range, today included. */
+export function createTotalHeadline(
+  figure: DailyFigure,
+  scope: ReportScope,
+): Headline {
+  const {range, format} = scope;
+  return {
+    figure: format.figure(figure.measure, sumRange(figure, range)),
+    caption: t('caption.sum', {period: formatRangeLength(range)}),
+    change: compareTotals(figure, scope),
+  };
+}

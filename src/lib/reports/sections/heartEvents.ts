@@ -1,0 +1,34 @@
+import {textOf} from '../../../i18n';
+import {sum} from '../../stats';
+import {createSeries, type DailyFigure} from '../dailyFigure';
+import {formatRangeDate} from '../figureStats';
+import {getLastDate, type ReportScope, type SectionResult} from '../scope';
+
+const t = textOf('reports');
+
+/** The notifications that the user's watch recorded, by type. */
+export function createHeartEventsSection(
+  figures: readonly DailyFigure[],
+  scope: ReportScope,
+): SectionResult | undefined {
+  const series = figures.map(figure => createSeries(figure, scope.range));
+  const rows = series.flatMap(({name, days}) => {
+    const lastDate = getLastDate(days);
+    const count = sum([...days.values()].map(({value}) => value));
+    return lastDate
+      ? [[name, scope.format.number(count), formatRangeDate(lastDate, scope)]]
+      : [];
+  });
+  const columns = [t('column.type'), t('column.count'), t('stat.latest')];
+  return rows.length === 0
+    ? undefined
+    : {
+        id: 'events',
+        title: t('heart.events'),
+        blocks: [
+          {kind: 'table', columns, rows},
+          {kind: 'note', text: t('heart.eventsNote')},
+        ],
+        series,
+      };
+}
