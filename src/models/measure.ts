@@ -36,6 +36,7 @@ export const BASE_UNITS = {
   stepRate: '/min',
   pedalRate: 'rpm',
   index: 'index',
+  score: 'score',
   code: 'code',
 } as const;
 

@@ -84,6 +84,7 @@ const FAMILIES: Record<Measure, Family> = {
   count: only('none'),
   code: only('none'),
   index: only('none', 1),
+  score: only('none'),
   steps: only('steps'),
   floors: only('floors'),
   drinks: only('drinks', 1),
