@@ -1,8 +1,31 @@
+import {buildDocumentFile} from '../data/export/documentExport';
 import {
   buildImageFile,
   type ImageExportInput,
 } from '../data/export/imageExport';
+import {loadReportOrder} from '../data/focus/reportOrder';
+import {isPremium} from '../data/premium/premium';
+import type {ExportInput} from '../models/export';
+import type {ReportId} from '../models/report';
+import type {DocumentExportOptions} from '../models/reportExport';
 import {useExportJob, type ExportControl} from './exportJob';
+import {useCoreQuery, type Load} from './useCoreQuery';
+
+export function useExportSetup(): Load<{
+  isPremium: boolean;
+  reportOrder: ReportId[];
+}> {
+  return useCoreQuery(['exportSetup'], async core => ({
+    isPremium: await isPremium(core),
+    reportOrder: await loadReportOrder(core),
+  }));
+}
+
+export function useDocumentExport(): ExportControl<
+  ExportInput & DocumentExportOptions
+> {
+  return useExportJob<ExportInput & DocumentExportOptions>(buildDocumentFile);
+}
 
 export function useImageExport(): ExportControl<ImageExportInput> {
   return useExportJob(buildImageFile);

@@ -32,6 +32,10 @@ export type DocumentBlock =
   | {kind: 'heading'; text: string; aside?: string}
   | {kind: 'paragraph'; text: string; muted?: boolean}
   | {kind: 'figures'; items: DocumentFigure[]; keepWithNext?: boolean}
+  /** One figure with its label beside it. Stays with the next block. */
+  | {kind: 'headline'; figure: DocumentFigure; aside?: string}
+  /** Labelled horizontal bars; `share` is a bar's length, from 0 to 1. */
+  | {kind: 'bars'; rows: (LegendItem & {share: number; text: string})[]}
   | {
       kind: 'chart';
       chart: ChartModel;

@@ -1,8 +1,10 @@
+import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useToday} from '../../contexts/CoreContext';
+import {useFormat, useToday} from '../../contexts/CoreContext';
+import {useAboutYou} from '../../hooks/focus';
 import {
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
@@ -18,6 +20,32 @@ const INITIAL_PICKER_DATE = '1985-01-01';
 interface Props {
   value: PersonDetails;
   onChange(value: PersonDetails): void;
+}
+
+/** Clears the birth date, or fills in the one that the app already knows. */
+function BirthDateShortcut({value, onChange}: Props): ReactElement | null {
+  const {t} = useTranslation('documents');
+  const format = useFormat();
+  const knownDate = useAboutYou().data?.birthDate;
+  if (!value.birthDate && !knownDate) {
+    return null;
+  }
+  const birthDate = value.birthDate ? undefined : knownDate;
+  return (
+    <View className="-mb-1.5 items-start">
+      <Chip
+        icon={birthDate ? Plus : X}
+        label={
+          birthDate
+            ? t('person.useBirthDate', {
+                date: format.date(birthDate, 'withYear'),
+              })
+            : t('person.removeBirthDate')
+        }
+        onPress={() => onChange({...value, birthDate})}
+      />
+    </View>
+  );
 }
 
 /** The optional name, birth date and note of a document. Place it inside a `Card`. */
@@ -45,15 +73,7 @@ export function PersonFields({value, onChange}: Props): ReactElement {
           max={today}
           onChange={birthDate => onChange({...value, birthDate})}
         />
-        {value.birthDate !== undefined && (
-          <View className="-mb-1.5 items-start">
-            <Chip
-              icon={X}
-              label={t('person.removeBirthDate')}
-              onPress={() => onChange({...value, birthDate: undefined})}
-            />
-          </View>
-        )}
+        <BirthDateShortcut value={value} onChange={onChange} />
       </View>
       <TextField
         multiline

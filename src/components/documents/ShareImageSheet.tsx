@@ -2,13 +2,18 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../contexts/CoreContext';
 import type {ImageExportInput} from '../../data/export/imageExport';
+import {useIsSignedIn} from '../../hooks/account';
 import {useImageExport} from '../../hooks/documents';
+import type {ImageContent} from '../../models/export';
 import type {DateRange} from '../../models/time';
+import {KeepImageButton} from '../KeepImageButton';
 import {Sheet} from '../Sheet';
 import {ExportActions} from './ExportActions';
 import {SvgPreview} from './SvgPreview';
 
-interface Props extends Pick<ImageExportInput, 'subject' | 'image'> {
+interface Props {
+  subject: 'chart' | 'goal';
+  image: ImageContent;
   title: string;
   range: DateRange;
   onClose(): void;
@@ -26,8 +31,9 @@ export function ShareImageSheet({
 }: Props): ReactElement {
   const {t} = useTranslation('documents');
   const control = useImageExport();
+  const isSignedIn = useIsSignedIn();
   const name = `${title}, ${useFormat().range(range, 'withYear')}`;
-  const input: ImageExportInput = {kind: 'image', subject, name, image};
+  const input: ImageExportInput = {kind: 'image', name, image};
   return (
     <Sheet
       title={t(`image.title.${subject}`)}
@@ -45,6 +51,9 @@ export function ShareImageSheet({
         label={t('image.preview', {name})}
         maxHeight={340}
       />
+      {isSignedIn && (
+        <KeepImageButton kind={subject} title={name} image={image} />
+      )}
     </Sheet>
   );
 }

@@ -3,7 +3,6 @@ import type {Core} from '../core';
 
 export interface ImageExportInput {
   kind: 'image';
-  subject: 'chart' | 'goal';
   /** The image's title and period. */
   name: string;
   image: ImageContent;

@@ -44,18 +44,26 @@ export function drawText(
   return `<text x="${roundPixel(x)}" y="${roundPixel(y)}" ${formatFontAttributes(style)}${alignment}>${escapeXml(text)}</text>`;
 }
 
+type UnlabelledFigure = Omit<DocumentFigure, 'label'>;
+
+const getUnitSuffix = ({unit}: UnlabelledFigure): string =>
+  unit ? ` ${unit}` : '';
+
+export function measureFigure(figure: UnlabelledFigure, size: number): number {
+  return (
+    measureText(figure.value, {size, weight: 'semibold'}) +
+    measureText(getUnitSuffix(figure), {size: size * UNIT_SIZE_RATIO})
+  );
+}
+
 /** Draws a value followed by its smaller unit, scaled down if wider than `maxWidth`. */
 export function drawFigure(
-  {value, unit}: Omit<DocumentFigure, 'label'>,
+  figure: UnlabelledFigure,
   {x, y}: Point,
   size: number,
   maxWidth: number,
 ): string {
-  const suffix = unit ? ` ${unit}` : '';
-  const width =
-    measureText(value, {size, weight: 'semibold'}) +
-    measureText(suffix, {size: size * UNIT_SIZE_RATIO});
-  const fittedSize = size * Math.min(1, maxWidth / width);
+  const fittedSize = size * Math.min(1, maxWidth / measureFigure(figure, size));
   const valueFont = formatFontAttributes({
     size: fittedSize,
     weight: 'semibold',
@@ -65,7 +73,7 @@ export function drawFigure(
     weight: 'regular',
     color: 'muted',
   });
-  return `<text x="${roundPixel(x)}" y="${roundPixel(y)}" ${valueFont}>${escapeXml(value)}<tspan ${unitFont}>${escapeXml(suffix)}</tspan></text>`;
+  return `<text x="${roundPixel(x)}" y="${roundPixel(y)}" ${valueFont}>${escapeXml(figure.value)}<tspan ${unitFont}>${escapeXml(getUnitSuffix(figure))}</tspan></text>`;
 }
 
 export function drawRectangle(
@@ -116,6 +124,20 @@ export function drawChart(chart: ChartModel, size: Size): string {
   return sceneToSvg(chartScene(chart, size), colors);
 }
 
+function drawSwatch(
+  {color, opacity, dashed}: LegendItem,
+  {x, y}: Point,
+): string {
+  const boxes = dashed
+    ? [0, 8].map(offset => ({x: x + offset, y: y + 9, width: 6, height: 2}))
+    : [{x: x + 2, y: y + 5, width: 10, height: 10}];
+  return boxes
+    .map(box =>
+      drawRectangle(box, colors[color], {radius: box.height / 2, opacity}),
+    )
+    .join('');
+}
+
 /** Lays `items` out in rows that wrap at `width`. */
 export function layoutLegend(
   items: readonly LegendItem[],
@@ -124,17 +146,15 @@ export function layoutLegend(
   let markup = '';
   let x = 0;
   let y = 0;
-  for (const {label, color, opacity} of items) {
-    const itemWidth = 15 + measureText(label, LEGEND_STYLE);
+  for (const item of items) {
+    const itemWidth = 19 + measureText(item.label, LEGEND_STYLE);
     if (x > 0 && x + itemWidth > width) {
       x = 0;
       y += LEGEND_ROW_HEIGHT;
     }
     markup +=
-      drawRectangle({x, y: y + 5, width: 10, height: 10}, colors[color], {
-        radius: 5,
-        opacity,
-      }) + drawText(label, {x: x + 15, y: y + 14}, LEGEND_STYLE);
+      drawSwatch(item, {x, y}) +
+      drawText(item.label, {x: x + 19, y: y + 14}, LEGEND_STYLE);
     x += itemWidth + 16;
   }
   return {markup, height: items.length === 0 ? 0 : y + LEGEND_ROW_HEIGHT};

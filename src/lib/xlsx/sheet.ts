@@ -28,7 +28,3 @@ const UNIX_EPOCH_SERIAL = 25_569;
 export function toDateSerial(date: LocalDate, clockMinute = 0): number {
   return UNIX_EPOCH_SERIAL + dayNumber(date) + clockMinute / DAY_MIN;
 }
-
-export function isEmptyCell(cell: Cell): cell is undefined | '' {
-  return cell === undefined || cell === '';
-}

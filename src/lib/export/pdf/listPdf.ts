@@ -1,0 +1,38 @@
+import {textOf} from '../../../i18n';
+import type {DocumentBlock} from '../../../models/document';
+import type {PdfContent} from '../../../models/export';
+import type {ExportMetadata} from '../../../models/reportExport';
+import {layoutDocument} from '../../documents/layout';
+import type {Formatter} from '../../format/formatter';
+import type {ExportList} from '../lists';
+import {describeCreation} from '../provenance';
+import {buildNoteBlocks} from './reportBlocks';
+import {getPageSetup} from './reportsPdf';
+import {buildRecordBlocks} from './tables';
+
+const t = textOf('documents');
+
+export function buildListPdf(
+  {title, period, emptyText, limitations, overviewBlocks, table}: ExportList,
+  metadata: ExportMetadata,
+  format: Formatter,
+): PdfContent {
+  const blocks: DocumentBlock[] = [
+    {
+      kind: 'title',
+      text: title,
+      subtitle: table.rows.length === 0 ? emptyText : undefined,
+    },
+    ...limitations.map((text): DocumentBlock => ({kind: 'paragraph', text})),
+    ...buildNoteBlocks(metadata.person.note),
+    ...overviewBlocks,
+    ...buildRecordBlocks(table, 'withYear', format),
+    {kind: 'heading', text: t('about.file')},
+    {kind: 'facts', items: describeCreation(metadata, format)},
+  ];
+  return layoutDocument({
+    title,
+    ...getPageSetup(metadata, format),
+    sections: [{title, period, blocks}],
+  });
+}

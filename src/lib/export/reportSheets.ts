@@ -1,0 +1,162 @@
+import {textOf} from '../../i18n';
+import type {ReportSeries} from '../../models/report';
+import type {ExportedReport, ExportMetadata} from '../../models/reportExport';
+import type {LocalDate} from '../../models/time';
+import type {Formatter} from '../format/formatter';
+import type {Cell, Sheet, SheetColumn} from '../xlsx/sheet';
+import {
+  describeEmptyReport,
+  describeLimitations,
+  describeSources,
+  type Fact,
+} from './provenance';
+import {getRecordedDates, summariseSeries} from './seriesSummary';
+import {
+  buildAboutSheet,
+  buildRecordSheet,
+  compactSheet,
+  createConverter,
+  createNumberCell,
+  createNumberColumn,
+} from './sheets';
+
+interface DailyColumn extends SheetColumn {
+  getCell(date: LocalDate): Cell;
+}
+
+const INTEGER_FORMAT = '#,##0';
+
+const t = textOf('documents');
+
+/** A series whose days hold several readings also gets a lowest and a highest column. */
+function buildSeriesColumns(
+  {name, measure, days}: ReportSeries,
+  format: Formatter,
+): DailyColumn[] {
+  const converter = createConverter(measure, format);
+  const hasSpread = [...days.values()].some(({min, max}) => min !== max);
+  const fields = hasSpread
+    ? (['value', 'min', 'max'] as const)
+    : (['value'] as const);
+  return fields.map(field => ({
+    ...createNumberColumn(
+      field === 'value' ? name : t(`column.series.${field}`, {name}),
+      converter,
+    ),
+    getCell(date) {
+      const value = days.get(date)?.[field];
+      return value === undefined ? undefined : converter.convert(value);
+    },
+  }));
+}
+
+function buildDailySheet(
+  {title, series, range, tags}: ExportedReport,
+  format: Formatter,
+): Sheet {
+  const dates = createConverter('date', format);
+  const columns: DailyColumn[] = [
+    {...createNumberColumn(t('column.date'), dates), getCell: dates.convert},
+    ...series.flatMap(each => buildSeriesColumns(each, format)),
+    {header: t('column.tags'), getCell: date => tags.get(date)},
+  ];
+  return {
+    name: title,
+    columns,
+    rows: getRecordedDates(series, range).map(date =>
+      columns.map(({getCell}) => getCell(date)),
+    ),
+  };
+}
+
+/** The first sheet has the report's title: its days or, if it has no series, its first records. */
+function buildSheetsOfReport(
+  report: ExportedReport,
+  format: Formatter,
+): Sheet[] {
+  const recordSheets = report.records.map(table =>
+    buildRecordSheet(table, format),
+  );
+  const [first, ...rest] =
+    report.series.length === 0 && recordSheets.length > 0
+      ? recordSheets
+      : [buildDailySheet(report, format), ...recordSheets];
+  return [{...first, name: report.title}, ...rest].map(sheet =>
+    compactSheet(sheet, describeEmptyReport(report, format)),
+  );
+}
+
+function buildSummaryRows(
+  report: ExportedReport,
+  today: LocalDate,
+  format: Formatter,
+): Cell[][] {
+  const {title, series, range} = report;
+  const rows = series.flatMap(each => {
+    const summary = summariseSeries(each, range, today);
+    if (!summary) {
+      return [];
+    }
+    const converter = createConverter(each.measure, format);
+    const values = [summary.average, summary.min, summary.max].map(value =>
+      createNumberCell(value, converter),
+    );
+    return [
+      [
+        title,
+        createNumberColumn(each.name, converter).header,
+        ...values,
+        summary.dayCount,
+      ],
+    ];
+  });
+  return rows.length > 0 ? rows : [[title, report.summary]];
+}
+
+function describeReport(report: ExportedReport, format: Formatter): Fact[] {
+  const {title, states, range} = report;
+  return [
+    ...describeSources(report).map(({label, value}) => ({
+      label: `${title}: ${label.toLowerCase()}`,
+      value,
+    })),
+    ...describeLimitations(states, range, format).map(value => ({
+      label: title,
+      value,
+    })),
+  ];
+}
+
+export function buildReportSheets(
+  reports: readonly ExportedReport[],
+  metadata: ExportMetadata,
+  format: Formatter,
+): Sheet[] {
+  const today = format.calendar.dateOf(metadata.createdAt);
+  const summary: Sheet = {
+    name: t('report.summary'),
+    columns: [
+      {header: t('column.report')},
+      {header: t('column.measure')},
+      ...(['average', 'lowest', 'highest', 'days'] as const).map(id => ({
+        header: t(`column.${id}`),
+        numberFormat: INTEGER_FORMAT,
+      })),
+    ],
+    rows: reports.flatMap(report => buildSummaryRows(report, today, format)),
+  };
+  const areSourcesSampled = reports.some(report => report.areSourcesSampled);
+  const facts = [
+    ...reports.flatMap(report => describeReport(report, format)),
+    {
+      label: t('about.sourcesLabel'),
+      value: areSourcesSampled ? t('about.sampledSources') : '',
+    },
+    {label: t('about.averagesLabel'), value: t('about.averages')},
+  ];
+  return [
+    compactSheet(summary, t('report.empty')),
+    ...reports.flatMap(report => buildSheetsOfReport(report, format)),
+    buildAboutSheet(metadata, facts, format),
+  ];
+}
