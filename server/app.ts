@@ -84,11 +84,15 @@ export async function createApp(
   api.setNotFoundHandler(() => {
     throw new HttpError('notFound', 'No such route');
   });
-  api.addHook('onRequest', (_request, reply, done) => {
+  api.addHook('onSend', (_request, reply, _payload, done) => {
     reply.headers({
       'cache-control': 'no-store',
       'x-content-type-options': 'nosniff',
     });
+    // A connection kept alive after its last response would delay shutdown.
+    if (!api.server.listening) {
+      reply.header('connection', 'close');
+    }
     done();
   });
   api.addHook('onResponse', (request, reply, done) => {
