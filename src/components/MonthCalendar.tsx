@@ -38,6 +38,8 @@ interface Props {
   onMonthChange(month: LocalDate): void;
   first?: LocalDate;
   last?: LocalDate;
+  /** Fills the first and last week with days of the neighbouring months. */
+  showsAdjacentDays?: boolean;
   drawDay: DrawDay;
 }
 
@@ -46,6 +48,7 @@ export function MonthCalendar({
   onMonthChange,
   first,
   last,
+  showsAdjacentDays = false,
   drawDay,
 }: Props): ReactElement {
   const {t} = useTranslation();
@@ -89,7 +92,7 @@ export function MonthCalendar({
           key={shown}
           current={shown}
           firstDay={weekStart}
-          hideExtraDays
+          hideExtraDays={!showsAdjacentDays}
           customHeader={NoHeader}
           dayComponent={Day}
           theme={THEME}

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -37,6 +38,8 @@ interface Props {
 export function Sheet({title, onClose, footer, children}: Props): ReactElement {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
+  // A modal is drawn above every screen, so it hides while its own screen is covered.
+  const isFocused = useIsFocused();
   const reducedMotion = useReducedMotion();
   const [translateY] = useState(
     () => new Animated.Value(reducedMotion ? 0 : RISE),
@@ -52,6 +55,7 @@ export function Sheet({title, onClose, footer, children}: Props): ReactElement {
 
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

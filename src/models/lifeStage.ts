@@ -26,6 +26,8 @@ const intervalSchema = z.object({
   start: localDateSchema,
   /** Exclusive: the first date on which the interval no longer applies. */
   end: localDateSchema.optional(),
+  /** The end that the store reported when this record was made from its sample. */
+  storeEnd: localDateSchema.optional(),
   /** Suppresses an interval that another app wrote, which Daykeel cannot delete. */
   isHidden: z.boolean().optional(),
 });

@@ -1,7 +1,9 @@
 import {z} from 'zod';
+import {addDays} from '../../lib/calendar/dates';
 import {
   computeCycles,
   getCycleDay,
+  MAX_CYCLE_DAYS,
   type CycleInput,
 } from '../../lib/cycle/cycles';
 import {
@@ -12,10 +14,10 @@ import {
 import {predictPeriod} from '../../lib/cycle/prediction';
 import type {Cycle, Prediction} from '../../models/cycle';
 import type {ReadState} from '../../models/days';
-import {localDateSchema} from '../../models/time';
+import {localDateSchema, type LocalDate} from '../../models/time';
 import type {Core} from '../core';
 import type {Collection} from '../storage/collection';
-import {loadFullHistory} from './history';
+import {loadHistory} from './history';
 import {loadStageIntervals} from './lifeStage';
 
 const startMarkSchema = z.object({date: localDateSchema, isStart: z.boolean()});
@@ -29,7 +31,7 @@ export const PERIOD_START_MARKS: Collection<z.infer<typeof startMarkSchema>> = {
 };
 
 export interface CycleOverview extends CycleInput {
-  /** The whole history, oldest first. */
+  /** Oldest first. */
   cycles: Cycle[];
   /** Today's, counted from 1. */
   cycleDay?: number;
@@ -38,10 +40,14 @@ export interface CycleOverview extends CycleInput {
   readState: ReadState;
 }
 
-export async function loadCycle(core: Core): Promise<CycleOverview> {
+/** Reads flow from `from` to today, or the whole history if `from` is `undefined`. */
+export async function loadCycleSince(
+  core: Core,
+  from: LocalDate | undefined,
+): Promise<CycleOverview> {
   const [flow, periodRecords, marks, intervals, readState] = await Promise.all([
-    loadFullHistory(core, FLOW_DAYS),
-    loadFullHistory(core, PERIOD_RECORD_DAYS),
+    loadHistory(core, FLOW_DAYS, from),
+    loadHistory(core, PERIOD_RECORD_DAYS, from),
     core.records.list(PERIOD_START_MARKS),
     loadStageIntervals(core),
     core.health.stateOf('menstrualFlow'),
@@ -60,4 +66,16 @@ export async function loadCycle(core: Core): Promise<CycleOverview> {
     prediction: predictPeriod(cycles, intervals, today),
     readState: {...readState, fault: flow.fault},
   };
+}
+
+export function loadCycle(core: Core): Promise<CycleOverview> {
+  return loadCycleSince(core, undefined);
+}
+
+/** Enough history to classify `date`, so that the cost of an edit does not grow with the store. */
+export function loadCycleAround(
+  core: Core,
+  date: LocalDate,
+): Promise<CycleOverview> {
+  return loadCycleSince(core, addDays(date, -2 * MAX_CYCLE_DAYS));
 }

@@ -1,3 +1,4 @@
+import {addDays} from '../../lib/calendar/dates';
 import {datesIn, oneDay} from '../../lib/calendar/ranges';
 import {byStart} from '../../lib/calendar/spans';
 import {
@@ -21,11 +22,13 @@ import type {DateRange, LocalDate} from '../../models/time';
 import type {Core} from '../core';
 import {loadHelpContext} from '../menopause/menopause';
 import {createQueue} from '../tasks';
-import {loadCycle, type CycleOverview} from './cycle';
+import {loadCycleAround, type CycleOverview} from './cycle';
 import type {EntryChange, Undo} from './entryChanges';
 import {applyFlowChanges} from './periodStarts';
 
 const NOON_MINUTE = 12 * 60;
+/** A test can stay positive for weeks after a pregnancy ends, so it prompts nothing in this time. */
+const RESIDUAL_POSITIVE_DAYS = 42;
 
 export interface CycleDayForm {
   date: LocalDate;
@@ -60,7 +63,7 @@ export async function loadCycleDay(
 ): Promise<CycleDay> {
   const span = core.calendar.spanOf(oneDay(date));
   const [cycle, reads] = await Promise.all([
-    loadCycle(core),
+    loadCycleAround(core, date),
     Promise.all(
       [...DAY_FORM_METRICS, 'menstrualPeriod' as const].map(metric =>
         core.health.samples(metric, span),
@@ -172,7 +175,7 @@ export function saveCycleDay(
         changedMetrics.includes('pregnancyTest') &&
         form.values.pregnancyTest === PREGNANCY_RESULT.positive &&
         canStartPregnancy(day.cycle.intervals, {
-          from: form.date,
+          from: addDays(form.date, -RESIDUAL_POSITIVE_DAYS),
           to: core.today(),
         }),
     };
@@ -182,7 +185,7 @@ export function saveCycleDay(
 /** Logs unspecified flow on each date of `range` that has none, with a period starting on the first. */
 export function savePastPeriod(core: Core, range: DateRange): Promise<Undo> {
   return enqueueSave(async () => {
-    const {flowDays} = await loadCycle(core);
+    const {flowDays} = await loadCycleAround(core, range.from);
     const {samples} = await core.health.samples(
       'menstrualFlow',
       core.calendar.spanOf(range),

@@ -1,13 +1,17 @@
 import type {DayReducer} from '../../lib/health/dayReducer';
 import type {DaySeries} from '../../models/days';
+import type {LocalDate} from '../../models/time';
 import type {Core} from '../core';
 
-/** Every cached day of the reducer's metric up to today. Only for sparse metrics. */
-export async function loadFullHistory<T>(
+/** The cached days from `from` to today. Without `from` it reads all, so the metric must be sparse. */
+export async function loadHistory<T>(
   core: Core,
   reducer: DayReducer<T>,
+  from?: LocalDate,
 ): Promise<DaySeries<T>> {
   const today = core.today();
-  const from = (await core.health.firstDate([reducer.metric])) ?? today;
-  return core.health.reduce(reducer, {from, to: today});
+  return core.health.reduce(reducer, {
+    from: from ?? (await core.health.firstDate([reducer.metric])) ?? today,
+    to: today,
+  });
 }

@@ -13,7 +13,7 @@ import {
 import type {LocalDate} from '../../models/time';
 import type {Core} from '../core';
 import type {Collection} from '../storage/collection';
-import {loadFullHistory} from './history';
+import {loadHistory} from './history';
 
 const HOT_FLUSH_WINDOW_DAYS = 28;
 const MIN_HOT_FLUSH_DAYS = 7;
@@ -36,9 +36,7 @@ export interface LifeStageOverview extends LifeStage {
 export async function loadStageIntervals(core: Core): Promise<StageInterval[]> {
   const [records, series] = await Promise.all([
     core.records.list(STAGE_INTERVALS),
-    Promise.all(
-      INTERVAL_REDUCERS.map(reducer => loadFullHistory(core, reducer)),
-    ),
+    Promise.all(INTERVAL_REDUCERS.map(reducer => loadHistory(core, reducer))),
   ]);
   const stored = series.flatMap(({days}) => [...days.values()].flat());
   return mergeIntervals(records, stored, core.today());

@@ -1,16 +1,19 @@
-import type {MonthEntries} from '../../lib/cycle/calendarMarks';
+import {
+  getMonthPageRange,
+  type MonthEntries,
+} from '../../lib/cycle/calendarMarks';
 import {FERTILITY_METRICS} from '../../lib/cycle/cycleDay';
 import {FLOW} from '../../models/categories';
 import type {LocalDate} from '../../models/time';
 import type {Core} from '../core';
 import {loadSymptomDays} from '../symptoms/symptoms';
 
-/** Reads only the month that contains `date`. */
+/** Reads only the calendar page that contains `date`. */
 export async function loadMonthEntries(
   core: Core,
   date: LocalDate,
 ): Promise<MonthEntries> {
-  const month = core.calendar.periodOf(date, 'month');
+  const month = getMonthPageRange(date, core.calendar);
   const [bleeding, spotting, symptomDays, fertility] = await Promise.all([
     core.health.days('pregnancyBleeding', month),
     core.health.days('spotting', month),

@@ -4,7 +4,7 @@ import {MIN_CYCLE_DAYS} from '../../lib/cycle/cycles';
 import {groupIntoEntries} from '../../lib/log/entries';
 import type {LocalDate} from '../../models/time';
 import type {Core} from '../core';
-import {loadCycle, PERIOD_START_MARKS} from './cycle';
+import {loadCycleAround, PERIOD_START_MARKS} from './cycle';
 import {
   applyEntryChanges,
   replaceRecord,
@@ -18,7 +18,7 @@ async function saveStartMark(
   date: LocalDate,
   isStart: boolean,
 ): Promise<Undo> {
-  const cycle = await loadCycle(core);
+  const cycle = await loadCycleAround(core, date);
   const startMarks = new Map(cycle.startMarks);
   startMarks.delete(date);
   const needsMark =
@@ -42,7 +42,7 @@ async function syncCycleStartFlags(core: Core, date: LocalDate): Promise<void> {
   }
   const span = core.calendar.spanOf(widen(oneDay(date), 2 * MIN_CYCLE_DAYS));
   const [{cycles}, {samples}] = await Promise.all([
-    loadCycle(core),
+    loadCycleAround(core, date),
     core.health.samples('menstrualFlow', span),
   ]);
   const starts = new Set(cycles.map(({start}) => start));

@@ -1,11 +1,13 @@
+import {addMonths} from '../../lib/calendar/dates';
 import {getLifeStageOn} from '../../lib/cycle/lifeStage';
 import {
   isAfterMenopause,
+  MENOPAUSE_MONTHS,
   type MenopauseInput,
 } from '../../lib/menopause/menopause';
 import type {LocalDate} from '../../models/time';
 import type {Core} from '../core';
-import {loadCycle} from '../cycle/cycle';
+import {loadCycle, loadCycleSince} from '../cycle/cycle';
 import {loadAboutYou} from '../focus/aboutYou';
 
 export async function loadMenopauseInput(core: Core): Promise<MenopauseInput> {
@@ -21,7 +23,20 @@ export async function loadHelpContext(
   core: Core,
   date: LocalDate,
 ): Promise<{isPregnant: boolean; isPostMenopausal: boolean}> {
-  const input = await loadMenopauseInput(core);
+  // Of flow before `from` the rule needs only to know that there was some.
+  const from = addMonths(date, -2 * MENOPAUSE_MONTHS);
+  const [{flowDays, intervals}, {ageYears}, firstFlowDate] = await Promise.all([
+    loadCycleSince(core, from),
+    loadAboutYou(core),
+    core.health.firstDate(['menstrualFlow', 'menstrualPeriod']),
+  ]);
+  const earlierDates =
+    firstFlowDate && firstFlowDate < from ? [firstFlowDate] : [];
+  const input = {
+    flowDates: [...earlierDates, ...flowDays.keys()],
+    intervals,
+    ageYears,
+  };
   return {
     isPregnant: getLifeStageOn(input.intervals, date).stage === 'pregnancy',
     isPostMenopausal: isAfterMenopause(input, date),

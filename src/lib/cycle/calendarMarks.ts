@@ -1,5 +1,6 @@
 import type {Cycle, Prediction} from '../../models/cycle';
-import type {LocalDate} from '../../models/time';
+import type {DateRange, LocalDate} from '../../models/time';
+import type {Calendar} from '../calendar/calendar';
 import {includesDate} from '../calendar/ranges';
 import {getPeriodRange, type CycleInput} from './cycles';
 import {getLifeStageOn} from './lifeStage';
@@ -24,6 +25,18 @@ export interface MonthEntries {
 interface MarkInput extends CycleInput {
   cycles: readonly Cycle[];
   prediction: Prediction;
+}
+
+/** The whole weeks that a calendar page shows for the month of `date`. */
+export function getMonthPageRange(
+  date: LocalDate,
+  calendar: Calendar,
+): DateRange {
+  const {from, to} = calendar.periodOf(date, 'month');
+  return {
+    from: calendar.periodOf(from, 'week').from,
+    to: calendar.periodOf(to, 'week').to,
+  };
 }
 
 /** Logged data ranks above estimates. Flow outside a period is marked as bleeding. */

@@ -18,11 +18,14 @@ const SAME_START_DAYS = 28;
 
 function convertSample(sample: Sample, calendar: Calendar): StageInterval {
   const start = calendar.dateOf(sample.start);
+  const end =
+    sample.end < ONGOING_END ? calendar.dateOf(sample.end) : undefined;
   const dates = {
     // HealthKit gives an edited sample a new id, so the start date identifies it.
     id: sample.entryId ?? `${FOREIGN_ID_PREFIX}${sample.metric}/${start}`,
     start,
-    end: sample.end < ONGOING_END ? calendar.dateOf(sample.end) : undefined,
+    end,
+    storeEnd: end,
   };
   if (sample.metric === 'contraceptive') {
     const method = nameOfCode(CONTRACEPTIVE, sample.value) ?? 'unspecified';
@@ -110,7 +113,7 @@ function resolveEnd(interval: StageInterval, today: LocalDate): StageInterval {
 
 /**
  * The user's records override the store's version of the same interval, except
- * that an end in either one ends it. The result is sorted by start.
+ * that an end set later in the store ends it. The result is sorted by start.
  */
 export function mergeIntervals(
   records: readonly StageInterval[],
@@ -121,8 +124,12 @@ export function mergeIntervals(
     ...record,
     end:
       record.end ??
-      stored.find(interval => isSameInterval(record, interval) && interval.end)
-        ?.end,
+      stored.find(
+        interval =>
+          isSameInterval(record, interval) &&
+          interval.end &&
+          interval.end !== record.storeEnd,
+      )?.end,
   }));
   const storeOnly = stored.filter(
     interval => !records.some(record => isSameInterval(record, interval)),

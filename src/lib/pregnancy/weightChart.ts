@@ -1,5 +1,5 @@
 import {textOf} from '../../i18n';
-import type {ChartModel, Layer} from '../../models/chart';
+import type {Axis, ChartModel, Layer} from '../../models/chart';
 import {valueAxis} from '../charts/axes';
 import {nearest} from '../collections';
 import type {Formatter} from '../format/formatter';
@@ -13,6 +13,17 @@ import {
 const t = textOf('cycle');
 
 export const GUIDE_PAINT = {color: 'cycle', opacity: 0.18} as const;
+
+const AXIS_MARGIN_KG = 2;
+
+/** Cropped to the data, since round limits can leave half of the plot empty. */
+function createWeightAxis(weightsKg: number[], format: Formatter): Axis {
+  const min = Math.min(...weightsKg) - AXIS_MARGIN_KG;
+  const max = Math.max(...weightsKg) + AXIS_MARGIN_KG;
+  const axis = valueAxis([min, max], 'mass', format);
+  const ticks = axis.ticks.filter(({at}) => at >= min && at <= max);
+  return ticks.length >= 2 ? {min, max, ticks} : axis;
+}
 
 export function createPregnancyWeightChart(
   weight: PregnancyWeight,
@@ -43,12 +54,11 @@ export function createPregnancyWeightChart(
         label: t('pregnancy.weekNumber', {week}),
       })),
     },
-    y: valueAxis(
+    y: createWeightAxis(
       [
         ...points.map(({y}) => y),
         ...guide.flatMap(({low, high}) => [low, high]),
       ],
-      'mass',
       format,
     ),
     layers: [

@@ -4,7 +4,6 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {Badge} from '../../components/Chip';
 import {Loaded} from '../../components/Loaded';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
@@ -75,11 +74,6 @@ function DayEditor({day}: {day: CycleDay}): ReactElement {
   return (
     <Screen
       title={format.day(date, today)}
-      actions={
-        cycleDay !== undefined && (
-          <Badge label={t('summary.cycleDay', {day: cycleDay})} />
-        )
-      }
       footer={
         <Button
           label={t('common:action.save')}
@@ -88,6 +82,7 @@ function DayEditor({day}: {day: CycleDay}): ReactElement {
         />
       }>
       <BleedingCard
+        cycleDay={cycleDay}
         metric={day.bleedingMetric}
         form={form}
         onChange={changeValues}

@@ -62,6 +62,7 @@ function BleedingTile({
 }
 
 interface Props {
+  cycleDay?: number;
   metric: BleedingMetric;
   form: CycleDayForm;
   onChange(changes: DayValues): void;
@@ -69,6 +70,7 @@ interface Props {
 }
 
 export function BleedingCard({
+  cycleDay,
   metric,
   form: {values, isStart},
   onChange,
@@ -93,7 +95,9 @@ export function BleedingCard({
   }
 
   return (
-    <Card title={t('day.bleeding')}>
+    <Card
+      title={t('day.bleeding')}
+      aside={cycleDay !== undefined && t('summary.cycleDay', {day: cycleDay})}>
       <View
         role="group"
         aria-label={t('day.bleeding')}

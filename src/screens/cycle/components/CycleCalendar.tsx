@@ -14,6 +14,7 @@ import {datesIn} from '../../../lib/calendar/ranges';
 import {
   DAY_MARKS,
   getDayMark,
+  getMonthPageRange,
   type DayMark,
 } from '../../../lib/cycle/calendarMarks';
 import type {LocalDate} from '../../../models/time';
@@ -29,6 +30,7 @@ const MARK_CLASSES: Record<DayMark, string> = {
 interface DayCellProps {
   date: LocalDate;
   today: LocalDate;
+  isInMonth: boolean;
   mark?: DayMark;
   hasEntries: boolean;
   label: string;
@@ -38,6 +40,7 @@ interface DayCellProps {
 function DayCell({
   date,
   today,
+  isInMonth,
   mark,
   hasEntries,
   label,
@@ -45,6 +48,7 @@ function DayCell({
 }: DayCellProps): ReactElement {
   const isToday = date === today;
   const isFilled = mark === 'period';
+  const textColor = isInMonth || mark ? 'ink' : 'muted';
   const cellClasses = 'h-11 w-full items-center justify-center';
   const content = (
     <View
@@ -53,7 +57,7 @@ function DayCell({
         className={`h-[34px] w-[34px] items-center justify-center rounded-full ${mark ? MARK_CLASSES[mark] : 'bg-card'}`}>
         <Text
           variant={isToday || isFilled ? 'label' : 'body'}
-          color={isFilled ? 'card' : 'ink'}
+          color={isFilled ? 'card' : textColor}
           maxFontSizeMultiplier={1.3}>
           {dayOfMonth(date)}
         </Text>
@@ -99,7 +103,7 @@ export function CycleCalendar({cycle}: {cycle: CycleOverview}): ReactElement {
   const [month, setMonth] = useState(startOfMonth(today));
   const entries = useMonthEntries(month).data;
   const marks = new Map(
-    datesIn(format.calendar.periodOf(month, 'month')).map(date => [
+    datesIn(getMonthPageRange(month, format.calendar)).map(date => [
       date,
       getDayMark(cycle, entries, date),
     ]),
@@ -122,6 +126,7 @@ export function CycleCalendar({cycle}: {cycle: CycleOverview}): ReactElement {
       <DayCell
         date={date}
         today={today}
+        isInMonth={startOfMonth(date) === month}
         mark={mark}
         hasEntries={hasEntries}
         label={labelParts.filter(Boolean).join(', ')}
@@ -133,6 +138,7 @@ export function CycleCalendar({cycle}: {cycle: CycleOverview}): ReactElement {
   return (
     <Card>
       <MonthCalendar
+        showsAdjacentDays
         month={month}
         onMonthChange={setMonth}
         drawDay={renderDay}

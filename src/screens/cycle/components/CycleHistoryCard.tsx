@@ -7,7 +7,7 @@ import {Text} from '../../../components/Text';
 import {useFormat} from '../../../contexts/CoreContext';
 import type {CycleOverview} from '../../../data/cycle/cycle';
 import {unique} from '../../../lib/collections';
-import {getPeriodRange, hasUsableLength} from '../../../lib/cycle/cycles';
+import {hasUsableLength} from '../../../lib/cycle/cycles';
 import {RECENT_CYCLE_COUNT} from '../../../lib/cycle/prediction';
 import {computeCycleStatistics} from '../../../lib/cycle/statistics';
 import type {Cycle} from '../../../models/cycle';
@@ -21,16 +21,21 @@ function CycleBar({
   cycle: Required<Cycle>;
   maxLengthDays: number;
 }): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useTranslation('cycle');
   const format = useFormat();
   const {lengthDays, periodDays} = cycle;
   return (
     <View accessible className="gap-1">
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="small">
-          {format.range(getPeriodRange(cycle), 'withYear')}
+          {t('history.period', {
+            date: format.date(cycle.start, 'withYear'),
+            days: periodDays,
+          })}
         </Text>
-        <Text variant="smallLabel">{t('count.day', {count: lengthDays})}</Text>
+        <Text variant="smallLabel">
+          {t('history.cycle', {days: lengthDays})}
+        </Text>
       </View>
       <View
         className="h-2.5 rounded-full bg-cycle/20"

@@ -25,6 +25,10 @@ function PredictionCard({cycle}: Props): ReactElement {
   const {t} = useTranslation('cycle');
   const format = useFormat();
   const {cycleDay, prediction, flowDays, readState} = cycle;
+  const {isAfterPregnancy} = getLifeStageOn(cycle.intervals, useToday());
+  const {title, body} = describePrediction(prediction, format);
+  const isResuming =
+    isAfterPregnancy && prediction.status === 'needsMoreCycles';
   const graphic =
     cycleDay === undefined ? (
       <IconDisc icon={Flower} color="cycle" size={64} />
@@ -42,7 +46,11 @@ function PredictionCard({cycle}: Props): ReactElement {
     );
   return (
     <Card>
-      <Headline graphic={graphic} {...describePrediction(prediction, format)} />
+      <Headline
+        graphic={graphic}
+        title={title}
+        body={isResuming ? t('prediction.resumeBody') : body}
+      />
       <AccessNote
         state={readState}
         kind="menstrualFlow"

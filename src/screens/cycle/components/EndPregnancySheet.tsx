@@ -8,6 +8,7 @@ import {useFormat, useToday} from '../../../contexts/CoreContext';
 import {useSaveInterval, useUndoToast} from '../../../hooks/cycle';
 import {validateInterval} from '../../../lib/cycle/intervalForm';
 import type {PregnancyInterval} from '../../../models/lifeStage';
+import {RemoveIntervalButton} from './RemoveIntervalButton';
 import {useValidatedForm} from './useValidatedForm';
 
 interface Props {
@@ -32,11 +33,15 @@ export function EndPregnancySheet({
     form => validateInterval(form, {intervals: [], today, format}),
   );
 
+  function finishEnding(): void {
+    onClose();
+    onEnded?.();
+  }
+
   function endPregnancy(ended: PregnancyInterval): void {
     save.mutate(ended, {
       onSuccess({undo}) {
-        onClose();
-        onEnded?.();
+        finishEnding();
         showUndoToast(t('pregnancy.end.done'), undo);
       },
     });
@@ -47,11 +52,19 @@ export function EndPregnancySheet({
       title={t('pregnancy.end.title')}
       onClose={onClose}
       footer={
-        <Button
-          label={t('pregnancy.end.title')}
-          busy={save.isPending}
-          onPress={() => submitDraft(endPregnancy)}
-        />
+        <>
+          <Button
+            label={t('pregnancy.end.title')}
+            busy={save.isPending}
+            onPress={() => submitDraft(endPregnancy)}
+          />
+          <RemoveIntervalButton
+            look="quiet"
+            label={t('pregnancy.end.mistake')}
+            interval={interval}
+            onRemoved={finishEnding}
+          />
+        </>
       }>
       <Text color="muted">{t('pregnancy.end.body')}</Text>
       <DateField

@@ -17,13 +17,12 @@ import type {PregnancyProgress} from '../../../models/lifeStage';
 import {CountRing, Headline} from './Headline';
 
 const TRIMESTERS = [
-  {trimester: 1, firstWeek: 0, endWeek: SECOND_TRIMESTER_WEEK},
+  {firstWeek: 0, endWeek: SECOND_TRIMESTER_WEEK},
   {
-    trimester: 2,
     firstWeek: SECOND_TRIMESTER_WEEK,
     endWeek: THIRD_TRIMESTER_WEEK,
   },
-  {trimester: 3, firstWeek: THIRD_TRIMESTER_WEEK, endWeek: TERM_WEEK},
+  {firstWeek: THIRD_TRIMESTER_WEEK, endWeek: TERM_WEEK},
 ] as const;
 
 interface Props {
@@ -68,17 +67,16 @@ export function PregnancyProgressCard({progress}: Props): ReactElement {
   return (
     <Card>
       <PregnancyHeadline progress={progress} />
-      <View
-        accessible
-        role="img"
-        aria-label={t(`pregnancy.trimester.${progress.trimester}`)}
-        className="flex-row gap-2">
-        {TRIMESTERS.map(({trimester, firstWeek, endWeek}) => (
-          <View
-            key={trimester}
-            className="gap-1"
-            style={{flex: endWeek - firstWeek}}>
-            <View className="h-7 flex-row items-center gap-[3px]">
+      <View className="gap-0.5">
+        <Text variant="smallLabel">
+          {t(`pregnancy.trimester.${progress.trimester}`)}
+        </Text>
+        <View aria-hidden className="flex-row gap-2">
+          {TRIMESTERS.map(({firstWeek, endWeek}) => (
+            <View
+              key={firstWeek}
+              className="h-7 flex-row items-center gap-[3px]"
+              style={{flex: endWeek - firstWeek}}>
               {Array.from({length: endWeek - firstWeek}, (_, index) => (
                 <View
                   key={index}
@@ -86,14 +84,8 @@ export function PregnancyProgressCard({progress}: Props): ReactElement {
                 />
               ))}
             </View>
-            <Text
-              variant="caption"
-              maxFontSizeMultiplier={1.3}
-              color={trimester === progress.trimester ? 'ink' : 'muted'}>
-              {t(`pregnancy.trimester.${trimester}`)}
-            </Text>
-          </View>
-        ))}
+          ))}
+        </View>
       </View>
     </Card>
   );

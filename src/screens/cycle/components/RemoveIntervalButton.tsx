@@ -1,10 +1,12 @@
-import type {ReactElement} from 'react';
+import type {ComponentProps, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {useRemoveInterval, useUndoToast} from '../../../hooks/cycle';
 import type {StageInterval} from '../../../models/lifeStage';
 
-interface Props {
+interface Props extends Partial<
+  Pick<ComponentProps<typeof Button>, 'label' | 'look'>
+> {
   interval: StageInterval;
   onRemoved(): void;
 }
@@ -12,6 +14,8 @@ interface Props {
 export function RemoveIntervalButton({
   interval,
   onRemoved,
+  label,
+  look = 'danger',
 }: Props): ReactElement {
   const {t} = useTranslation('cycle');
   const remove = useRemoveInterval();
@@ -19,8 +23,8 @@ export function RemoveIntervalButton({
   return (
     <Button
       compact
-      look="danger"
-      label={t('interval.remove')}
+      look={look}
+      label={label ?? t('interval.remove')}
       busy={remove.isPending}
       onPress={() =>
         remove.mutate(interval, {
