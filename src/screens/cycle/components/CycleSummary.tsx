@@ -60,33 +60,41 @@ function PredictionCard({cycle}: Props): ReactElement {
   );
 }
 
-/** Leads with what matters in the current life stage. */
-export function CycleSummary({cycle}: Props): ReactElement {
+const CHEVRON = <Icon icon={ChevronRight} color="muted" size={18} />;
+
+/** The months since the last period where menopause applies, and otherwise the prediction. */
+function PeriodGapCard({cycle}: Props): ReactElement {
   const navigation = useNavigation();
-  const menopause = useMenopause();
-  const {stage, pregnancy} = getLifeStageOn(cycle.intervals, useToday());
-  const chevron = <Icon icon={ChevronRight} color="muted" size={18} />;
-  if (pregnancy) {
-    return (
-      <Card onPress={() => navigation.navigate('Pregnancy')}>
-        <PregnancyHeadline progress={pregnancy} trailing={chevron} />
-      </Card>
-    );
-  }
-  if (cycle.cycleDay !== undefined) {
-    return <PredictionCard cycle={cycle} />;
-  }
+  const load = useMenopause();
   return (
-    <Loaded load={menopause} skeleton={[116]}>
+    <Loaded load={load} skeleton={[116]}>
       {({gap, interval}) =>
-        gap && stage !== 'lactation' && (interval || gap.meetsDefinition) ? (
+        gap && (interval || gap.meetsDefinition) ? (
           <Card onPress={() => navigation.navigate('Menopause')}>
-            <PeriodGapHeadline gap={gap} trailing={chevron} />
+            <PeriodGapHeadline gap={gap} trailing={CHEVRON} />
           </Card>
         ) : (
           <PredictionCard cycle={cycle} />
         )
       }
     </Loaded>
+  );
+}
+
+/** The first card of the Cycle screen, chosen by the current life stage. */
+export function CycleSummary({cycle}: Props): ReactElement {
+  const navigation = useNavigation();
+  const {pregnancy} = getLifeStageOn(cycle.intervals, useToday());
+  if (pregnancy) {
+    return (
+      <Card onPress={() => navigation.navigate('Pregnancy')}>
+        <PregnancyHeadline progress={pregnancy} trailing={CHEVRON} />
+      </Card>
+    );
+  }
+  return cycle.cycleDay === undefined && cycle.flowDays.size > 0 ? (
+    <PeriodGapCard cycle={cycle} />
+  ) : (
+    <PredictionCard cycle={cycle} />
   );
 }

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -77,6 +78,7 @@ export function PregnancyWeightCard({
 }): ReactElement {
   const {t} = useTranslation('cycle');
   const format = useFormat();
+  const navigation = useNavigation();
   const load = usePregnancyWeight(progress.interval);
   const [isEditingBaseline, setIsEditingBaseline] = useState(false);
   return (
@@ -96,6 +98,13 @@ export function PregnancyWeightCard({
             )}
           </View>
           <View className="flex-row flex-wrap gap-2">
+            <Button
+              compact
+              look="tinted"
+              className="grow"
+              label={t('pregnancy.weight.log')}
+              onPress={() => navigation.navigate('LogEntry', {kind: 'weight'})}
+            />
             <Button
               compact
               look="tinted"
