@@ -32,8 +32,10 @@ export type DocumentBlock =
   | {kind: 'heading'; text: string; aside?: string}
   | {kind: 'paragraph'; text: string; muted?: boolean}
   | {kind: 'figures'; items: DocumentFigure[]; keepWithNext?: boolean}
-  /** One figure with its label beside it. Stays with the next block. */
-  | {kind: 'headline'; figure: DocumentFigure; aside?: string}
+  /** Label and value pairs, with the values aligned right. */
+  | {kind: 'stats'; items: {label: string; value: string}[]}
+  /** Two columns under a divider, kept on one page. */
+  | {kind: 'panel'; side: DocumentBlock[]; main: DocumentBlock[]}
   /** Labelled horizontal bars; `share` is a bar's length, from 0 to 1. */
   | {kind: 'bars'; rows: (LegendItem & {share: number; text: string})[]}
   | {
@@ -48,6 +50,8 @@ export type DocumentBlock =
   | {kind: 'facts'; items: {label: string; value: string}[]}
   /** Trusted SVG markup with its origin at the block's top left corner. */
   | {kind: 'svg'; height: number; markup: string};
+
+export type BlockOf<Kind> = Extract<DocumentBlock, {kind: Kind}>;
 
 /** Starts on a new page. `title` and `period` are repeated in each page's header. */
 export interface DocumentSection {

@@ -16,8 +16,9 @@ const ORIGINS: Record<SourceKind, DataSource['origin']> = {
 };
 const ORIGIN_ORDER: DataSource['origin'][] = ['measured', 'typed', 'app'];
 
-/** The stores have no query for a period's sources; a denser metric is checked on three days only. */
+/** The bridge has no query for sources. A metric past both limits is checked on three days only. */
 const MAX_SAMPLE_COUNT = 2000;
+const MAX_DENSE_DAY_COUNT = 7;
 
 function listSampleSources(
   samples: readonly Sample[],
@@ -59,7 +60,8 @@ async function loadMetricSources(
   const estimatedCount =
     Math.max(...probes.map(({length}) => length)) * dates.length;
   const hasOtherDates = dates.length > probeDates.length;
-  const isDense = estimatedCount > MAX_SAMPLE_COUNT;
+  const isDense =
+    dates.length > MAX_DENSE_DAY_COUNT && estimatedCount > MAX_SAMPLE_COUNT;
   const samples =
     hasOtherDates && !isDense ? await readSamples(range) : probes.flat();
   return {

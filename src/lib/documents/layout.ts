@@ -7,7 +7,7 @@ import type {
 } from '../../models/document';
 import type {PdfContent} from '../../models/export';
 import type {Formatter} from '../format/formatter';
-import {layoutBlock} from './blocks';
+import {layoutBlocks} from './blocks';
 import {
   createSvgDocument,
   drawDivider,
@@ -15,7 +15,7 @@ import {
   drawText,
   translateMarkup,
 } from './drawing';
-import {paginateFragments} from './paginate';
+import {paginateFragments, type Fragment} from './paginate';
 import {getContentWidth, PAGE_MARGIN, PAGE_SIZES} from './paper';
 import {fitTextStyle, measureText, truncateText, type TextStyle} from './text';
 
@@ -58,15 +58,23 @@ function getContentTop({personLine}: PageSetup): number {
   return HEADER_BOTTOM + CONTENT_GAP + (personLine ? PERSON_LINE_HEIGHT : 0);
 }
 
+/** The height available to blocks on one page, in pixels. */
+export function getContentHeight(setup: PageSetup): number {
+  return (
+    PAGE_SIZES[setup.paper].height -
+    FOOTER_HEIGHT -
+    CONTENT_GAP -
+    getContentTop(setup)
+  );
+}
+
 function paginateBlocks(
   blocks: readonly DocumentBlock[],
   setup: PageSetup,
-): string[] {
-  const width = getContentWidth(setup.paper);
-  const bottom = PAGE_SIZES[setup.paper].height - FOOTER_HEIGHT - CONTENT_GAP;
+): Fragment[] {
   return paginateFragments(
-    blocks.flatMap(block => layoutBlock(block, width)),
-    bottom - getContentTop(setup),
+    layoutBlocks(blocks, getContentWidth(setup.paper)),
+    getContentHeight(setup),
   );
 }
 
@@ -81,7 +89,11 @@ export function paginateSection(
   {title, period, blocks}: DocumentSection,
   setup: PageSetup,
 ): PageBody[] {
-  return paginateBlocks(blocks, setup).map(markup => ({title, period, markup}));
+  return paginateBlocks(blocks, setup).map(({markup}) => ({
+    title,
+    period,
+    markup,
+  }));
 }
 
 function drawHeader(

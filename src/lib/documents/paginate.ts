@@ -7,6 +7,8 @@ export interface Fragment {
   markup: string;
   /** Ignored at the top of a page. */
   marginTop?: number;
+  /** Drawn in the top margin, so also ignored at the top of a page. */
+  marginMarkup?: string;
   keepWithNext?: boolean;
   /** Drawn first when this fragment starts a page. */
   repeatedHeader?: Fragment;
@@ -24,47 +26,66 @@ function groupKeptFragments(fragments: readonly Fragment[]): Fragment[][] {
   return groups;
 }
 
+function startPage(group: readonly Fragment[]): Fragment[] {
+  const {repeatedHeader} = group[0];
+  return repeatedHeader ? [repeatedHeader, ...group] : [...group];
+}
+
+/** The total height, without the first fragment's top margin. */
 export function measureFragments(fragments: readonly Fragment[]): number {
   return fragments.reduce(
-    (total, {height, marginTop = 0}) => total + marginTop + height,
+    (total, {height, marginTop = 0}, index) =>
+      total + (index === 0 ? 0 : marginTop) + height,
     0,
   );
 }
 
-/** Returns the markup of each page's content area; always at least one page. */
+/** Joins `fragments` into one, without the first one's top margin. */
+export function stackFragments(fragments: readonly Fragment[]): Fragment {
+  let height = 0;
+  let markup = '';
+  fragments.forEach(
+    ({marginTop = 0, marginMarkup = '', ...fragment}, index) => {
+      const y = index === 0 ? 0 : height + marginTop;
+      markup += translateMarkup(
+        (index === 0 ? '' : marginMarkup) + fragment.markup,
+        {x: 0, y},
+      );
+      height = y + fragment.height;
+    },
+  );
+  return {height, markup};
+}
+
+export function keepTogether(fragments: readonly Fragment[]): Fragment[] {
+  return fragments.map((fragment, index) => ({
+    ...fragment,
+    keepWithNext: index < fragments.length - 1,
+  }));
+}
+
+/** Returns each page's content; always at least one page. */
 export function paginateFragments(
   fragments: readonly Fragment[],
   pageHeight: number,
-): string[] {
-  const pages = [''];
-  let y = 0;
-
-  function appendFragment({height, markup, marginTop = 0}: Fragment): void {
-    y += y === 0 ? 0 : marginTop;
-    pages[pages.length - 1] += translateMarkup(markup, {x: 0, y});
-    y += height;
-  }
-
-  function reserveSpace(group: readonly Fragment[]): void {
-    if (y > 0 && y + measureFragments(group) > pageHeight) {
-      pages.push('');
-      y = 0;
-      if (group[0].repeatedHeader) {
-        appendFragment(group[0].repeatedHeader);
-      }
+): Fragment[] {
+  // A group taller than a page cannot be kept together.
+  const groups = groupKeptFragments(fragments).flatMap(group =>
+    measureFragments(startPage(group)) > pageHeight
+      ? group.map(fragment => [fragment])
+      : [group],
+  );
+  const pages: Fragment[][] = [[]];
+  for (const group of groups) {
+    const page = pages[pages.length - 1];
+    if (
+      page.length === 0 ||
+      measureFragments([...page, ...group]) <= pageHeight
+    ) {
+      page.push(...group);
+    } else {
+      pages.push(startPage(group));
     }
   }
-
-  for (const group of groupKeptFragments(fragments)) {
-    // A group taller than a page cannot be kept together.
-    const parts =
-      measureFragments(group) > pageHeight
-        ? group.map(fragment => [fragment])
-        : [group];
-    for (const part of parts) {
-      reserveSpace(part);
-      part.forEach(appendFragment);
-    }
-  }
-  return pages;
+  return pages.map(stackFragments);
 }

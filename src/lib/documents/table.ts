@@ -2,27 +2,21 @@ import type {DocumentTable} from '../../models/document';
 import {sum} from '../stats';
 import {drawDivider, drawText} from './drawing';
 import type {Fragment} from './paginate';
-import {measureText, wrapText, type TextStyle} from './text';
+import {measureWidest, wrapText, type TextStyle} from './text';
 
 const CELL_STYLE: TextStyle = {size: 12};
 const HEADER_STYLE: TextStyle = {size: 11, weight: 'medium', color: 'muted'};
 const LINE_HEIGHT = 15;
 const ROW_PADDING = 4;
 const MIN_COLUMN_GAP = 14;
+const MIN_ROWS_PER_PAGE = 4;
 /** A row with more lines than a page can hold continues in a further fragment. */
-const MAX_FRAGMENT_LINES = 50;
+const MAX_FRAGMENT_LINES = 48;
 
 interface ColumnLayout {
   x: number;
   width: number;
   align: 'start' | 'end';
-}
-
-function measureWidest(texts: readonly string[], style: TextStyle): number {
-  return texts.reduce(
-    (widest, text) => Math.max(widest, Math.ceil(measureText(text, style))),
-    1,
-  );
 }
 
 /** Narrows the widest of `widths` until their sum is at most `available`. */
@@ -58,9 +52,15 @@ function allocateWidths(
       ),
     );
   const preferred = measureColumns(/\n/);
-  return sum(preferred) <= available
-    ? preferred
-    : capWidths(measureColumns(/[ \n]/), available);
+  const minimum = measureColumns(/[ \n]/);
+  if (sum(minimum) >= available) {
+    return capWidths(minimum, available);
+  }
+  const growth = capWidths(
+    preferred.map((width, index) => width - minimum[index]),
+    available - sum(minimum),
+  );
+  return minimum.map((width, index) => width + growth[index]);
 }
 
 function layoutColumns(
@@ -113,10 +113,18 @@ export function layoutTable(table: DocumentTable, width: number): Fragment[] {
   const columns = layoutColumns(table, width);
   const labels = table.columns.map(({label}) => label);
   const [header] = layoutRow(labels, columns, HEADER_STYLE, width);
+  const rows = table.rows.flatMap(cells =>
+    layoutRow(cells, columns, CELL_STYLE, width),
+  );
+  const lastIndex = rows.length - 1;
   return [
-    {...header, marginTop: 6, keepWithNext: table.rows.length > 0},
-    ...table.rows
-      .flatMap(cells => layoutRow(cells, columns, CELL_STYLE, width))
-      .map(row => ({...row, repeatedHeader: header})),
+    {...header, marginTop: 6, keepWithNext: rows.length > 0},
+    ...rows.map((row, index) => ({
+      ...row,
+      repeatedHeader: header,
+      keepWithNext:
+        index < lastIndex &&
+        Math.min(index + 1, lastIndex - index) < MIN_ROWS_PER_PAGE,
+    })),
   ];
 }

@@ -42,6 +42,16 @@ export function measureText(
   return (total * size) / 1000;
 }
 
+export function measureWidest(
+  texts: readonly string[],
+  style: TextStyle,
+): number {
+  return texts.reduce(
+    (widest, text) => Math.max(widest, Math.ceil(measureText(text, style))),
+    1,
+  );
+}
+
 /** Splits `text` between code points into pieces no wider than `maxWidth`. */
 function splitByWidth(
   text: string,

@@ -1,11 +1,9 @@
 import {textOf} from '../../../i18n';
 import type {DocumentBlock} from '../../../models/document';
-import type {ReportBlock, ReportSection} from '../../../models/report';
 import type {
   ExportedReport,
   ExportMetadata,
 } from '../../../models/reportExport';
-import {isDefined} from '../../collections';
 import type {Formatter} from '../../format/formatter';
 import {
   describeCreation,
@@ -14,87 +12,13 @@ import {
   describeSources,
   type Fact,
 } from '../provenance';
-import {
-  buildHistoryBlocks,
-  buildOverviewBlocks,
-  buildRecordBlocks,
-  getRowUnit,
-} from './tables';
+import {buildLeadBlocks, buildPanelBlocks} from './sectionBlocks';
+import {buildHistoryBlocks, buildRecordBlocks, getRowUnit} from './tables';
 
-const MAX_KEY_FIGURE_COUNT = 4;
-const LEAD_CHART_HEIGHT = 180;
-const CHART_HEIGHT = 120;
 /** For a period over 3 months; the week or month table then stands in for a longer list. */
 const MAX_LONG_PERIOD_RECORD_COUNT = 150;
 
 const t = textOf('documents');
-
-function convertBlock(
-  block: ReportBlock,
-  chartHeight: number,
-): DocumentBlock | undefined {
-  switch (block.kind) {
-    case 'chart':
-      return {...block, height: block.height ?? chartHeight};
-    case 'stats':
-      return {
-        kind: 'figures',
-        items: block.stats.map(({label, figure, note}) => ({
-          ...figure,
-          label: note ? `${label}\n${note}` : label,
-        })),
-      };
-    case 'breakdown':
-      return {kind: 'bars', rows: block.rows};
-    case 'table':
-      return {
-        kind: 'table',
-        columns: block.columns.map((label, index) => ({
-          label,
-          align: index === 0 ? 'start' : 'end',
-        })),
-        rows: block.rows,
-      };
-    case 'sentence':
-    case 'note':
-      return {
-        kind: 'paragraph',
-        text: block.text,
-        muted: block.kind === 'note',
-      };
-    case 'calendar':
-      return undefined;
-  }
-}
-
-function convertSection(
-  {title, aside, status, headline, blocks}: ReportSection,
-  index: number,
-): DocumentBlock[] {
-  const converted: (DocumentBlock | undefined)[] = [
-    {kind: 'heading', text: title, aside: aside ?? status},
-    headline && {
-      kind: 'headline',
-      figure: {...headline.figure, label: headline.caption},
-      aside:
-        headline.change && t('report.change', {change: headline.change.text}),
-    },
-    ...blocks.map(block =>
-      convertBlock(block, index === 0 ? LEAD_CHART_HEIGHT : CHART_HEIGHT),
-    ),
-  ];
-  const content = converted.filter(isDefined);
-  return content.length > 1 ? content : [];
-}
-
-function buildKeyFigureBlocks({sections}: ExportedReport): DocumentBlock[] {
-  const items = sections
-    .flatMap(({title, headline}) =>
-      headline ? {...headline.figure, label: title} : [],
-    )
-    .slice(0, MAX_KEY_FIGURE_COUNT);
-  return items.length > 1 ? [{kind: 'figures', items}] : [];
-}
 
 function buildRecordListBlocks(
   {records, range}: ExportedReport,
@@ -173,10 +97,10 @@ export function buildReportBlocks(
       subtitle: isEmpty ? describeEmptyReport(report, format) : undefined,
     },
     ...limitations.map((text): DocumentBlock => ({kind: 'paragraph', text})),
-    ...buildKeyFigureBlocks(report),
     ...buildNoteBlocks(note),
-    ...report.sections.flatMap(convertSection),
-    ...buildOverviewBlocks(report, today, format),
+    ...report.sections.flatMap((section, index) =>
+      index === 0 ? buildLeadBlocks(section) : buildPanelBlocks(section),
+    ),
     ...buildHistoryBlocks(report, today, format),
     ...buildRecordListBlocks(report, format),
     {kind: 'heading', text: t('about.report')},

@@ -23,7 +23,7 @@ type ValueType = ReportSeries['measure'];
 
 const MAX_DAILY_DAY_COUNT = 92;
 const MAX_WEEKLY_DAY_COUNT = 184;
-const MAX_DAILY_SERIES_COUNT = 7;
+const MAX_DAILY_SERIES_COUNT = 10;
 const MAX_PERIOD_SERIES_COUNT = 4;
 
 const t = textOf('documents');
@@ -86,37 +86,6 @@ function createTableBlocks(
         {kind: 'heading', text, aside},
         {kind: 'table', ...table},
       ];
-}
-
-/** One row for each series: its average, extremes and number of days. */
-export function buildOverviewBlocks(
-  {series, range}: Report,
-  today: LocalDate,
-  format: Formatter,
-): DocumentBlock[] {
-  const rows = series.flatMap(each => {
-    const summary = summariseSeries(each, range, today);
-    if (!summary) {
-      return [];
-    }
-    const values = [summary.average, summary.min, summary.max].map(value =>
-      formatValue(each.measure, value, format),
-    );
-    return [
-      [
-        createValueColumn(each.name, each.measure, format).label,
-        ...values,
-        format.number(summary.dayCount),
-      ],
-    ];
-  });
-  const valueColumns = (['average', 'lowest', 'highest', 'days'] as const).map(
-    id => ({label: t(`column.${id}`), align: 'end'}) as const,
-  );
-  return createTableBlocks(t('table.overview'), {
-    columns: [{label: t('column.measure')}, ...valueColumns],
-    rows,
-  });
 }
 
 function buildDailyTable(
