@@ -1,5 +1,6 @@
 import {loadPlanProposal} from '../../../src/data/focus/focusPlan';
 import {loadReportOrder} from '../../../src/data/focus/reportOrder';
+import {NO_CHOICES} from '../../../src/lib/focus/planChoices';
 import {draftPlan} from '../../../src/lib/focus/planDraft';
 import {METRICS} from '../../../src/models/catalogue';
 import {EFFORTS, FOCUS_IDS} from '../../../src/models/focus';
@@ -16,7 +17,10 @@ export const command: Command = {
         ? undefined
         : choice('effort', flags.effort, EFFORTS);
     const core = await openApp();
-    const draft = draftPlan(await loadPlanProposal(core, focus), {effort});
+    const draft = draftPlan(await loadPlanProposal(core, focus), {
+      ...NO_CHOICES,
+      effort,
+    });
     const goals = draft.goals.flatMap(({fit: {metric, period}, target}) =>
       target
         ? {

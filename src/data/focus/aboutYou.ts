@@ -37,3 +37,22 @@ export function saveAboutYou(
     ...changes,
   }));
 }
+
+export interface BodyDetails extends PersonalDetails {
+  /** Saved as a weigh-in at the current time. */
+  weightKg?: number;
+}
+
+export async function saveBodyDetails(
+  core: Core,
+  {weightKg, ...changes}: BodyDetails,
+): Promise<void> {
+  if (weightKg !== undefined) {
+    const now = core.now();
+    await core.health.save({
+      id: core.newId(),
+      readings: [{metric: 'weight', start: now, end: now, value: weightKg}],
+    });
+  }
+  await saveAboutYou(core, changes);
+}

@@ -1,5 +1,11 @@
 import type {Effort, FocusId} from '../../models/focus';
-import {getGoalId, type DatedTarget, type Goal} from '../../models/goal';
+import {
+  getGoalId,
+  GOAL_METRICS,
+  type DatedTarget,
+  type Goal,
+  type GoalKey,
+} from '../../models/goal';
 import type {Units} from '../../models/preferences';
 import type {Instant, LocalDate} from '../../models/time';
 import {
@@ -8,9 +14,12 @@ import {
   suggestSetting,
   type GoalFit,
 } from '../goals/goalFit';
+import {USUAL_PERIODS} from '../goals/goalLimits';
 import {applyTarget, isActive, markRetired} from '../goals/targets';
 import type {MaternityStage} from '../goals/weightTarget';
 import {clamp} from '../stats';
+import {FOCUS_GOALS} from './focusGoals';
+import {NO_CHOICES, type PlanChoices} from './planChoices';
 
 /** What the data says about a focus, before the user adjusts anything. */
 export interface PlanProposal {
@@ -21,14 +30,6 @@ export interface PlanProposal {
   fits: GoalFit[];
   /** Every stored goal, retired ones included. */
   storedGoals: Goal[];
-}
-
-/** The user's adjustments. Goals are keyed by id. */
-export interface PlanChoices {
-  effort?: Effort;
-  settings?: Readonly<Partial<Record<string, number>>>;
-  droppedIds?: readonly string[];
-  addedIds?: readonly string[];
 }
 
 export interface PlannedGoal {
@@ -60,7 +61,7 @@ export function getDefaultEffort({
 function planGoal(
   fit: GoalFit,
   {today, units, storedGoals}: PlanProposal,
-  {settings = {}, addedIds = []}: PlanChoices,
+  {settings, addedKeys}: PlanChoices,
   effort: Effort,
 ): PlannedGoal {
   const id = getGoalId(fit);
@@ -72,8 +73,10 @@ function planGoal(
     return {id, fit, origin: 'plan'};
   }
   const {min, max} = getStepperRange(fit, units);
-  const setting = clamp(settings[id] ?? suggested, min, max);
-  const isOwn = setting !== suggested || addedIds.includes(id);
+  const setting = clamp(settings[fit.metric] ?? suggested, min, max);
+  const isOwn =
+    setting !== suggested ||
+    addedKeys.some(({metric}) => metric === fit.metric);
   return {
     id,
     fit,
@@ -85,14 +88,14 @@ function planGoal(
 
 export function draftPlan(
   proposal: PlanProposal,
-  choices: PlanChoices = {},
+  choices = NO_CHOICES,
 ): PlanDraft {
-  const {effort = getDefaultEffort(proposal), droppedIds = []} = choices;
+  const {effort = getDefaultEffort(proposal), droppedMetrics} = choices;
   const running = proposal.storedGoals.filter(isActive);
   const ownGoals = running.filter(({origin}) => origin === 'user');
-  const skippedIds = [...droppedIds, ...ownGoals.map(({id}) => id)];
   const goals = proposal.fits
-    .filter(fit => !skippedIds.includes(getGoalId(fit)))
+    .filter(fit => !droppedMetrics.includes(fit.metric))
+    .filter(fit => !ownGoals.some(({id}) => id === getGoalId(fit)))
     .map(fit => planGoal(fit, proposal, choices, effort));
   const retiredGoals = running.filter(
     goal =>
@@ -117,4 +120,27 @@ export function getChangedGoals(
     ...started,
     ...draft.retiredGoals.map(goal => markRetired(goal, today)),
   ];
+}
+
+export function hasFittedGoal({goals}: PlanDraft): boolean {
+  return goals.some(({target}) => target && !target.isStartingPoint);
+}
+
+/** One key for each metric that has no goal in `draft`. A goal about to be retired can be added back. */
+export function getAddableKeys({
+  focus,
+  goals,
+  ownGoals,
+  retiredGoals,
+}: PlanDraft): GoalKey[] {
+  const usedKeys: GoalKey[] = [...goals.map(({fit}) => fit), ...ownGoals];
+  const knownKeys = [...FOCUS_GOALS[focus], ...retiredGoals];
+  return GOAL_METRICS.filter(
+    metric => !usedKeys.some(key => key.metric === metric),
+  ).map(metric => ({
+    metric,
+    period:
+      knownKeys.find(key => key.metric === metric)?.period ??
+      USUAL_PERIODS[metric],
+  }));
 }

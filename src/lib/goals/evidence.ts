@@ -116,10 +116,13 @@ function buildBaselineChart(
     met: countReached(fit, periodTarget),
     total: samples.length,
   });
-  return buildTargetChart(
+  const chart = buildTargetChart(
     {metric: fit.metric, range, bars, targets: [{range, target}], summary},
     format,
   );
+  // The target beside the chart gives the scale, so the bars take the full height.
+  const max = Math.max(target, ...samples.map(({value}) => value));
+  return {...chart, y: {min: 0, max, ticks: []}};
 }
 
 export function buildAmountEvidence(

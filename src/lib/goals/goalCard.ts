@@ -1,30 +1,30 @@
 import {textOf} from '../../i18n';
 import {METRICS} from '../../models/catalogue';
 import type {Goal} from '../../models/goal';
-import type {CalendarUnit} from '../../models/time';
+import type {CalendarUnit, LocalDate} from '../../models/time';
 import type {Tone} from '../../models/tone';
-import {addDays, laterOf} from '../calendar/dates';
+import {addDays, dayNumber, laterOf} from '../calendar/dates';
+import {firstIndexFrom} from '../collections';
 import type {Formatter} from '../format/formatter';
 import {NOMINAL_DAYS} from './goalLimits';
 import type {GoalSeries} from './goalSeries';
 import {
-  describeFrequency,
   describeRunningPeriod,
+  describeTarget,
   formatPeriodCount,
-  formatShortAmount,
   formatValueAndTarget,
   getGoalName,
 } from './goalText';
 import {evaluatePeriods, type GoalPeriod, type PeriodContext} from './periods';
 import {computeStreak, type Streak} from './streak';
-import {getLatestTarget, getStartDate} from './targets';
+import {getLatestTarget, getStartDate, getTargetOn} from './targets';
 import {findTrendOn, meetsWeightTarget} from './weightTarget';
 
 const t = textOf('goals');
 
 const STRIP_LENGTHS: Record<CalendarUnit, number> = {
   day: 13,
-  week: 6,
+  week: 5,
   month: 6,
 };
 /** How many periods ahead the strip reaches to show a scheduled break. */
@@ -39,9 +39,13 @@ export interface GoalCard {
   name: string;
   color: Tone;
   series: GoalSeries;
+  /** Whether anything has recorded the metric in the days read. */
+  hasSource: boolean;
   /** From the goal's first period to the running one. */
   periods: GoalPeriod[];
   current: GoalPeriod;
+  /** The periods after the running one, for at least a month. */
+  upcoming: GoalPeriod[];
   /** A fixed-length window around the running period. */
   recentPeriods: GoalPeriod[];
   /** Progress in the running period; 1 is the target. */
@@ -97,11 +101,10 @@ function describeProgress(
   if (hasValue) {
     return t('progress.amount', values);
   }
-  const isUnreadable = series.unreadable.has(current.range.from);
-  return t(isUnreadable ? 'progress.unreadable' : 'progress.empty', {
-    target: formatShortAmount(goal.metric, goal.target, format),
-    every: describeFrequency(goal),
-  });
+  const target = describeTarget(goal, format);
+  return series.unreadable.has(current.range.from)
+    ? target
+    : t('progress.empty', {target});
 }
 
 function selectRecentPeriods(
@@ -133,7 +136,7 @@ export function buildGoalCard(
   const stripDays = STRIP_LENGTHS[goal.period] * NOMINAL_DAYS[goal.period];
   const future = {
     from: addDays(current.range.to, 1),
-    to: addDays(current.range.to, stripDays),
+    to: addDays(current.range.to, Math.max(stripDays, NOMINAL_DAYS.month)),
   };
   const upcoming = evaluatePeriods(goal, series, future, context);
   const streak = computeStreak(periods);
@@ -142,8 +145,10 @@ export function buildGoalCard(
     name: getGoalName(goal),
     color: METRICS[goal.metric].tone,
     series,
+    hasSource: (series.timeInBed ?? series.days).size > 0,
     periods,
     current,
+    upcoming,
     recentPeriods: selectRecentPeriods(goal.period, periods, upcoming),
     share: computeShare(goal, current, series),
     streak,
@@ -151,4 +156,18 @@ export function buildGoalCard(
     periodText: format.range(current.range, 'withYear'),
     streakText: formatPeriodCount(goal.metric, goal.period, streak.current),
   };
+}
+
+/** The period that holds `date`, if the goal applied on that day. */
+export function findPeriod(
+  card: GoalCard,
+  date: LocalDate,
+): GoalPeriod | undefined {
+  const periods = date > card.current.range.to ? card.upcoming : card.periods;
+  const index = firstIndexFrom(periods, dayNumber(date), ({range}) =>
+    dayNumber(range.to),
+  );
+  return getTargetOn(card.goal, date) === undefined
+    ? undefined
+    : periods[index];
 }

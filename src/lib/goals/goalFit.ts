@@ -11,6 +11,7 @@ import {parseAmount, type Parsed} from '../input/parseAmount';
 import {buildAmountEvidence, type Evidence} from './evidence';
 import {createAmountTarget, fitTarget, type AmountFit} from './fitTarget';
 import {getAllowedRange, roundDownTo} from './goalLimits';
+import {getMetricName} from './goalText';
 import {buildWeightEvidence} from './weightEvidence';
 import {
   createWeightTarget,
@@ -33,6 +34,13 @@ export type GoalFit = AmountFit | WeightFit;
 
 const t = textOf('goals');
 const MAX_GAIN_SHARE = 0.25;
+
+export function getFitName(fit: GoalFit): string {
+  return getMetricName(
+    fit.metric,
+    fit.metric === 'sleep' && fit.measuresTimeInBed,
+  );
+}
 
 /** The fitted setting, or `undefined` if no goal to lose weight can be set. */
 export function suggestSetting(
@@ -98,6 +106,13 @@ export function findWeightGoalBan(
   return restriction === 'pregnancy' || restriction === 'minor'
     ? t(`weight.restriction.${restriction}`)
     : undefined;
+}
+
+export function canSetTarget(fit: GoalFit): boolean {
+  return (
+    fit.metric !== 'weight' ||
+    (isCompleteProfile(fit.body) && !findWeightGoalBan(fit.body))
+  );
 }
 
 export function describeMissingDetails(

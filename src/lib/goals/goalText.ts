@@ -1,7 +1,8 @@
 import {textOf} from '../../i18n';
 import {METRICS} from '../../models/catalogue';
 import type {Goal, GoalKey, GoalMetric} from '../../models/goal';
-import type {CalendarUnit} from '../../models/time';
+import type {CalendarUnit, DateRange} from '../../models/time';
+import {spellDate, weekdayOf} from '../calendar/dates';
 import type {Formatter} from '../format/formatter';
 import {metricName} from '../health/names';
 import type {GoalPeriod} from './periods';
@@ -32,14 +33,38 @@ export function describeRunningPeriod({metric, period}: GoalKey): string {
   );
 }
 
+export function getPeriodUnit(
+  metric: GoalMetric,
+  period: CalendarUnit,
+  count: number,
+): string {
+  const isNights = metric === 'sleep' && period === 'day';
+  return t(`unit.${isNights ? 'day_sleep' : period}`, {count});
+}
+
 /** `3 days`, `3 nights`, `1 week`. */
 export function formatPeriodCount(
   metric: GoalMetric,
   period: CalendarUnit,
   count: number,
 ): string {
-  const isNights = metric === 'sleep' && period === 'day';
-  return t(`count.${isNights ? 'day_sleep' : period}`, {count});
+  return `${count} ${getPeriodUnit(metric, period, count)}`;
+}
+
+/** `M`, `4 Jan`, `Jan`. */
+export function abbreviatePeriod(
+  {from}: DateRange,
+  unit: CalendarUnit,
+  format: Formatter,
+): string {
+  switch (unit) {
+    case 'day':
+      return format.weekday(weekdayOf(from), 'letter');
+    case 'week':
+      return format.date(from);
+    case 'month':
+      return spellDate(from, 'MMM');
+  }
 }
 
 /** `7,600 steps`, `6 h 45 min`. */
@@ -62,6 +87,19 @@ export function formatShortAmount(
   return metric === 'steps' || hasHoursAndMinutes
     ? figure.value
     : formatAmount(metric, value, format);
+}
+
+/** `7,600 each day`, `Towards 69.0 kg`. */
+export function describeTarget(goal: Goal, format: Formatter): string {
+  const stage = getLatestTarget(goal).weightStage;
+  return t(stage ? 'progress.towards' : 'progress.target', {
+    target: formatShortAmount(
+      goal.metric,
+      stage?.finalKg ?? goal.target,
+      format,
+    ),
+    every: describeFrequency(goal),
+  });
 }
 
 /** For `70 of 120 min`: the value has no unit where the target's is the same. */

@@ -1,3 +1,17 @@
-import {LaunchScreen} from '../launch/LaunchScreen';
+import {SignInScreen} from '../account/SignInScreen';
+import {ChooseFocusScreen} from './ChooseFocusScreen';
+import {FirstPlanScreen} from './FirstPlanScreen';
+import {HealthAccessScreen} from './HealthAccessScreen';
+import {NotificationAccessScreen} from './NotificationAccessScreen';
+import {PhotoAccessScreen} from './PhotoAccessScreen';
+import {WelcomeScreen} from './WelcomeScreen';
 
-export const onboardingRoutes = {Welcome: {screen: LaunchScreen}};
+export const onboardingRoutes = {
+  Welcome: {screen: WelcomeScreen},
+  HealthAccess: {screen: HealthAccessScreen},
+  PhotoAccess: {screen: PhotoAccessScreen},
+  NotificationAccess: {screen: NotificationAccessScreen},
+  ChooseFocus: {screen: ChooseFocusScreen},
+  OnboardingSignIn: {screen: SignInScreen},
+  FirstPlan: {screen: FirstPlanScreen},
+};

@@ -1,0 +1,126 @@
+import {textOf} from '../../i18n';
+import type {ChartModel} from '../../models/chart';
+import type {DateRange, LocalDate} from '../../models/time';
+import type {Tone} from '../../models/tone';
+import type {Calendar} from '../calendar/calendar';
+import {addDays, daysBetween, earlierOf, laterOf} from '../calendar/dates';
+import {daysBefore, daysEnding} from '../calendar/ranges';
+import {dailyChart} from '../charts/dailyChart';
+import type {Formatter} from '../format/formatter';
+import {figureText, type Figure} from '../format/numbers';
+import {USUAL_DAYS, usualRange} from '../health/series';
+import {
+  compareReadings,
+  computeRollingSeries,
+  readIndicator,
+  SIGNAL_DAYS,
+  WINDOW_DAYS,
+  type Indicator,
+  type IndicatorReading,
+} from './indicator';
+
+const t = textOf('focus');
+const MAX_CHART_DAYS = 182;
+
+export interface MainMeasure {
+  figure: Figure;
+  caption: string;
+  color: Tone;
+  text: string;
+  chart?: ChartModel;
+  /** From 0 to 1, for a measure that counts through a cycle or a pregnancy. */
+  progress?: number;
+}
+
+/** Counted from 1, in calendar weeks, so that it advances with each check-in. */
+export function getPlanWeek(
+  startedOn: LocalDate,
+  today: LocalDate,
+  calendar: Calendar,
+): number {
+  const {from} = calendar.periodOf(startedOn, 'week');
+  return Math.max(1, Math.floor(daysBetween(from, today) / 7) + 1);
+}
+
+/** The plan so far with the week before it: at least four weeks, and at most half a year. */
+export function getMeasureRange(
+  startedOn: LocalDate,
+  today: LocalDate,
+): DateRange {
+  const from = earlierOf(
+    addDays(startedOn, -WINDOW_DAYS),
+    addDays(today, 1 - SIGNAL_DAYS),
+  );
+  return {from: laterOf(from, addDays(today, 1 - MAX_CHART_DAYS)), to: today};
+}
+
+function describeChange(
+  current: IndicatorReading,
+  before: IndicatorReading | undefined,
+  planDayCount: number,
+): string {
+  if (!before) {
+    return t('measure.noBaseline');
+  }
+  return planDayCount < WINDOW_DAYS
+    ? t('measure.justStarted')
+    : t(`measure.${compareReadings(current, before)}`, {
+        before: figureText(before.figure),
+      });
+}
+
+interface MeasureInput {
+  /** Covers `getMeasureRange`. */
+  indicator: Indicator;
+  /** The same indicator over the `USUAL_DAYS` before `startedOn`. */
+  baseline: Indicator;
+  caption: string;
+  startedOn: LocalDate;
+  today: LocalDate;
+}
+
+/** `undefined` if the last four weeks hold no data. */
+export function buildMainMeasure(
+  {indicator, baseline, caption, startedOn, today}: MeasureInput,
+  format: Formatter,
+): MainMeasure | undefined {
+  const recent = readIndicator(
+    indicator,
+    daysEnding(today, WINDOW_DAYS),
+    format,
+  );
+  const current =
+    recent ?? readIndicator(indicator, daysEnding(today, SIGNAL_DAYS), format);
+  if (!current) {
+    return undefined;
+  }
+  const {name, color, measure, readings} = indicator;
+  const range = getMeasureRange(startedOn, today);
+  const baselineRange = daysBefore(startedOn, USUAL_DAYS);
+  const baselineDays =
+    baseline.readings ?? computeRollingSeries(baseline, baselineRange);
+  const usual = usualRange(
+    {days: baselineDays, unreadable: new Set()},
+    startedOn,
+  );
+  const line = computeRollingSeries(indicator, range);
+  const series = readings
+    ? ({style: 'dots', days: readings, trend: line} as const)
+    : ({style: 'line', days: line} as const);
+  const tags = new Map([[startedOn, t('measure.planStart')]]);
+  const change = describeChange(
+    current,
+    readIndicator(baseline, baselineRange, format),
+    daysBetween(startedOn, today),
+  );
+  return {
+    figure: current.figure,
+    caption: recent ? caption : t('measure.staleCaption', {name}),
+    color,
+    text: usual ? `${change} ${t('measure.band')}` : change,
+    chart: dailyChart(
+      {...series, name, range, measure, color, usual, tags},
+      format,
+    ),
+  };
+}

@@ -1,0 +1,69 @@
+import Info from 'lucide-react-native/icons/info';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Note} from '../../../components/AccessNote';
+import {Card} from '../../../components/Card';
+import {Chart} from '../../../components/charts/Chart';
+import {Badge} from '../../../components/Chip';
+import {FigureText} from '../../../components/Figures';
+import {Meter} from '../../../components/Progress';
+import {Text} from '../../../components/Text';
+import type {FocusHeadline} from '../../../data/focus/mainMeasure';
+import {usePlanWeek} from '../../../hooks/focus';
+import type {MainMeasure} from '../../../lib/focus/mainMeasure';
+import {GoalHeader} from '../../goals/components/GoalHeader';
+
+function MeasureCard({
+  figure,
+  caption,
+  color,
+  text,
+  chart,
+  progress,
+}: MainMeasure): ReactElement {
+  const {t} = useTranslation('focus');
+  const week = usePlanWeek().data;
+  return (
+    <Card>
+      <View>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <FigureText size="title" figure={figure} />
+          {chart && week !== undefined && (
+            <Badge label={t('measure.week', {week})} />
+          )}
+        </View>
+        <Text variant="small">{caption}</Text>
+      </View>
+      {chart && <Chart chart={chart} height={140} />}
+      {progress !== undefined && (
+        <Meter
+          share={progress}
+          color={color}
+          label={`${figure.value} ${caption}`}
+        />
+      )}
+      <Text variant="small">{text}</Text>
+    </Card>
+  );
+}
+
+export function HeadlineCard({
+  headline,
+}: {
+  headline: FocusHeadline;
+}): ReactElement {
+  if (headline.measure) {
+    return <MeasureCard {...headline.measure} />;
+  }
+  const {leadGoal, hint} = headline;
+  return (
+    <Card>
+      {leadGoal && <GoalHeader card={leadGoal.card} />}
+      {leadGoal?.card.hasSource && (
+        <Chart chart={leadGoal.chart} height={120} />
+      )}
+      <Note icon={Info} text={hint} />
+    </Card>
+  );
+}

@@ -1,0 +1,33 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../../components/Card';
+import {Stepper} from '../../../components/forms/Stepper';
+import {Text} from '../../../components/Text';
+import {useFormat} from '../../../contexts/CoreContext';
+
+const HOURS_PER_DAY = 24;
+
+interface Props {
+  hour: number;
+  onChange(hour: number): void;
+}
+
+export function LiveActivityField({hour, onChange}: Props): ReactElement {
+  const {t} = useTranslation('goals');
+  const format = useFormat();
+  const shiftHour = (offset: number): void =>
+    onChange((hour + offset + HOURS_PER_DAY) % HOURS_PER_DAY);
+  const stepper = (
+    <Stepper
+      name={t('form.liveActivityName')}
+      shown={format.clock(hour * 60)}
+      onLess={() => shiftHour(-1)}
+      onMore={() => shiftHour(1)}
+    />
+  );
+  return (
+    <Card title={t('form.liveActivity')} aside={stepper}>
+      <Text variant="small">{t('form.liveActivityHint')}</Text>
+    </Card>
+  );
+}

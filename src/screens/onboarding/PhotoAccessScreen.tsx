@@ -1,0 +1,60 @@
+import {useNavigation} from '@react-navigation/native';
+import Bike from 'lucide-react-native/icons/bike';
+import Clock from 'lucide-react-native/icons/clock';
+import Images from 'lucide-react-native/icons/images';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Mountain from 'lucide-react-native/icons/mountain';
+import Route from 'lucide-react-native/icons/route';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
+import {Row} from '../../components/Row';
+import {useRequestPermission} from '../../hooks/onboarding';
+import type {Emblem} from './components/Illustration';
+import {PermissionStep} from './components/PermissionStep';
+
+const EMBLEMS: Emblem[] = [
+  {icon: Bike, color: 'sleep'},
+  {icon: Route, color: 'activity'},
+  {icon: Images, color: 'workout'},
+  {icon: MapPin, color: 'heart'},
+  {icon: Mountain, color: 'nutrition'},
+];
+
+const REASONS = [
+  {id: 'match', icon: Clock},
+  {id: 'private', icon: ShieldCheck},
+  {id: 'location', icon: MapPinOff},
+] as const;
+
+export function PhotoAccessScreen(): ReactElement {
+  const {t} = useTranslation('onboarding');
+  const navigation = useNavigation();
+  const permission = useRequestPermission('photos');
+  const openNextStep = (): void => navigation.navigate('NotificationAccess');
+  return (
+    <PermissionStep
+      step="photos"
+      subtitle={t('photos.subtitle')}
+      emblems={EMBLEMS}
+      request={{
+        label: t('photos.allow'),
+        busy: permission.isPending,
+        onPress: () => permission.mutate(undefined, {onSettled: openNextStep}),
+      }}
+      onSkip={openNextStep}>
+      <Card padding="rows">
+        {REASONS.map(({id, icon}) => (
+          <Row
+            key={id}
+            icon={icon}
+            title={t(`photos.${id}.title`)}
+            subtitle={t(`photos.${id}.body`)}
+          />
+        ))}
+      </Card>
+    </PermissionStep>
+  );
+}
