@@ -122,6 +122,8 @@ export interface ReportSeries {
   measure: Measure | 'clock';
   /** Whether a day's value grows until midnight, so that averages leave out today. */
   isTotal: boolean;
+  /** The period's sum leads, because days without a record had no event. */
+  isSummed?: boolean;
   /** Never empty, and only days of the report's range. */
   days: DayMap;
   /** Days that could not be read in full, which averages leave out. */

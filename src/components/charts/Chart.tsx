@@ -6,6 +6,7 @@ import {fromPixel, plotOf, toPixel, type Plot} from '../../lib/charts/plot';
 import {chartScene, withoutAxes} from '../../lib/charts/scene';
 import {clamp} from '../../lib/stats';
 import type {ChartModel, Readout, Shape, Size} from '../../models/chart';
+import type {LocalDate} from '../../models/time';
 import {Text} from '../Text';
 import {Drawing, Measured} from './Drawing';
 
@@ -16,6 +17,8 @@ interface Props {
   still?: boolean;
   /** Shares one cursor, in the x axis's units, among charts. The owner then shows the readout. */
   cursor?: {x: number | undefined; onMove(x: number): void};
+  /** Called with the recorded day under the touch. */
+  onSelectDate?: (date: LocalDate) => void;
 }
 
 function cursorShapes({x, y}: Readout, plot: Plot): Shape[] {
@@ -64,6 +67,7 @@ function SizedChart({
   height,
   still,
   cursor,
+  onSelectDate,
 }: Props & Size): ReactElement {
   const scene = useMemo(
     () => chartScene(chart, {width, height}),
@@ -82,6 +86,10 @@ function SizedChart({
     );
     cursor?.onMove(at);
     setTouched({x: at, on: chart.summary});
+    const date = onSelectDate && chart.readoutAt?.(at)?.date;
+    if (date) {
+      onSelectDate(date);
+    }
   }
 
   return (
@@ -124,13 +132,15 @@ export function Chart({height = 150, ...props}: Props): ReactElement {
 export function Sparkline({
   chart,
   width = 72,
+  height = 40,
 }: {
   chart: ChartModel;
   width?: number;
+  height?: number;
 }): ReactElement {
   const scene = useMemo(
-    () => chartScene(withoutAxes(chart), {width, height: 40}),
-    [chart, width],
+    () => chartScene(withoutAxes(chart), {width, height}),
+    [chart, width, height],
   );
   return <Drawing scene={scene} />;
 }

@@ -1,7 +1,13 @@
 import {startOfMonth} from '../../lib/calendar/dates';
 import {groupBy} from '../../lib/collections';
 import type {DayValue} from '../../lib/health/series';
-import {HOUR_MS, type DateRange, type LocalDate} from '../../models/time';
+import {
+  HOUR_MS,
+  type DateRange,
+  type Instant,
+  type LocalDate,
+  type TimeSpan,
+} from '../../models/time';
 import type {Core} from '../core';
 import {breathe} from '../tasks';
 
@@ -11,16 +17,19 @@ const HOUR_COUNT = 24;
 /** An entry is current while its `total` equals the day's. */
 type CachedMonth = Partial<Record<LocalDate, {total: number; hours: number[]}>>;
 
+export function listHourBoundaries({start, end}: TimeSpan): Instant[] {
+  const hourCount = Math.ceil((end - start) / HOUR_MS);
+  return Array.from({length: hourCount + 1}, (_, index) =>
+    Math.min(end, start + index * HOUR_MS),
+  );
+}
+
 /** Each day's steps by clock hour. Empty if the store cannot be read. */
 async function readHours(
   {health, calendar}: Core,
   range: DateRange,
 ): Promise<Map<LocalDate, number[]>> {
-  const {start, end} = calendar.spanOf(range);
-  const boundaries = Array.from(
-    {length: Math.ceil((end - start) / HOUR_MS) + 1},
-    (_, index) => Math.min(end, start + index * HOUR_MS),
-  );
+  const boundaries = listHourBoundaries(calendar.spanOf(range));
   const days = new Map<LocalDate, number[]>();
   for (const bucket of (await health.buckets('steps', boundaries)).buckets) {
     const date = calendar.dateOf(bucket.start);

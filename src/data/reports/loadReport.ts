@@ -4,6 +4,7 @@ import {getPeriodRange} from '../../lib/reports/periods';
 import type {SectionResult} from '../../lib/reports/scope';
 import type {
   DetailedReport,
+  KindState,
   PeriodId,
   Report,
   ReportId,
@@ -43,6 +44,11 @@ export async function loadLeadSection(
   return undefined;
 }
 
+/** The outcome of each of the report's kinds that `reader` has read. */
+export function listStates(reader: ReportReader, id: ReportId): KindState[] {
+  return REPORT_DEFINITIONS[id].kinds.map(reader.getState).filter(isDefined);
+}
+
 async function readReport(reader: ReportReader, id: ReportId): Promise<Report> {
   const definitions = await listSections(reader, id);
   const sections = await Promise.all(
@@ -50,9 +56,7 @@ async function readReport(reader: ReportReader, id: ReportId): Promise<Report> {
       reader.runInTurn(await readSection(reader)),
     ),
   );
-  const states = REPORT_DEFINITIONS[id].kinds
-    .map(reader.getState)
-    .filter(isDefined);
+  const states = listStates(reader, id);
   await breathe(reader.signal);
   return assembleReport(id, sections.filter(isDefined), states, reader.scope);
 }
@@ -110,4 +114,23 @@ export async function loadPeriodRange(
   const firstDate =
     period === 'all' ? await loadFirstDate(core, ids) : undefined;
   return getPeriodRange(period, core.today(), firstDate);
+}
+
+export interface ReportPage {
+  report: Report;
+  /** The report's first recorded day, in any period. */
+  firstDate?: LocalDate;
+}
+
+/** The report `offset` periods before the one that ends today. The caller checks premium. */
+export async function loadReportPage(
+  core: Core,
+  id: ReportId,
+  period: PeriodId,
+  offset = 0,
+  task?: TaskOptions,
+): Promise<ReportPage> {
+  const firstDate = await loadFirstDate(core, [id]);
+  const range = getPeriodRange(period, core.today(), firstDate, offset);
+  return {report: await loadReport(core, id, range, task), firstDate};
 }

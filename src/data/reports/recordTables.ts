@@ -1,13 +1,12 @@
 import {textOf} from '../../i18n';
 import {byStart} from '../../lib/calendar/spans';
-import {metricName} from '../../lib/health/names';
+import {metricName, sportName} from '../../lib/health/names';
 import {getDoseStatusName, getMedicineName} from '../../lib/log/entries';
 import {selectCycles} from '../../lib/reports/sections/cycles';
 import {describeSource} from '../../lib/reports/sources';
 import {getIntensityName} from '../../lib/symptoms/symptoms';
 import {pairPressures} from '../../lib/vitals/bloodPressure';
 import {SPOT_GLUCOSE_DAYS} from '../../lib/vitals/spotGlucose';
-import {getSportName} from '../../lib/workouts/names';
 import type {MetricId} from '../../models/catalogue';
 import type {SymptomId} from '../../models/catalogue/symptoms';
 import type {RecordColumn, RecordTable} from '../../models/report';
@@ -112,13 +111,11 @@ export async function loadGlucoseTable({
   );
   return createTable(
     'glucose',
-    [...days.values()]
-      .flat()
-      .map(reading => ({
-        when: reading.start,
-        glucose: reading.value,
-        source: describeSource(reading),
-      })),
+    [...days.values()].flat().map(reading => ({
+      when: reading.start,
+      glucose: reading.value,
+      source: describeSource(reading),
+    })),
   );
 }
 
@@ -179,7 +176,7 @@ export async function loadWorkoutTable({
     'workouts',
     workouts.map(workout => ({
       when: workout.start,
-      sport: getSportName(workout.sport),
+      sport: sportName(workout.sport),
       duration: workout.activeS / 60,
       distance: workout.distanceM,
       energy: workout.energyKcal,

@@ -51,7 +51,7 @@ function finishSection(
 function summariseSections(sections: readonly SectionResult[]): string {
   const lead = sections.find(({summary}) => summary);
   if (!lead?.summary) {
-    return sections.at(0)?.title ?? t('empty.period');
+    return sections.at(0)?.title ?? t('empty.title.noRecentData');
   }
   const change = lead.headline?.change;
   return change && change.direction !== 'flat'
@@ -79,4 +79,10 @@ export function assembleReport(
     tags,
     states,
   };
+}
+
+export function findChartBlock({
+  blocks,
+}: ReportSection): Extract<ReportBlock, {kind: 'chart'}> | undefined {
+  return blocks.find(block => block.kind === 'chart');
 }

@@ -178,6 +178,6 @@ export function createFigureSection(
       ...createNoteBlocks(note),
     ],
     readings: {kind, date: lastDate},
-    series: [series],
+    series: [{...series, isSummed}],
   };
 }

@@ -1,4 +1,6 @@
+import {sortIntoDays} from '../../../lib/calendar/sortIntoDays';
 import {sortedByKey} from '../../../lib/collections';
+import {getLifeStageOn} from '../../../lib/cycle/lifeStage';
 import {findHelpTopic, getHelpMessage} from '../../../lib/help/helpRules';
 import {getLastDate, pluckDays, selectDays} from '../../../lib/reports/scope';
 import {
@@ -8,11 +10,17 @@ import {
 import {createCyclesSection} from '../../../lib/reports/sections/cycles';
 import {createCycleSymptomsSection} from '../../../lib/reports/sections/cycleSymptoms';
 import {
-  createLactationSection,
+  createFeedsSection,
+  createIntervalsSection,
   createPregnancySection,
+  type PregnancyInput,
 } from '../../../lib/reports/sections/lifeStages';
+import type {DayMap} from '../../../models/days';
+import type {Feed} from '../../../models/feed';
 import {loadCycle, type CycleOverview} from '../../cycle/cycle';
+import {FEEDS} from '../../lactation/lactation';
 import {loadHelpContext} from '../../menopause/menopause';
+import {loadPregnancyWeight} from '../../pregnancy/weight';
 import {
   defineMetricSection,
   defineSection,
@@ -60,6 +68,27 @@ export async function readBleeding(
   };
 }
 
+async function readPregnancy(
+  reader: ReportReader,
+): Promise<PregnancyInput | undefined> {
+  const intervals = await reader.loadShared(readStageIntervals);
+  const progress = getLifeStageOn(intervals, reader.scope.range.to).pregnancy;
+  return (
+    progress && {
+      progress,
+      weight: await loadPregnancyWeight(reader.core, progress.interval),
+    }
+  );
+}
+
+async function readFeeds({core}: ReportReader): Promise<DayMap<Feed[]>> {
+  const feeds = await core.records.list(FEEDS);
+  return sortIntoDays(
+    feeds.sort((a, b) => a.start - b.start),
+    core.calendar,
+  );
+}
+
 export const CYCLE_REPORT: ReportDefinition = {
   kinds: [
     'menstrualFlow',
@@ -70,9 +99,9 @@ export const CYCLE_REPORT: ReportDefinition = {
     'lactation',
   ],
   sections: [
-    defineSection(readStageIntervals, createPregnancySection),
+    defineSection(readPregnancy, createPregnancySection),
     defineSection(readCycles, createCyclesSection),
-    defineSection(readStageIntervals, createLactationSection),
+    defineSection(readFeeds, createFeedsSection),
     defineSection(readBleeding, createBleedingSection),
     defineSection(
       reader =>
@@ -80,6 +109,7 @@ export const CYCLE_REPORT: ReportDefinition = {
       createCycleSymptomsSection,
     ),
     defineMetricSection('basalTemperature', LEVEL_OPTIONS),
+    defineSection(readStageIntervals, createIntervalsSection),
   ],
   recordTables: [loadCycleTable],
 };

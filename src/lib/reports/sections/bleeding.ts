@@ -101,6 +101,7 @@ export function createBleedingSection(
         name: metricName('spotting'),
         measure: 'count',
         isTotal: true,
+        isSummed: true,
         days: spotting,
       },
     ],

@@ -11,7 +11,10 @@ export function createHeartEventsSection(
   figures: readonly DailyFigure[],
   scope: ReportScope,
 ): SectionResult | undefined {
-  const series = figures.map(figure => createSeries(figure, scope.range));
+  const series = figures.map(figure => ({
+    ...createSeries(figure, scope.range),
+    isSummed: true,
+  }));
   const rows = series.flatMap(({name, days}) => {
     const lastDate = getLastDate(days);
     const count = sum([...days.values()].map(({value}) => value));

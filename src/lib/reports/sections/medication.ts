@@ -55,7 +55,7 @@ function createDoseSeries(
   name: string,
   days: DayMap,
 ): ReportSeries {
-  return {id, name, days, measure: 'count', isTotal: true};
+  return {id, name, days, measure: 'count', isTotal: true, isSummed: true};
 }
 
 export function createDosesSection(

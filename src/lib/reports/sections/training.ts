@@ -83,7 +83,7 @@ export function createLoadSection(
     id: 'trainingLoad',
     kind: 'workouts',
     name: t('workouts.load'),
-    measure: 'code',
+    measure: 'score',
     tone: 'workout',
     isTotal: true,
     days: pluckDays(
@@ -124,7 +124,7 @@ export function createFitnessSection(
     (id): ReportSeries => ({
       id,
       name: t(`workouts.${id}`),
-      measure: 'index',
+      measure: 'score',
       isTotal: false,
       days: new Map(days.map(day => [day.date, {value: day[id]}])),
     }),
@@ -141,7 +141,7 @@ export function createFitnessSection(
         {...legend[1], days: fatigue.days},
         {...legend[0], days: fitness.days},
       ],
-      measure: 'count',
+      measure: 'score',
       style: 'lines',
     },
     format,
@@ -156,17 +156,17 @@ export function createFitnessSection(
       ...createStatBlocks([
         {
           label: fitness.name,
-          figure: format.figure('count', last.fitness),
+          figure: format.figure('score', last.fitness),
           note: date,
         },
         {
           label: fatigue.name,
-          figure: format.figure('count', last.fatigue),
+          figure: format.figure('score', last.fatigue),
           note: date,
         },
         {
           label: t('workouts.form'),
-          figure: {value: format.signed('count', last.form), unit: ''},
+          figure: {value: format.signed('score', last.form), unit: ''},
           note: date,
         },
       ]),

@@ -4,10 +4,9 @@ import type {ReportSeries} from '../../../models/report';
 import type {Workout} from '../../../models/workout';
 import {groupBy, isDefined, maxBy} from '../../collections';
 import {NO_VALUE} from '../../format/numbers';
-import {metricName} from '../../health/names';
+import {metricName, sportName} from '../../health/names';
 import type {Days} from '../../health/series';
 import {sum} from '../../stats';
-import {getSportName} from '../../workouts/names';
 import type {DailyFigure} from '../dailyFigure';
 import {createFigureSection} from '../figureSection';
 import {formatRangeDate} from '../figureStats';
@@ -93,6 +92,7 @@ export function createWorkoutTimeSection(
     name,
     measure,
     isTotal: true,
+    isSummed: true,
     days: pluckDays(days, getTotal),
   });
   return (
@@ -132,7 +132,7 @@ export function createSportsSection(
   const rows = [...groupBy(listWorkouts(history, scope), ({sport}) => sport)]
     .sort(([, a], [, b]) => sumMinutes(b) - sumMinutes(a))
     .map(([sport, workouts]) => [
-      getSportName(sport),
+      sportName(sport),
       format.number(workouts.length),
       format.amount('duration', sumMinutes(workouts)),
       format.amount('distance', sumRecorded(workouts, 'distanceM')),
@@ -175,7 +175,7 @@ export function createWorkoutBestsSection(
     if (!best || getScore(best) <= 0) {
       return [];
     }
-    const name = t(`workouts.best.${key}`, {sport: getSportName(best.sport)});
+    const name = t(`workouts.best.${key}`, {sport: sportName(best.sport)});
     const date = formatRangeDate(format.calendar.dateOf(best.start), scope);
     return [[name, formatScore(getScore(best)), date]];
   };

@@ -1,0 +1,51 @@
+import {loadDayReadings, type DayReadings} from '../data/reports/dayReadings';
+import {loadReportPage, type ReportPage} from '../data/reports/loadReport';
+import {loadReportPreviews, type ReportPreview} from '../data/reports/previews';
+import {loadTrends, type Trends} from '../data/trends/loadTrends';
+import type {DataKind} from '../models/catalogue';
+import type {PeriodId, ReportId} from '../models/report';
+import type {LocalDate} from '../models/time';
+import {useCoreQuery, type Load} from './useCoreQuery';
+
+/** These load quickly enough to replace the previous figures without a skeleton. */
+const SHORT_PERIODS: readonly PeriodId[] = ['7d', '30d'];
+
+export function useReportPage(
+  id: ReportId,
+  period: PeriodId,
+  offset: number,
+): Load<ReportPage> {
+  return useCoreQuery(
+    ['report', id, period, offset],
+    (core, task) => loadReportPage(core, id, period, offset, task),
+    {
+      keepsPrevious: SHORT_PERIODS.includes(period),
+    },
+  );
+}
+
+export function useReportPreviews(count?: number): Load<ReportPreview[]> {
+  return useCoreQuery(['reportPreviews', count], (core, task) =>
+    loadReportPreviews(core, count, task),
+  );
+}
+
+export function useTrends(period: PeriodId): Load<Trends> {
+  return useCoreQuery(
+    ['trends', period],
+    (core, task) => loadTrends(core, period, task),
+    {
+      keepsPrevious: SHORT_PERIODS.includes(period),
+    },
+  );
+}
+
+/** Its data is undefined for a date that needs premium. */
+export function useDayReadings(
+  kind: DataKind,
+  date: LocalDate,
+): Load<DayReadings | undefined> {
+  return useCoreQuery(['dayReadings', kind, date], core =>
+    loadDayReadings(core, kind, date),
+  );
+}

@@ -1,0 +1,100 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AccessNote} from '../../components/AccessNote';
+import {Card} from '../../components/Card';
+import {Chart} from '../../components/charts/Chart';
+import {FigureText} from '../../components/Figures';
+import {Icon, IconDisc} from '../../components/Icon';
+import {getMetricIcon} from '../../components/metricIcons';
+import {Row} from '../../components/Row';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import type {TrendCard} from '../../data/trends/loadTrends';
+import {metricName} from '../../lib/health/names';
+import {findChartBlock} from '../../lib/reports/assembleReport';
+import {getEmptyReason} from '../../lib/reports/kindStates';
+import {METRICS} from '../../models/catalogue';
+import type {PeriodId} from '../../models/report';
+import {CHANGE_ICONS} from '../reports/components/ChangeBadge';
+
+const CHART_HEIGHT = 116;
+
+export function TrendCardView({
+  card,
+  period,
+}: {
+  card: TrendCard;
+  period: PeriodId;
+}): ReactElement {
+  const {t} = useTranslation('reports');
+  const navigation = useNavigation();
+  const {metric, report, section, state} = card;
+  const symbol = {icon: getMetricIcon(metric), color: METRICS[metric].tone};
+  const openReport = (): void =>
+    navigation.navigate('Report', {id: report, period});
+  const chart = section && findChartBlock(section)?.chart;
+  // The screen explains faults and hidden history once for all cards.
+  const accessNote = !state.fault && (
+    <AccessNote
+      state={{access: state.access}}
+      kind={metric}
+      isEmpty={!section}
+    />
+  );
+
+  if (!section?.headline || !chart) {
+    return (
+      <Card padding="rows">
+        <Row
+          {...symbol}
+          title={metricName(metric)}
+          subtitle={t(
+            `empty.title.${getEmptyReason([{kind: metric, state, isEmpty: true}], period !== 'all')}`,
+          )}
+          onPress={openReport}
+        />
+        {accessNote}
+      </Card>
+    );
+  }
+  const {figure, caption, change} = section.headline;
+  return (
+    <Card>
+      <Touchable
+        className="-my-1 min-h-11 flex-row items-center gap-2.5"
+        onPress={openReport}>
+        <IconDisc {...symbol} />
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+          <View className="shrink">
+            <Text variant="cardTitle">{section.title}</Text>
+            {section.status !== undefined && (
+              <Text variant="small">{section.status}</Text>
+            )}
+          </View>
+          <FigureText figure={figure} />
+        </View>
+      </Touchable>
+      <Chart chart={chart} height={CHART_HEIGHT} />
+      <View className="-mt-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="caption" className="shrink">
+          {caption}
+        </Text>
+        {change && (
+          <View className="flex-row items-center gap-1">
+            <Icon
+              icon={CHANGE_ICONS[change.direction]}
+              color="accent"
+              size={14}
+            />
+            <Text variant="smallLabel" color="accent">
+              {change.text}
+            </Text>
+          </View>
+        )}
+      </View>
+      {accessNote}
+    </Card>
+  );
+}
