@@ -15,13 +15,13 @@ import {handleError, HttpError} from './errors';
 import {addExportRoutes} from './exports/routes';
 import {addPremiumRoutes} from './premium/routes';
 import {scheduleCleanup} from './database/cleanup';
-import {addSyncRoutes} from './sync/routes';
+import {addPullRoutes, addPushRoutes} from './sync/routes';
 
 /** Every route of these areas needs a session, and finds its owner in `request.account`. */
 const SIGNED_IN_AREAS: ((api: Api, context: ServerContext) => unknown)[] = [
   addSignOutRoutes,
   addAccountRoutes,
-  addSyncRoutes,
+  addPushRoutes,
   addPremiumRoutes,
   addExportRoutes,
 ];
@@ -78,7 +78,7 @@ export async function createApp(
     requestTimeout: REQUEST_TIMEOUT_MS,
   }).withTypeProvider<ZodTypeProvider>();
   api.setValidatorCompiler(validatorCompiler);
-  // The compiler checks each reply against its schema, so it is not parsed again.
+  // TypeScript checks each reply against its schema, so it is not parsed again.
   api.setSerializerCompiler(() => JSON.stringify);
   api.setErrorHandler(handleError);
   api.setNotFoundHandler(() => {
@@ -110,6 +110,7 @@ export async function createApp(
   await addOpenApi(api);
   addHealthRoute(api, context);
   addSignInRoutes(api, context);
+  addPullRoutes(api, context);
   for (const addRoutes of SIGNED_IN_AREAS) {
     await api.register(async scope => {
       requireSession(scope, context);

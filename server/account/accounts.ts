@@ -1,3 +1,4 @@
+import type {Updateable} from 'kysely';
 import {computeBalance} from '../../src/lib/premium/credits';
 import type {Profile} from '../../src/models/account';
 import type {Instant} from '../../src/models/time';
@@ -6,7 +7,6 @@ import type {Database} from '../database/connection';
 import type {Account, Tables} from '../database/tables';
 import {HttpError} from '../errors';
 import {computeKeyedHash} from '../hashing';
-import type {Updateable} from 'kysely';
 
 export function formatInstant(instant: Instant): string {
   return new Date(instant).toISOString();

@@ -5,6 +5,8 @@ import {MINUTE_MS} from '../../src/models/time';
 import type {ServerContext} from '../context';
 import {computeKeyedHash} from '../hashing';
 
+const MAX_ATTEMPT_COUNT = 5;
+
 /** Mails a new code, then stores it, so a failed delivery leaves the previous code valid. */
 export async function issueCode(
   {database, mailer, secret, now}: ServerContext,
@@ -23,8 +25,6 @@ export async function issueCode(
     .onConflict(conflict => conflict.column('emailHash').doUpdateSet(row))
     .execute();
 }
-
-const MAX_ATTEMPT_COUNT = 5;
 
 /**
  * Counts an attempt, and deletes the code if it matches. `database` must be a

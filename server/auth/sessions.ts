@@ -28,10 +28,17 @@ const FIND_ACCOUNT = {
     where token_hash = $1 and expires_at > $2`,
 };
 
-function hashBearerToken({headers}: FastifyRequest): Buffer {
+export function createSessionError(): HttpError {
+  return new HttpError(
+    'unauthorized',
+    'The bearer token is missing, unknown or expired',
+  );
+}
+
+export function hashBearerToken({headers}: FastifyRequest): Buffer {
   const token = headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
   if (!token) {
-    throw new HttpError('unauthorized', 'A bearer token is required');
+    throw createSessionError();
   }
   return computeHash(token);
 }
@@ -67,7 +74,7 @@ export function requireSession(api: Api, {pool, now}: ServerContext): void {
     const values = [hashBearerToken(request), now()];
     const {rows} = await pool.query<Account>({...FIND_ACCOUNT, values});
     if (rows.length === 0) {
-      throw new HttpError('unauthorized', 'The token is unknown or expired');
+      throw createSessionError();
     }
     request.account = rows[0];
   });

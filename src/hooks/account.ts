@@ -1,3 +1,4 @@
+import {useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {showToast} from '../contexts/toast';
 import {
@@ -18,7 +19,7 @@ import {listPendingRecords} from '../data/sync/collections';
 import {syncAccount} from '../data/sync/sync';
 import {describeFailure} from '../lib/account/apiError';
 import type {ExportInput} from '../models/export';
-import {redirectOnRefusal, useApiAction} from './api';
+import {redirectOnRefusal, SERVER_KEY, useApiAction} from './api';
 import {useExportJob, type ExportControl} from './exportJob';
 import {
   useCoreAction,
@@ -59,7 +60,11 @@ export function useSignIn(): Action<Credentials> {
 }
 
 export function useSignOut(): Action {
-  return useCoreAction(signOut);
+  const client = useQueryClient();
+  return useCoreAction(async core => {
+    await signOut(core);
+    client.removeQueries({queryKey: [SERVER_KEY]});
+  });
 }
 
 export function useSync(): Action {
@@ -68,8 +73,10 @@ export function useSync(): Action {
 
 export function useDeleteAccount(): Action {
   const {t} = useTranslation('account');
+  const client = useQueryClient();
   return useApiAction(async core => {
     await deleteAccount(core);
+    client.removeQueries({queryKey: [SERVER_KEY]});
     showToast({text: t('delete.done')});
   });
 }

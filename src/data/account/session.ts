@@ -6,6 +6,7 @@ import {
 } from '../../api/account/accountApi';
 import {createApiClient} from '../../api/client';
 import type {Core} from '../core';
+import {listPendingRecords} from '../sync/collections';
 import {linkAccount, unlinkAccount} from '../sync/ownership';
 import {syncAccount} from '../sync/sync';
 import {
@@ -46,7 +47,9 @@ export async function signIn(
 
 /** Works offline: changes that cannot be uploaded are stashed for this account's next sign-in. */
 export async function signOut(core: Core): Promise<void> {
-  await syncAccount(core).catch(() => undefined);
+  if ((await listPendingRecords(core)).length > 0) {
+    await syncAccount(core).catch(() => undefined);
+  }
   const token = await core.services.secrets.get(TOKEN_SECRET_NAME);
   await unlinkAccount(core, {stashesPending: true});
   await core.services.secrets.remove(TOKEN_SECRET_NAME);
