@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import type {PersonDetails} from './document';
 
 export const WORKOUT_FORMATS = [
   'pdf',
@@ -22,6 +23,17 @@ export const MAX_MEMORY_PHOTOS = 5;
 export const DEFAULT_TRIM_M = 200;
 export const MAX_TRIM_M = 1000;
 export const trimSchema = z.number().min(0).max(MAX_TRIM_M);
+
+export interface WorkoutExportOptions {
+  format: WorkoutFormat;
+  trimM: number;
+  /** Ignored by GPX, which always holds the route, and by the doctor summary, which never does. */
+  includesMap: boolean;
+  layout: MemoryLayout;
+  /** The photos chosen for a memory image. The first five are used if it is undefined. */
+  photoUris?: string[];
+  person: PersonDetails;
+}
 
 /** The secret shift of the privacy zones around one location. It never leaves the phone. */
 export const privacyOffsetSchema = z.object({

@@ -11,7 +11,6 @@ export interface MapSnapshots {
 export interface MapMarker {
   key: string;
   position: Coordinate;
-  size: Size;
   /** The fraction of the marker's height that lies above `position`. */
   anchorY: number;
   element: ReactElement;

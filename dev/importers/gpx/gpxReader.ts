@@ -1,7 +1,13 @@
 import {joinSpans, totalMinutes} from '../../../src/lib/calendar/spans';
 import {extent, sum} from '../../../src/lib/stats';
+import {getDistanceM} from '../../../src/lib/workouts/geo';
+import {
+  buildRouteTrack,
+  splitRoute,
+} from '../../../src/lib/workouts/routeTrack';
+import {getTrackTotals} from '../../../src/lib/workouts/track';
 import type {TimeSpan} from '../../../src/models/time';
-import type {RoutePoint, Workout} from '../../../src/models/workout';
+import type {Workout} from '../../../src/models/workout';
 import {memorySource} from '../../store/memorySource';
 import type {FileReader} from '../fileReader';
 import {FileFault, type Tally} from '../imported';
@@ -12,16 +18,6 @@ import {createTrackReader, type Track} from './track';
 /** Segments closer than this are laps, with no pause between them. */
 const LONGEST_LAP_GAP_MS = 10_000;
 
-function stepM(a: RoutePoint, b: RoutePoint): number {
-  const rad = Math.PI / 180;
-  const h =
-    Math.sin(((b.lat - a.lat) * rad) / 2) ** 2 +
-    Math.cos(a.lat * rad) *
-      Math.cos(b.lat * rad) *
-      Math.sin(((b.lon - a.lon) * rad) / 2) ** 2;
-  return 2 * 6_371_000 * Math.asin(Math.sqrt(h));
-}
-
 function recordedSpans({segments}: Track): TimeSpan[] {
   const spans = segments.flatMap(segment => {
     const times = extent(segment.flatMap(({point}) => point.t ?? []));
@@ -30,7 +26,7 @@ function recordedSpans({segments}: Track): TimeSpan[] {
   return joinSpans(spans, LONGEST_LAP_GAP_MS);
 }
 
-function workoutOf(track: Track): Workout {
+function createWorkout(track: Track): Workout {
   const recorded = recordedSpans(track);
   if (recorded.length === 0) {
     throw new FileFault(
@@ -38,20 +34,31 @@ function workoutOf(track: Track): Workout {
     );
   }
   const activeS = Math.round(totalMinutes(recorded) * 60);
-  const distanceM = sum(
-    track.segments.flatMap(segment =>
-      segment.slice(1).map(({point}, at) => stepM(segment[at].point, point)),
+  const segments = track.segments.map(segment =>
+    segment.map(({point}) => point),
+  );
+  const unfilteredM = sum(
+    segments.flatMap(segment =>
+      segment
+        .slice(1)
+        .map((point, index) => getDistanceM(segment[index], point)),
     ),
+  );
+  const sport = sportOf(track, unfilteredM / activeS);
+  const pauses = recorded
+    .slice(1)
+    .map((next, index) => ({start: recorded[index].end, end: next.start}));
+  // GPX has no total, and a sum of raw steps would count GPS jumps and jitter.
+  const {distanceM} = getTrackTotals(
+    buildRouteTrack(splitRoute(segments.flat(), pauses), {sport, pauses}),
   );
   return {
     id: 'workout-1',
-    sport: sportOf(track, distanceM / activeS),
+    sport,
     start: recorded[0].start,
     end: recorded[recorded.length - 1].end,
     activeS,
-    pauses: recorded
-      .slice(1)
-      .map((next, at) => ({start: recorded[at].end, end: next.start})),
+    pauses,
     laps: [],
     route: 'present',
     source: 'GPX file',
@@ -67,7 +74,7 @@ export function gpxReader(): FileReader {
   return {
     take,
     finish() {
-      const workout = workoutOf(track);
+      const workout = createWorkout(track);
       const samples = sensorSamples(track.segments, workout);
       const route = track.segments.flat().map(({point}) => point);
       return {

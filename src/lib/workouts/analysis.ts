@@ -71,7 +71,7 @@ function computeTechnique({
 
 export function analyseWorkout(
   recording: WorkoutRecording<WorkoutSummary>,
-  {track, distanceM, movingS}: Movement,
+  {track, distanceM, untimedM = 0, movingS}: Movement,
   {splitM, maxHeartRate, recordedRecoveryBpm}: AnalysisOptions,
 ): WorkoutAnalysis {
   const {workout, sensors} = recording;
@@ -83,7 +83,7 @@ export function analyseWorkout(
   const hasProfile = profile.length > 1;
   const speedMps =
     distanceM && movingS > 0 && getSportProfile(sport).speedDisplay !== 'none'
-      ? distanceM / movingS
+      ? (distanceM - untimedM) / movingS
       : undefined;
   const splits = speedMps
     ? computeSplits(wholeTrack, splitM, sensors.heartRate, workout.pauses)

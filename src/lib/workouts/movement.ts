@@ -6,8 +6,8 @@ import type {
   WorkoutRecording,
 } from '../../models/workoutRecording';
 import {getPausedMs} from './pauses';
-import {buildRouteTrack, splitAtPauses} from './routeTrack';
-import {getTrackTotals, scaleTrack} from './track';
+import {buildRouteTrack, splitRoute} from './routeTrack';
+import {filterTimed, getTrackTotals, scaleTrack} from './track';
 
 const MIN_DISTANCE_SAMPLES = 10;
 const MIN_SENSOR_COVERAGE = 0.9;
@@ -18,6 +18,8 @@ export interface Movement {
   /** From the route, else the pool lengths, else the distance samples. Empty without any. */
   track: Track;
   distanceM?: number;
+  /** The part of `distanceM` before the first and after the last timed point, which has no pace. */
+  untimedM?: number;
   movingS: number;
   /** The factor that scales GPS steps to the recorded total. */
   routeScale: number;
@@ -88,7 +90,7 @@ function buildSensorTrack({
 
 function measureRoute(recording: WorkoutRecording): Movement | undefined {
   const {workout, points} = recording;
-  const track = buildRouteTrack(splitAtPauses(points, workout.pauses), workout);
+  const track = buildRouteTrack(splitRoute(points, workout.pauses), workout);
   const totals = getTrackTotals(track);
   if (totals.distanceM === 0) {
     return undefined;
@@ -107,9 +109,15 @@ function measureRoute(recording: WorkoutRecording): Movement | undefined {
     };
   }
   const routeScale = distanceM / totals.distanceM;
+  const timedPoints = filterTimed(track);
+  const timedM =
+    totals.movingS > 0
+      ? getTrackTotals(timedPoints).distanceM - timedPoints[0].distanceM
+      : totals.distanceM;
   return {
     track: scaleTrack(track, routeScale),
     distanceM,
+    untimedM: (totals.distanceM - timedM) * routeScale,
     movingS: totals.movingS || activeS,
     routeScale,
   };

@@ -1,9 +1,10 @@
-import {SECOND_MS} from '../../models/time';
+import {SECOND_MS, type Instant} from '../../models/time';
 import type {RoutePoint} from '../../models/workout';
 import type {PrivacyOffset} from '../../models/workoutExport';
 import type {Coordinate} from '../../models/workoutRecording';
-import {maxBy} from '../collections';
+import {maxBy, unique} from '../collections';
 import {getDistanceM, moveCoordinate} from './geo';
+import {filterTimed} from './track';
 
 /** A zone's radius is the trim plus this margin, which exceeds any offset. */
 export const ZONE_MARGIN_M = 150;
@@ -18,16 +19,18 @@ const MIN_JUMP_SPEED_MPS = 50;
  * The first point, and the target of each jump in the first minute: a receiver
  * often reports a stale position before its first true fix.
  */
-function findStartCandidates(points: readonly RoutePoint[]): RoutePoint[] {
+function findStartCandidates(
+  points: readonly (RoutePoint & {t: Instant})[],
+): RoutePoint[] {
   const candidates = points.slice(0, 1);
-  const startTime = points[0]?.t ?? NaN;
+
   for (let index = 1; index < points.length; index++) {
-    const {t = NaN} = points[index];
-    if (!(Math.abs(t - startTime) <= FIX_WINDOW_MS)) {
+    const {t} = points[index];
+    if (Math.abs(t - points[0].t) > FIX_WINDOW_MS) {
       break;
     }
     const stepM = getDistanceM(points[index - 1], points[index]);
-    const stepS = Math.abs(t - (points[index - 1].t ?? t)) / SECOND_MS;
+    const stepS = Math.abs(t - points[index - 1].t) / SECOND_MS;
     if (stepM > ZONE_MARGIN_M && stepM > MIN_JUMP_SPEED_MPS * stepS) {
       candidates.push(points[index]);
     }
@@ -37,10 +40,13 @@ function findStartCandidates(points: readonly RoutePoint[]): RoutePoint[] {
 
 /** The positions that privacy zones must cover. */
 export function findRouteEnds(points: readonly RoutePoint[]): RoutePoint[] {
-  return [
-    ...findStartCandidates(points),
-    ...findStartCandidates(points.slice().reverse()),
-  ];
+  const timedPoints = filterTimed(points);
+  return unique([
+    ...points.slice(0, 1),
+    ...points.slice(-1),
+    ...findStartCandidates(timedPoints),
+    ...findStartCandidates(timedPoints.slice().reverse()),
+  ]);
 }
 
 /**

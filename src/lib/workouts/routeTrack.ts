@@ -10,31 +10,44 @@ import {getTrackTotals} from './track';
 const MIN_INTERVAL_MS = 5 * SECOND_MS;
 const MAX_ACCURACY_M = 50;
 const MAX_CONSECUTIVE_OUTLIERS = 5;
+const MAX_TRACK_JOIN_M = 1000;
 
 export type RouteSegments = readonly (readonly RoutePoint[])[];
 
 type RouteContext = Pick<Workout, 'sport' | 'pauses'>;
 
-/** Starts a new segment at the first point after each pause. No point is dropped. */
-export function splitAtPauses(
+/** Imported files can hold an untimed track far from the timed one. */
+function isSeparateTrack(previous: RoutePoint, point: RoutePoint): boolean {
+  return (
+    (previous.t === undefined) !== (point.t === undefined) &&
+    getDistanceM(previous, point) > MAX_TRACK_JOIN_M
+  );
+}
+
+/** Starts a new segment at the first point after each pause, and at each separate track. No point is dropped. */
+export function splitRoute(
   points: readonly RoutePoint[],
   pauses: readonly TimeSpan[],
 ): RouteSegments {
-  const segments: RoutePoint[][] = [];
-  let startIndex = 0;
-  for (const pause of pauses) {
-    let index = startIndex;
+  const startIndices: number[] = [];
+  let pauseIndex = 0;
+  for (let index = 0; index < points.length; index++) {
+    const point = points[index];
+    let isStart = index === 0 || isSeparateTrack(points[index - 1], point);
     while (
-      index < points.length &&
-      (points[index].t ?? -Infinity) < pause.end
+      pauseIndex < pauses.length &&
+      pauses[pauseIndex].end <= (point.t ?? -Infinity)
     ) {
-      index++;
+      pauseIndex++;
+      isStart = true;
     }
-    segments.push(points.slice(startIndex, index));
-    startIndex = index;
+    if (isStart) {
+      startIndices.push(index);
+    }
   }
-  segments.push(points.slice(startIndex));
-  return segments.filter(segment => segment.length > 0);
+  return startIndices.map((start, index) =>
+    points.slice(start, startIndices[index + 1]),
+  );
 }
 
 /** The indices of accurate, unpaused points at least 5 s apart, plus the last one. */

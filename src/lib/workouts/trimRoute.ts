@@ -3,7 +3,7 @@ import type {RoutePoint} from '../../models/workout';
 import type {Coordinate} from '../../models/workoutRecording';
 import {getSquaredDistanceToChord, toVector, type Vector} from './geo';
 import {ZONE_MARGIN_M} from './privacyZones';
-import {splitAtPauses, type RouteSegments} from './routeTrack';
+import {splitRoute, type RouteSegments} from './routeTrack';
 
 declare const trimmedBrand: unique symbol;
 
@@ -67,7 +67,7 @@ export function trimRoute(
   {trimM, zoneCenters}: RoutePrivacy,
 ): TrimmedRoute {
   const centers = zoneCenters.map(toVector);
-  const recorded = splitAtPauses(points, pauses);
+  const recorded = splitRoute(points, pauses);
   const segments =
     trimM === 0
       ? recorded

@@ -100,3 +100,8 @@ export function formatSpeed(
       return format.figure('speed', speedMps);
   }
 }
+
+/** The trim is always chosen and shown in metres. */
+export function formatTrim(trimM: number): string {
+  return `${trimM} ${unitLabel('m')}`;
+}

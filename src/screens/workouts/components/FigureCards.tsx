@@ -1,0 +1,99 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Card} from '../../../components/Card';
+import {StatGrid, type Stat} from '../../../components/Figures';
+import {Text} from '../../../components/Text';
+import {useFormat} from '../../../contexts/CoreContext';
+import {useRecoveryHours} from '../../../hooks/workouts';
+import {figureText} from '../../../lib/format/numbers';
+import type {WorkoutAnalysis} from '../../../lib/workouts/analysis';
+import {listLoadFigures} from '../../../lib/workouts/figures';
+import {formatSpeed} from '../../../lib/workouts/units';
+
+interface Props {
+  analysis: WorkoutAnalysis;
+}
+
+export function FiguresCard({
+  title,
+  figures,
+}: {
+  title: string;
+  figures: readonly Stat[];
+}): ReactElement | null {
+  return figures.length === 0 ? null : (
+    <Card title={title}>
+      <StatGrid stats={figures} />
+    </Card>
+  );
+}
+
+export function LoadCard({analysis}: Props): ReactElement {
+  const {t} = useTranslation('workouts');
+  const format = useFormat();
+  const recoveryHours = useRecoveryHours(analysis.workout);
+  return (
+    <Card title={t('load.title')}>
+      <View aria-busy={recoveryHours.state === 'loading'}>
+        <StatGrid
+          stats={listLoadFigures(analysis, format, recoveryHours.data)}
+        />
+      </View>
+      <Text variant="small">
+        {t(
+          analysis.workout.load.isEstimated
+            ? 'load.estimatedExplanation'
+            : 'load.explanation',
+        )}
+      </Text>
+    </Card>
+  );
+}
+
+export function BestEffortsCard({
+  analysis: {workout, bestEfforts},
+}: Props): ReactElement {
+  const {t} = useTranslation('workouts');
+  const format = useFormat();
+  const figures = bestEfforts.map(({id, distanceM, elapsedS}) => ({
+    label: t(`efforts.${id}`),
+    figure: {value: format.stopwatch(elapsedS), unit: ''},
+    note: figureText(formatSpeed(distanceM / elapsedS, workout, format)),
+  }));
+  return <FiguresCard title={t('efforts.title')} figures={figures} />;
+}
+
+export function StrokesCard({
+  analysis: {workout, strokes},
+}: Props): ReactElement | null {
+  const {t} = useTranslation('workouts');
+  const format = useFormat();
+  return strokes.length === 0 ? null : (
+    <Card title={t('swim.title')}>
+      {strokes.map(
+        ({stroke, lengthCount, speedMps, strokesPerLength, swolf}) => (
+          <View key={stroke ?? 'unknown'} className="gap-1">
+            <Text variant="smallLabel">
+              {`${t(`swim.strokeName.${stroke ?? 'unknown'}`)} · ${t('swim.lengthCount', {count: lengthCount})}`}
+            </Text>
+            <StatGrid
+              stats={[
+                {label: t('swim.swolf'), figure: format.figure('count', swolf)},
+                {
+                  label: t('swim.strokesPerLength'),
+                  figure: format.figure('count', strokesPerLength, 1),
+                },
+                {
+                  label: t('figure.pace'),
+                  figure: formatSpeed(speedMps, workout, format),
+                },
+              ]}
+            />
+          </View>
+        ),
+      )}
+      <Text variant="small">{t('swim.swolfExplanation')}</Text>
+    </Card>
+  );
+}
