@@ -18,7 +18,7 @@ import {
   loadRetiredGoals,
   replaceGoal,
   restoreGoal,
-  retireGoal,
+  retireGoals,
   saveGoal,
   type GoalInput,
 } from '../data/goals/goals';
@@ -107,7 +107,7 @@ export function useSaveGoal(stored: Goal | undefined): Action<GoalInput> {
 export function useRetireGoal(): Action<Goal> {
   const {t} = useTranslation('goals');
   return useUndoableAction(async (core, goal: Goal) => {
-    await retireGoal(core, goal);
+    await retireGoals(core, [goal]);
     return {
       text: t('detail.retired'),
       undo: () => replaceGoal(core, goal.id, goal),

@@ -16,7 +16,7 @@ export const offerAnswerSchema = z.object({
   goalId: z.string(),
   answeredOn: localDateSchema,
   targetBefore: z.number(),
-  /** Equal to `targetBefore` if declined, and absent if the goal was retired. */
-  targetAfter: z.number().optional(),
+  /** Equal to `targetBefore` if declined. */
+  targetAfter: z.number(),
 });
 export type OfferAnswer = z.infer<typeof offerAnswerSchema>;

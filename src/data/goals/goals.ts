@@ -13,6 +13,7 @@ import {
   type GoalKey,
 } from '../../models/goal';
 import type {Core} from '../core';
+import {loadLifeStage} from '../cycle/lifeStage';
 import type {Collection} from '../storage/collection';
 
 export const GOALS: Collection<Goal> = {
@@ -23,8 +24,41 @@ export const GOALS: Collection<Goal> = {
   marksDeletions: true,
 };
 
+async function loadWeightGoals(core: Core): Promise<Goal[]> {
+  const goals = await core.records.list(GOALS);
+  return goals.filter(goal => goal.metric === 'weight' && isActive(goal));
+}
+
+export function retireGoals(core: Core, goals: readonly Goal[]): Promise<void> {
+  return core.records.put(
+    GOALS,
+    ...goals.map(goal => markRetired(goal, core.today())),
+  );
+}
+
+/** Retires every goal to lose weight. Resolves to whether there was one. */
+export async function retireWeightLossGoal(core: Core): Promise<boolean> {
+  const goals = (await loadWeightGoals(core)).filter(
+    goal => getLatestTarget(goal).weightStage?.direction === 'lose',
+  );
+  await retireGoals(core, goals);
+  return goals.length > 0;
+}
+
+/** Another app can record a pregnancy or lactation at any time, so each read checks for one. */
+async function retireUnsafeWeightGoals(core: Core): Promise<void> {
+  const goals = await loadWeightGoals(core);
+  const lifeStage = goals.length > 0 ? await loadLifeStage(core) : undefined;
+  if (lifeStage?.pregnancy) {
+    await retireGoals(core, goals);
+  } else if (lifeStage?.lactation) {
+    await retireWeightLossGoal(core);
+  }
+}
+
 /** The goals that are not retired. */
 export async function loadGoals(core: Core): Promise<Goal[]> {
+  await retireUnsafeWeightGoals(core);
   return (await core.records.list(GOALS)).filter(isActive);
 }
 
@@ -64,24 +98,6 @@ export function replaceGoal(
   return goal ? core.records.put(GOALS, goal) : core.records.remove(GOALS, id);
 }
 
-export function retireGoal(core: Core, goal: Goal): Promise<void> {
-  return core.records.put(GOALS, markRetired(goal, core.today()));
-}
-
 export function restoreGoal(core: Core, goal: Goal): Promise<void> {
   return core.records.put(GOALS, markRestored(goal, core.today()));
-}
-
-/** Retires every goal to lose or hold weight. Resolves to whether there was one. */
-export async function retireWeightLossGoal(core: Core): Promise<boolean> {
-  const goals = (await loadGoals(core)).filter(
-    goal =>
-      goal.metric === 'weight' &&
-      getLatestTarget(goal).weightStage?.direction !== 'gain',
-  );
-  await core.records.put(
-    GOALS,
-    ...goals.map(goal => markRetired(goal, core.today())),
-  );
-  return goals.length > 0;
 }

@@ -2,7 +2,7 @@ import {isDefined} from '../../lib/collections';
 import {getLastWeek} from '../../lib/goals/checkIn';
 import type {GoalCard} from '../../lib/goals/goalCard';
 import {findOffers, type Offer} from '../../lib/goals/offers';
-import {markRetired, setTarget} from '../../lib/goals/targets';
+import {setTarget} from '../../lib/goals/targets';
 import {offerAnswerSchema, type OfferAnswer} from '../../models/offer';
 import type {Core} from '../core';
 import {loadFocusPlan} from '../focus/focusPlan';
@@ -60,11 +60,9 @@ export async function answerOffer(
     goalId: goal.id,
     answeredOn: today,
     targetBefore: goal.target,
-    targetAfter: isAccepted ? target?.value : goal.target,
+    targetAfter: isAccepted ? target.value : goal.target,
   };
-  const changedGoal = target
-    ? setTarget(goal, {...target, from: today})
-    : markRetired(goal, today);
+  const changedGoal = setTarget(goal, {...target, from: today});
   await core.records.apply([
     saving(OFFER_ANSWERS, answer),
     ...(isAccepted ? [saving(GOALS, changedGoal)] : []),

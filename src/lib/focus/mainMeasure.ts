@@ -3,7 +3,13 @@ import type {ChartModel} from '../../models/chart';
 import type {DateRange, LocalDate} from '../../models/time';
 import type {Tone} from '../../models/tone';
 import type {Calendar} from '../calendar/calendar';
-import {addDays, daysBetween, earlierOf, laterOf} from '../calendar/dates';
+import {
+  addDays,
+  dayNumber,
+  daysBetween,
+  earlierOf,
+  laterOf,
+} from '../calendar/dates';
 import {daysBefore, daysEnding} from '../calendar/ranges';
 import {dailyChart} from '../charts/dailyChart';
 import type {Formatter} from '../format/formatter';
@@ -21,6 +27,7 @@ import {
 
 const t = textOf('focus');
 const MAX_CHART_DAYS = 182;
+const MIN_TICK_GAP_SHARE = 0.28;
 
 export interface MainMeasure {
   figure: Figure;
@@ -69,6 +76,25 @@ function describeChange(
       });
 }
 
+/** Adds a vertical line with a tick, in place of the date ticks that would crowd it. */
+function markPlanStart(chart: ChartModel, startedOn: LocalDate): ChartModel {
+  const {x, y} = chart;
+  const at = dayNumber(startedOn);
+  const otherTicks = x.ticks.filter(
+    tick => Math.abs(tick.at - at) > MIN_TICK_GAP_SHARE * (x.max - x.min),
+  );
+  const ticks = [...otherTicks, {at, label: t('measure.planStart')}];
+  const line = {from: at, to: at, low: y.min, high: y.max};
+  return {
+    ...chart,
+    x: {...x, ticks: ticks.sort((a, b) => a.at - b.at)},
+    layers: [
+      {kind: 'blocks', color: 'muted', opacity: 0.6, blocks: [line]},
+      ...chart.layers,
+    ],
+  };
+}
+
 interface MeasureInput {
   /** Covers `getMeasureRange`. */
   indicator: Indicator;
@@ -107,7 +133,10 @@ export function buildMainMeasure(
   const series = readings
     ? ({style: 'dots', days: readings, trend: line} as const)
     : ({style: 'line', days: line} as const);
-  const tags = new Map([[startedOn, t('measure.planStart')]]);
+  const chart = dailyChart(
+    {...series, name, range, measure, color, usual},
+    format,
+  );
   const change = describeChange(
     current,
     readIndicator(baseline, baselineRange, format),
@@ -118,9 +147,6 @@ export function buildMainMeasure(
     caption: recent ? caption : t('measure.staleCaption', {name}),
     color,
     text: usual ? `${change} ${t('measure.band')}` : change,
-    chart: dailyChart(
-      {...series, name, range, measure, color, usual, tags},
-      format,
-    ),
+    chart: startedOn < range.from ? chart : markPlanStart(chart, startedOn),
   };
 }

@@ -31,8 +31,7 @@ export interface Offer {
   id: string;
   kind: OfferKind;
   goal: Goal;
-  /** Absent if the offer is to retire the goal. */
-  target?: DatedTarget;
+  target: DatedTarget;
   text: string;
 }
 
@@ -137,16 +136,9 @@ function offerAdjustment(
 function offerWeightChange(
   goal: Goal,
   {body}: WeightFit,
-  {today, maternityStart = today, format}: OfferContext,
+  {today, format}: OfferContext,
 ): Offer | undefined {
   const stage = getLatestTarget(goal).weightStage;
-  const conflictsWithMaternity =
-    body.maternityStage === 'pregnancy' || stage?.direction === 'lose';
-  if (body.maternityStage && conflictsWithMaternity) {
-    const reason = t(`weight.restriction.${body.maternityStage}`);
-    const text = t('offer.retire', {reason});
-    return {...identifyOffer('gentle', goal, maternityStart), text};
-  }
   const isDue = stage && stage.direction !== 'hold' && stage.dueOn < today;
   if (!isDue || !isCompleteProfile(body)) {
     return undefined;
@@ -192,9 +184,6 @@ export function describeAnswer(
   }: Pick<OfferAnswer, 'targetBefore' | 'targetAfter'>,
   format: Formatter,
 ): string {
-  if (targetAfter === undefined) {
-    return t('detail.retired');
-  }
   return t(targetAfter === targetBefore ? 'offer.kept' : 'offer.changed', {
     before: formatShortAmount(metric, targetBefore, format),
     after: formatShortAmount(metric, targetAfter, format),

@@ -19,7 +19,8 @@ import type {PeriodStatus} from '../../../lib/goals/periods';
 import {getStartDate} from '../../../lib/goals/targets';
 import type {LocalDate} from '../../../models/time';
 
-const TINT_ALPHA = '33';
+const MET_ALPHA = '33';
+const OPEN_ALPHA = '12';
 
 /** The days of one week or month join into a band, which carries one mark at its end. */
 function DayCell({
@@ -44,7 +45,8 @@ function DayCell({
   const hasMark = [period?.range.to, endOfMonth(date)].includes(date);
   const endsBand = hasMark || date === week.to;
   const backgrounds: Partial<Record<PeriodStatus, string>> = {
-    met: colors[card.color] + TINT_ALPHA,
+    met: colors[card.color] + MET_ALPHA,
+    open: colors[card.color] + OPEN_ALPHA,
     missed: colors.inset,
     paused: colors.tint,
   };

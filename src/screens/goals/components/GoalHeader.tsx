@@ -2,7 +2,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Badge} from '../../../components/Chip';
+import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import type {GoalCard} from '../../../lib/goals/goalCard';
 import {GoalRing} from './GoalRing';
@@ -17,7 +17,7 @@ export function GoalHeader({card, ringSize = 60}: Props): ReactElement {
   return (
     <View className="flex-row items-center gap-3">
       <GoalRing card={card} size={ringSize} />
-      <View className="flex-1">
+      <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="cardTitle" className="shrink">
             {card.name}
@@ -26,8 +26,12 @@ export function GoalHeader({card, ringSize = 60}: Props): ReactElement {
             <View
               accessible
               role="img"
-              aria-label={t('progress.streak', {length: card.streakText})}>
-              <Badge icon={Flame} label={card.streakText} />
+              aria-label={t('progress.streak', {length: card.streakText})}
+              className="flex-row items-center gap-1 rounded-full bg-tint px-2.5 py-0.5">
+              <Icon icon={Flame} color="accent" size={14} />
+              <Text variant="smallLabel" color="accent">
+                {card.streakText}
+              </Text>
             </View>
           )}
         </View>

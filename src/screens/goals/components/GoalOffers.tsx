@@ -19,7 +19,7 @@ export function OfferPrompt({offer}: {offer: Offer}): ReactElement {
         <Button
           compact
           className="flex-1"
-          label={t(`offer.accept.${offer.target ? offer.kind : 'retire'}`)}
+          label={t(`offer.accept.${offer.kind}`)}
           busy={answer.isPending}
           onPress={() => answer.mutate(true)}
         />
