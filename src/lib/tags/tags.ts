@@ -50,3 +50,15 @@ export function parseTag(
       normalized,
   };
 }
+
+/** Like `parseTag`, but text that matches a preset or one of `knownTags` is an error. */
+export function parseNewTag(
+  text: string,
+  knownTags: readonly string[],
+): ParsedTag {
+  const parsed = parseTag(text, knownTags);
+  const {tag} = parsed;
+  return tag !== undefined && (isPreset(tag) || knownTags.includes(tag))
+    ? {error: t('tags.exists', {tag: tagLabel(tag)})}
+    : parsed;
+}

@@ -1,9 +1,10 @@
 import {textOf} from '../../i18n';
 import {METRICS} from '../../models/catalogue';
 import {DOSE} from '../../models/categories';
+import type {LegendItem} from '../../models/chart';
 import type {DaySummary} from '../../models/days';
 import type {Sample} from '../../models/sample';
-import type {TimeSpan} from '../../models/time';
+import {SLEEP_STAGES, type SleepEpisode} from '../../models/sleep';
 import {
   BANDS,
   type TimelineBand,
@@ -12,6 +13,7 @@ import {
 import type {Formatter} from '../format/formatter';
 import type {Figure} from '../format/numbers';
 import {getDoseStatusName, getMedicineName} from '../log/entries';
+import {describeStage} from '../sleep/hypnogram';
 import {getWorkoutTitle} from '../workouts/names';
 
 const t = textOf('today');
@@ -22,6 +24,7 @@ export interface ItemDescription {
   label?: string;
   /** The app or device that recorded the item. */
   source?: string;
+  stages?: LegendItem[];
 }
 
 function formatHeartRateRange(
@@ -32,15 +35,6 @@ function formatHeartRateRange(
   return Math.round(min) === Math.round(max)
     ? high
     : t('timeline.valueRange', {low: format.number(min), high});
-}
-
-export function formatItemTime(
-  {start, end}: TimeSpan,
-  format: Formatter,
-): string {
-  const from = format.time(start);
-  const to = format.time(end);
-  return from === to ? from : t('timeline.timeRange', {from, to});
 }
 
 /** The band's figure for the day, or `undefined` if nothing counts towards it. */
@@ -70,6 +64,33 @@ export function formatBandSummary(
   return format.amount(measure, summary.value);
 }
 
+/** Says why `formatBandSummary` has no figure for the band. */
+export function getEmptyBandText({items, state}: TimelineBand): string {
+  if (items.length > 0) {
+    return t('timeline.countedElsewhere');
+  }
+  const isUnread =
+    state.fault !== undefined ||
+    state.readableFrom !== undefined ||
+    state.access === 'denied';
+  return t(isUnread ? 'timeline.unread' : 'timeline.nothing');
+}
+
+function describeStages(
+  {stageMin}: SleepEpisode,
+  format: Formatter,
+): LegendItem[] {
+  return SLEEP_STAGES.filter(
+    stage => stage !== 'unspecified' && stageMin[stage] !== undefined,
+  ).map(stage => {
+    const {label, ...paint} = describeStage(stage);
+    return {
+      ...paint,
+      label: `${label} ${format.amount('duration', stageMin[stage])}`,
+    };
+  });
+}
+
 function describeSample(sample: Sample, format: Formatter): ItemDescription {
   const {metric, value, detail, source} = sample;
   if (metric === 'medicationDose') {
@@ -96,6 +117,7 @@ export function describeItem(
         figure: format.figure('duration', item.asleepMin),
         label: t('item.asleep'),
         source: format.list(item.sources),
+        stages: describeStages(item, format),
       };
     case 'inBed':
       return {
@@ -107,7 +129,10 @@ export function describeItem(
     case 'heartRate':
       return {
         figure: format.figure('heartRate', item.value),
-        label: t('item.averageOf', {range: formatHeartRateRange(item, format)}),
+        label:
+          item.min === item.max
+            ? t('item.average')
+            : t('item.averageOf', {range: formatHeartRateRange(item, format)}),
       };
     case 'sample':
       return describeSample(item, format);

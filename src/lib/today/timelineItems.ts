@@ -1,7 +1,7 @@
 import type {MetricId} from '../../models/catalogue';
 import type {Sample} from '../../models/sample';
 import {MINUTE_MS, type Instant, type TimeSpan} from '../../models/time';
-import type {TimelineItem} from '../../models/timeline';
+import type {TimelineBand, TimelineItem} from '../../models/timeline';
 import {datesIn} from '../calendar/ranges';
 import {byStart, overlapMs, totalMinutes} from '../calendar/spans';
 import {groupBy, mapValues, maxBy, sortedByKey} from '../collections';
@@ -86,4 +86,14 @@ export function findNearestItemIndex(
   return maxBy(items.keys(), index =>
     Math.min(0, instant - items[index].start, items[index].end - instant),
   );
+}
+
+/** The item that a band opens on: the longest sleep within `day`, or the latest item of any other band. */
+export function findDefaultItemIndex(
+  {id, items}: TimelineBand,
+  day: TimeSpan,
+): number {
+  const getScore = (index: number): number =>
+    id === 'sleep' ? overlapMs(items[index], day) : index;
+  return maxBy(items.keys(), getScore) ?? 0;
 }

@@ -12,6 +12,7 @@ import {
 import {clusterSpans, overlapMs} from '../calendar/spans';
 import {circlePath, linePath, rectPath, segmentPath} from '../charts/paths';
 import {groupBy} from '../collections';
+import {describeStage} from '../sleep/hypnogram';
 import {clamp} from '../stats';
 
 /** Between the scene's top or bottom edge and the track, so that stacked tracks are apart. */
@@ -28,17 +29,13 @@ const MIN_STEPS_SCALE = 400;
 const MIN_HEART_RATE_SCALE = 30;
 const MAX_LINE_GAP_MS = HOUR_MS;
 
-export const STAGE_OPACITIES: Record<SleepStage, number> = {
-  awake: 0.08,
-  rem: 0.32,
-  core: 0.58,
-  deep: 1,
-  unspecified: 0.7,
-};
+/** The hypnogram's rows, from top to bottom. */
+const STAGE_ROWS: readonly SleepStage[] = ['awake', 'rem', 'core', 'deep'];
 
 /** The day's span mapped onto a rectangle in pixels. */
 interface Frame extends TimeSpan, Size {}
-type Mark = Omit<PathShape, 'kind' | 'color'>;
+/** `color` defaults to the band's tone. */
+type Mark = Pick<PathShape, 'd'> & Partial<PathShape>;
 type DrawItems = (items: readonly TimelineItem[], frame: Frame) => Mark[];
 
 /** Linear in elapsed time, so a day of 23 or 25 hours fills `width` exactly. */
@@ -77,25 +74,41 @@ function getBlockPath(
   return rectPath(x, margin, width, frame.height - 2 * margin, radius);
 }
 
+/** Sleep without a stage fills the height of all rows. */
+function drawStage(
+  stage: SleepStage,
+  segments: readonly TimeSpan[],
+  frame: Frame,
+): Mark {
+  if (stage === 'unspecified') {
+    const blocks = segments.map(segment =>
+      getBlockPath(segment, frame, {minWidth: 1}),
+    );
+    return {opacity: 0.7, d: blocks.join('')};
+  }
+  const rowHeight = (frame.height - 2 * ITEM_MARGIN) / STAGE_ROWS.length;
+  const top = ITEM_MARGIN + STAGE_ROWS.indexOf(stage) * rowHeight;
+  const bars = segments.map(({start, end}) => {
+    const left = getX(start, frame, frame.width);
+    const width = Math.max(1, getX(end, frame, frame.width) - left);
+    return rectPath(left, top, width, rowHeight, 2);
+  });
+  const {color, opacity} = describeStage(stage);
+  return {color, opacity, d: bars.join('')};
+}
+
 const drawSleep: DrawItems = (items, frame) => {
+  const backgrounds = items.map(item => ({
+    opacity: item.type === 'inBed' ? 0.35 : 0.12,
+    d: getBlockPath(item, frame, {margin: TRACK_MARGIN, radius: TRACK_RADIUS}),
+  }));
   const segments = items
     .flatMap(item => (item.type === 'sleep' ? item.segments : []))
     .filter(segment => overlapMs(segment, frame) > 0);
   const stages = [...groupBy(segments, ({stage}) => stage)].map(
-    ([stage, parts]) => {
-      const radius = stage === 'unspecified' ? BLOCK_RADIUS : 0;
-      return {
-        opacity: STAGE_OPACITIES[stage],
-        d: parts
-          .map(part => getBlockPath(part, frame, {minWidth: 0, radius}))
-          .join(''),
-      };
-    },
+    ([stage, group]) => drawStage(stage, group, frame),
   );
-  const stays = items
-    .filter(({type}) => type === 'inBed')
-    .map(stay => ({opacity: 0.3, d: getBlockPath(stay, frame)}));
-  return [...stages, ...stays];
+  return [...backgrounds, ...stages];
 };
 
 const drawSteps: DrawItems = (items, frame) => {
@@ -178,7 +191,7 @@ export function createBandScene(
     shapes.push({color, opacity: 0.22, d});
   }
   shapes.push(
-    ...ITEM_RENDERERS[id](items, frame).map(mark => ({...mark, color})),
+    ...ITEM_RENDERERS[id](items, frame).map(mark => ({color, ...mark})),
   );
   if (now >= start && now < end) {
     const x = getX(now, frame, size.width);

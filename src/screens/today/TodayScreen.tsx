@@ -1,8 +1,34 @@
+import {useNavigation} from '@react-navigation/native';
+import Settings from 'lucide-react-native/icons/settings';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
+import {FocusCard} from '../focus/components/FocusCard';
+import {BreakBanner} from '../goals/components/BreakBanner';
+import {ReportCards} from '../reports/components/ReportCards';
+import {DayCard} from './components/DayCard';
+import {ShortcutRow} from './components/ShortcutRow';
+import {WeeklyComparisonCard} from './components/WeeklyComparisonCard';
 
 export function TodayScreen(): ReactElement {
-  const {t} = useTranslation();
-  return <Screen title={t('tab.Today')}>{null}</Screen>;
+  const {t} = useTranslation(['today', 'common']);
+  const navigation = useNavigation();
+  const actions = (
+    <IconButton
+      icon={Settings}
+      label={t('settings')}
+      onPress={() => navigation.navigate('Settings')}
+    />
+  );
+  return (
+    <Screen title={t('common:tab.Today')} actions={actions} pullsToRefresh>
+      <FocusCard />
+      <BreakBanner />
+      <ShortcutRow />
+      <DayCard />
+      <WeeklyComparisonCard />
+      <ReportCards />
+    </Screen>
+  );
 }

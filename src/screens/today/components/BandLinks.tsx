@@ -1,0 +1,100 @@
+import {useNavigation} from '@react-navigation/native';
+import List from 'lucide-react-native/icons/list';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {REPORT_ICONS} from '../../../components/metricIcons';
+import {Row} from '../../../components/Row';
+import {SPORT_ICONS} from '../../../components/sportIcons';
+import {useFormat, useToday} from '../../../contexts/CoreContext';
+import {useOpenEntry} from '../../../hooks/log';
+import {getReportName} from '../../../lib/reports/names';
+import type {LocalDate} from '../../../models/time';
+import {BANDS, type BandId, type TimelineItem} from '../../../models/timeline';
+
+const LOG_KINDS: Partial<Record<BandId, 'sleep' | 'water' | 'dose'>> = {
+  sleep: 'sleep',
+  water: 'water',
+  medication: 'dose',
+};
+
+interface Props {
+  bandId: BandId;
+  date: LocalDate;
+  item?: TimelineItem;
+  /** Called before each navigation, so that the sheet closes. */
+  onNavigate(): void;
+}
+
+export function BandLinks({
+  bandId,
+  date,
+  item,
+  onNavigate,
+}: Props): ReactElement {
+  const {t} = useTranslation('today');
+  const navigation = useNavigation();
+  const {calendar} = useFormat();
+  const today = useToday();
+  const openEntry = useOpenEntry();
+  const {kind, report} = BANDS[bandId];
+  const logKind = date === today ? LOG_KINDS[bandId] : undefined;
+  const entryId = item?.type === 'sample' ? item.entryId : undefined;
+  const createHandler = (navigate: () => void) => (): void => {
+    onNavigate();
+    navigate();
+  };
+  return (
+    <>
+      {item && entryId !== undefined && (
+        <Row
+          icon={Pencil}
+          title={t('item.edit')}
+          onPress={createHandler(() => openEntry({entryId, start: item.start}))}
+        />
+      )}
+      {item?.type === 'workout' && (
+        <Row
+          icon={SPORT_ICONS[item.sport]}
+          title={t('item.openWorkout')}
+          onPress={createHandler(() =>
+            navigation.navigate('Workout', {
+              id: item.id,
+              date: calendar.dateOf(item.start),
+            }),
+          )}
+        />
+      )}
+      {logKind && (
+        <Row
+          icon={Plus}
+          title={t(`item.log.${logKind}`)}
+          onPress={createHandler(() =>
+            navigation.navigate('LogEntry', {kind: logKind}),
+          )}
+        />
+      )}
+      {item && kind !== 'workouts' && (
+        <Row
+          icon={List}
+          title={t('item.allReadings')}
+          onPress={createHandler(() =>
+            navigation.navigate('DayReadings', {
+              metric: kind,
+              // Sleep is listed under the day of waking.
+              date: kind === 'sleep' ? calendar.dateOf(item.end) : date,
+            }),
+          )}
+        />
+      )}
+      <Row
+        icon={REPORT_ICONS[report]}
+        title={t('item.report', {name: getReportName(report)})}
+        onPress={createHandler(() =>
+          navigation.navigate('Report', {id: report}),
+        )}
+      />
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import {useNavigation} from '@react-navigation/native';
+import Ear from 'lucide-react-native/icons/ear';
+import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
+import Flower from 'lucide-react-native/icons/flower-2';
+import Route from 'lucide-react-native/icons/route';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Icon} from '../../../components/Icon';
+import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+
+/** Each route's label is `shortcut.<route>` in today.json. */
+const SHORTCUTS = [
+  {route: 'Reports', icon: FileChartColumn},
+  {route: 'Workouts', icon: Route},
+  {route: 'Cycle', icon: Flower},
+  {route: 'Hearing', icon: Ear},
+] as const;
+
+export function ShortcutRow(): ReactElement {
+  const {t} = useTranslation('today');
+  const navigation = useNavigation();
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      {SHORTCUTS.map(({route, icon}) => (
+        <Touchable
+          key={route}
+          onPress={() => navigation.navigate(route)}
+          className="grow items-center gap-1 rounded-xl bg-card pb-2 pt-2.5">
+          <Icon icon={icon} color="accent" />
+          <Text
+            variant="caption"
+            color="ink"
+            className="min-w-[54px] text-center">
+            {t(`shortcut.${route}`)}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}

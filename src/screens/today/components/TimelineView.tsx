@@ -1,0 +1,133 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions, View} from 'react-native';
+import {AccessNote} from '../../../components/AccessNote';
+import {Icon} from '../../../components/Icon';
+import {TONE_ICONS} from '../../../components/metricIcons';
+import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+import {useFormat} from '../../../contexts/CoreContext';
+import {NO_VALUE} from '../../../lib/format/numbers';
+import {
+  formatBandSummary,
+  getEmptyBandText,
+} from '../../../lib/today/describeTimeline';
+import {
+  BANDS,
+  type Timeline,
+  type TimelineBand,
+} from '../../../models/timeline';
+import {BandSheet} from './BandSheet';
+import {BandTrack, TimeAxis} from './BandTrack';
+
+const BAND_HEIGHT = 44;
+const LABEL_WIDTH = 104;
+
+/** With large text the label column widens, and the track wraps onto its own line. */
+function TimelineRow({
+  label,
+  children,
+}: {
+  label?: ReactNode;
+  children: ReactNode;
+}): ReactElement {
+  const {fontScale} = useWindowDimensions();
+  return (
+    <View className="flex-row flex-wrap items-center">
+      <View
+        className="w-[6.5rem]"
+        style={{minWidth: LABEL_WIDTH * Math.min(fontScale, 2)}}>
+        {label}
+      </View>
+      <View className="grow basis-[150px]">{children}</View>
+    </View>
+  );
+}
+
+function BandLabel({
+  band,
+  onPress,
+}: {
+  band: TimelineBand;
+  onPress(): void;
+}): ReactElement {
+  const {t} = useTranslation('today');
+  const summary = formatBandSummary(band, useFormat());
+  const name = t(`band.${band.id}`);
+  const {tone} = BANDS[band.id];
+  return (
+    <Touchable
+      aria-label={t('timeline.bandLabel', {
+        name,
+        summary: summary ?? getEmptyBandText(band),
+      })}
+      onPress={onPress}
+      className="min-h-11 flex-row items-center gap-1.5">
+      <Icon icon={TONE_ICONS[tone]} color={tone} size={17} />
+      <View className="flex-1">
+        <Text variant="smallLabel">{name}</Text>
+        <Text variant="caption">{summary ?? NO_VALUE}</Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export function TimelineView({timeline}: {timeline: Timeline}): ReactElement {
+  const {t} = useTranslation('today');
+  const navigation = useNavigation();
+  const {calendar} = useFormat();
+  const [selection, setSelection] = useState<{
+    bandIndex: number;
+    itemIndex?: number;
+  }>();
+
+  /** A workout opens its own screen. Without `itemIndex`, the band's only item is meant, if it has one. */
+  function openItem(bandIndex: number, itemIndex?: number): void {
+    const {items} = timeline.bands[bandIndex];
+    const item =
+      itemIndex === undefined && items.length > 1
+        ? undefined
+        : items[itemIndex ?? 0];
+    if (item?.type === 'workout') {
+      navigation.navigate('Workout', {
+        id: item.id,
+        date: calendar.dateOf(item.start),
+      });
+    } else {
+      setSelection({bandIndex, itemIndex});
+    }
+  }
+
+  return (
+    <View role="group" aria-label={t('timeline.label')}>
+      {timeline.bands.map((band, bandIndex) => (
+        <TimelineRow
+          key={band.id}
+          label={<BandLabel band={band} onPress={() => openItem(bandIndex)} />}>
+          {band.state.access === 'denied' && band.items.length === 0 ? (
+            <AccessNote state={band.state} isEmpty />
+          ) : (
+            <BandTrack
+              timeline={timeline}
+              band={band}
+              height={BAND_HEIGHT}
+              onSelect={itemIndex => openItem(bandIndex, itemIndex)}
+            />
+          )}
+        </TimelineRow>
+      ))}
+      <TimelineRow>
+        <TimeAxis timeline={timeline} />
+      </TimelineRow>
+      {selection && (
+        <BandSheet
+          timeline={timeline}
+          band={timeline.bands[selection.bandIndex]}
+          initialIndex={selection.itemIndex}
+          onClose={() => setSelection(undefined)}
+        />
+      )}
+    </View>
+  );
+}
