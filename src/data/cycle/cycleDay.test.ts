@@ -180,6 +180,23 @@ describe('after a save', () => {
     ).toBe('menopauseBleeding');
   });
 
+  it('the period that dates a pregnancy does not point to help', async () => {
+    const {core} = await phoneWith();
+    await saveInterval(core, PREGNANCY);
+    expect(
+      (await saveValues(core, {menstrualFlow: FLOW.heavy}, PREGNANCY.start))
+        .helpTopic,
+    ).toBeUndefined();
+  });
+
+  it('backdated bleeding in an ended pregnancy does not point to help', async () => {
+    const {core} = await phoneWith();
+    await saveInterval(core, {...PREGNANCY, end: '2027-01-06'});
+    expect(
+      (await saveValues(core, {pregnancyBleeding: FLOW.heavy})).helpTopic,
+    ).toBeUndefined();
+  });
+
   it('a positive test offers pregnancy mode', async () => {
     const {core} = await phoneWith();
     expect(

@@ -5,6 +5,7 @@ import {
   DAY_FORM_METRICS,
   getBleedingMetric,
   listChangedMetrics,
+  needsPregnancyHelp,
   wouldStartPeriod,
   type BleedingMetric,
   type DayValues,
@@ -167,10 +168,14 @@ export function saveCycleDay(
     const savedReadings = changes.flatMap(({after}) => after?.readings ?? []);
     return {
       undo,
-      helpTopic: findHelpTopic(
-        savedReadings,
-        await loadHelpContext(core, form.date),
-      ),
+      helpTopic: findHelpTopic(savedReadings, {
+        ...(await loadHelpContext(core, form.date)),
+        isPregnant: needsPregnancyHelp(
+          day.cycle.intervals,
+          form.date,
+          core.today(),
+        ),
+      }),
       offersPregnancyMode:
         changedMetrics.includes('pregnancyTest') &&
         form.values.pregnancyTest === PREGNANCY_RESULT.positive &&

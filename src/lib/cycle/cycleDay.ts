@@ -81,6 +81,23 @@ export function getBleedingMetric(
     : 'menstrualFlow';
 }
 
+/**
+ * Whether bleeding on `date` warrants the pregnancy get-help message. Backdating
+ * the period that dates a pregnancy does not, nor does a pregnancy that has ended.
+ */
+export function needsPregnancyHelp(
+  intervals: readonly StageInterval[],
+  date: LocalDate,
+  today: LocalDate,
+): boolean {
+  const {pregnancy} = getLifeStageOn(intervals, today);
+  return (
+    pregnancy !== undefined &&
+    (date === today ||
+      getBleedingMetric([pregnancy.interval], date) === 'pregnancyBleeding')
+  );
+}
+
 /** Whether mucus, tests and contraception apply in `stage`. */
 export function tracksFertility(stage: LifeStageId): boolean {
   return stage !== 'pregnancy' && stage !== 'menopause';

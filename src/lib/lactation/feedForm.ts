@@ -9,6 +9,7 @@ import type {Instant} from '../../models/time';
 import type {FormResult} from '../cycle/formResult';
 import type {Formatter} from '../format/formatter';
 import {amountAsTyped, parseAmount} from '../input/parseAmount';
+import {getError} from '../log/forms/form';
 
 const t = textOf('cycle');
 
@@ -54,8 +55,8 @@ export function validateFeed(
     return {
       errors: {
         start: start > now ? t('lactation.form.future') : undefined,
-        duration: duration?.ok === false ? duration.error : undefined,
-        volume: volume?.ok === false ? volume.error : undefined,
+        duration: duration && getError(duration),
+        volume: volume && getError(volume),
       },
     };
   }

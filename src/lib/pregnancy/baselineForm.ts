@@ -2,6 +2,7 @@ import {bodyMetrics} from '../../models/catalogue/body';
 import type {FormResult} from '../cycle/formResult';
 import type {Formatter} from '../format/formatter';
 import {amountAsTyped, parseAmount} from '../input/parseAmount';
+import {getError} from '../log/forms/form';
 import type {PregnancyWeight} from './weightGain';
 
 interface BaselineForm {
@@ -43,8 +44,8 @@ export function validateBaseline(
     ? {value: {startWeightKg: weight.value, heightCm: height.value}}
     : {
         errors: {
-          weight: weight.ok ? undefined : weight.error,
-          height: height.ok ? undefined : height.error,
+          weight: getError(weight),
+          height: getError(height),
         },
       };
 }

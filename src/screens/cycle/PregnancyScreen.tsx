@@ -11,6 +11,7 @@ import {useToday} from '../../contexts/CoreContext';
 import {useCycle} from '../../hooks/cycle';
 import {getLifeStageOn} from '../../lib/cycle/lifeStage';
 import type {PregnancyInterval} from '../../models/lifeStage';
+import {GoalOffers} from '../goals/components/GoalOffers';
 import {ConditionsCard} from './components/ConditionsCard';
 import {EndPregnancySheet} from './components/EndPregnancySheet';
 import {MilestonesCard} from './components/MilestonesCard';
@@ -51,6 +52,7 @@ export function PregnancyScreen(): ReactElement {
             {pregnancy ? (
               <>
                 <PregnancyProgressCard progress={pregnancy} />
+                <GoalOffers kind="gentle" />
                 <PregnancyWeightCard progress={pregnancy} />
                 <MilestonesCard progress={pregnancy} />
                 <ConditionsCard />

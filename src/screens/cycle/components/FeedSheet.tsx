@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
-import {DateField, TimeField} from '../../../components/forms/DateField';
 import {Field} from '../../../components/forms/Field';
+import {MomentField} from '../../../components/forms/MomentField';
 import {AmountField} from '../../../components/forms/TextField';
 import {Segmented} from '../../../components/Segmented';
 import {FormSheet} from '../../../components/FormSheet';
@@ -36,9 +36,6 @@ export function FeedSheet({selection, onClose}: Props): ReactElement {
     form => validateFeed(form, getNow(), format),
   );
   const name = t(`lactation.kind.${draft.kind}`);
-  const {calendar} = format;
-  const date = calendar.dateOf(draft.start);
-  const minute = calendar.clockMinuteOf(draft.start);
 
   function finishEditing(outcome: 'saved' | 'deleted', undo: Undo): void {
     onClose();
@@ -106,21 +103,10 @@ export function FeedSheet({selection, onClose}: Props): ReactElement {
           />
         </>
       )}
-      <DateField
-        label={t('lactation.form.date')}
-        value={date}
-        max={today}
-        onChange={newDate =>
-          updateDraft({start: calendar.instantAt(newDate, minute)})
-        }
-      />
-      <TimeField
-        label={t('lactation.form.time')}
-        value={minute}
+      <MomentField
+        value={draft.start}
         error={errors.start}
-        onChange={newMinute =>
-          updateDraft({start: calendar.instantAt(date, newMinute)})
-        }
+        onChange={start => updateDraft({start})}
       />
       {selection.id !== undefined && (
         <Button
