@@ -57,16 +57,15 @@ export const loadPressure: IndicatorLoader = async (core, range) => {
   };
 };
 
-/** The first kind of temperature that has readings. */
-export const loadTemperature: IndicatorLoader = async (core, range) => {
-  for (const metric of ['wristTemperature', 'basalTemperature'] as const) {
-    const indicator = await createMetricLoader(metric)(core, range);
-    if (indicator.summarise(range) !== undefined) {
-      return indicator;
-    }
-  }
-  return createMetricLoader('temperature')(core, range);
-};
+/** Loads the first of `metrics` that has readings, or else the first. */
+export function createFallbackLoader(...metrics: MetricId[]): IndicatorLoader {
+  return async (core, range) => {
+    const indicators = await Promise.all(
+      metrics.map(metric => createMetricLoader(metric)(core, range)),
+    );
+    return indicators.find(({readings}) => readings?.size) ?? indicators[0];
+  };
+}
 
 export const loadWeightTrend: IndicatorLoader = async (core, range) => {
   const {days, weighIns} = await loadGoalSeries(core, 'weight', range);

@@ -18,11 +18,11 @@ import {
 } from './derivedIndicators';
 import {loadFocus} from './focusPlan';
 import {
+  createFallbackLoader,
   createMetricLoader,
   loadMindfulMinutes,
   loadMood,
   loadPressure,
-  loadTemperature,
   loadWeightTrend,
   type IndicatorLoader,
 } from './metricIndicators';
@@ -51,7 +51,7 @@ const MOOD: SignalDefinition = {load: loadMood, report: 'vitals'};
 const FOCUS_SIGNALS: Record<FocusId, readonly SignalDefinition[]> = {
   loseWeight: [
     {load: createMetricLoader('dietaryEnergy'), report: 'nutrition'},
-    {load: createMetricLoader('sleep'), report: 'sleep'},
+    {load: createFallbackLoader('sleep', 'timeInBed'), report: 'sleep'},
   ],
   sleep: [
     {load: loadBedtimeSpread, report: 'sleep'},
@@ -80,7 +80,14 @@ const FOCUS_SIGNALS: Record<FocusId, readonly SignalDefinition[]> = {
   ],
   womensHealth: [
     {load: createSymptomDayLoader('symptomDays'), report: 'cycle'},
-    {load: loadTemperature, report: 'vitals'},
+    {
+      load: createFallbackLoader(
+        'basalTemperature',
+        'wristTemperature',
+        'temperature',
+      ),
+      report: 'vitals',
+    },
     MOOD,
   ],
   fitness: [

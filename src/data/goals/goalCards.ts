@@ -14,7 +14,7 @@ import {GOALS, loadGoals} from './goals';
 import {loadGoalSeries} from './goalSeries';
 
 /** A new goal reads this far back too, to tell whether its metric has a source. */
-const MIN_LOOKBACK_DAYS = 7;
+const MIN_LOOKBACK_DAYS = 28;
 
 export interface GoalDetail {
   card: GoalCard;

@@ -14,7 +14,7 @@ const EASE_MET_SHARE = 0.3;
 const MIN_COUNTED_DAYS = 4;
 const RAISE_WEEK_COUNT = 3;
 const EASE_WEEK_COUNT = 2;
-const CHANGE_SHARE = 0.1;
+const RAISE_SHARE = 0.1;
 const SLEEP_RAISE_MIN = 15;
 
 export interface Adjustment {
@@ -55,7 +55,7 @@ function getCountedWeeks(
 
 function raiseTarget({metric, target}: Goal, limits: GoalLimits): number {
   const highest =
-    metric === 'sleep' ? target + SLEEP_RAISE_MIN : target * (1 + CHANGE_SHARE);
+    metric === 'sleep' ? target + SLEEP_RAISE_MIN : target * (1 + RAISE_SHARE);
   const stepped = roundDownTo(highest, limits.step);
   // For a small target, 10% is less than one step.
   const raised = stepped > target ? stepped : roundDownTo(highest, 1);
@@ -71,8 +71,11 @@ function easeTarget(
     .map(({value}) => value)
     .filter(isDefined)
     .filter(value => isRecordedValue(metric, value));
-  const typical = median(values) ?? target * (1 - CHANGE_SHARE);
-  return Math.max(floor, Math.min(target - step, roundTo(typical, step)));
+  const typical = median(values);
+  // With nothing recorded, a lower target would be met no more often.
+  return typical === undefined
+    ? target
+    : Math.max(floor, Math.min(target - step, roundTo(typical, step)));
 }
 
 /** The raise or easing that the check-in for `lastWeek` offers for a daily or weekly amount goal. */

@@ -69,12 +69,11 @@ function describeTrend(
   }
   const beforeKg = findTrendOn(series.days, addDays(week.from, -1));
   const value = format.amount('mass', trendKg);
-  return beforeKg === undefined
-    ? t('checkIn.trendOnly', {value})
-    : t('checkIn.trend', {
-        value,
-        change: format.signed('mass', trendKg - beforeKg),
-      });
+  const before = format.amount('mass', beforeKg ?? trendKg);
+  return t(before === value ? 'checkIn.trendOnly' : 'checkIn.trend', {
+    value,
+    before,
+  });
 }
 
 /** A monthly goal has no result for one week, so the week's own amount is given. */

@@ -14,6 +14,9 @@ const t = textOf('goals');
 /** A target reached on a smaller share of the baseline is called a big step. */
 const AMBITIOUS_SHARE = 0.1;
 
+/** A target up to this multiple of the usual value can be called holding. */
+const HOLDING_RATIO = 1.1;
+
 /** What supports a target: the user's own recent values, drawn and in words. */
 export interface Evidence {
   text: string;
@@ -32,6 +35,9 @@ function countReached(fit: AmountFit, target: number): number {
 
 /** `You usually sleep 6 h 31 min`, without a full stop. */
 export function describeUsual(fit: AmountFit, format: Formatter): string {
+  if (fit.metric === 'exercise' && getUsualValue(fit) === 0) {
+    return t(`evidence.rarelyExercises.${fit.baseline.unit}`);
+  }
   const subject = fit.measuresTimeInBed ? 'timeInBed' : fit.metric;
   return t(`evidence.usual.${subject}`, {
     usual: formatAmount(fit.metric, getUsualValue(fit), format),
@@ -55,7 +61,7 @@ function describeOutlook(
   ) {
     return t('evidence.ambitious');
   }
-  if (target >= aim && usual >= aim) {
+  if (target >= aim && target <= HOLDING_RATIO * usual) {
     return t('evidence.holding');
   }
   return fit.mayRise && target < aim && Number.isFinite(aim)
@@ -73,7 +79,14 @@ function describeStartingPoint(fit: AmountFit): string[] {
     baseline.unit,
     baseline.missingCount,
   );
-  return [t(hasSource ? 'evidence.thinData' : 'evidence.noData', {missing})];
+  return [
+    t(
+      hasSource || baseline.samples.length > 0
+        ? 'evidence.thinData'
+        : 'evidence.noData',
+      {missing},
+    ),
+  ];
 }
 
 function describeFitted(

@@ -14,8 +14,14 @@ import {
   formatPeriodCount,
   formatValueAndTarget,
   getGoalName,
+  getPeriodUnit,
 } from './goalText';
-import {evaluatePeriods, type GoalPeriod, type PeriodContext} from './periods';
+import {
+  evaluatePeriods,
+  isSummed,
+  type GoalPeriod,
+  type PeriodContext,
+} from './periods';
 import {computeStreak, type Streak} from './streak';
 import {getLatestTarget, getStartDate, getTargetOn} from './targets';
 import {findTrendOn, meetsWeightTarget} from './weightTarget';
@@ -77,6 +83,10 @@ function computeShare(
   return Math.max(0, 1 - Math.abs(target - value) / distanceKg);
 }
 
+export function isProRata({metric}: Goal, {isPartial}: GoalPeriod): boolean {
+  return isPartial && isSummed(metric);
+}
+
 function describeProgress(
   goal: Goal,
   current: GoalPeriod,
@@ -96,10 +106,16 @@ function describeProgress(
   if (goal.metric === 'weight') {
     const isHolding = getLatestTarget(goal).weightStage?.direction === 'hold';
     const key = isHolding ? 'hold' : 'weight';
-    return t(hasValue ? `progress.${key}` : `progress.${key}Empty`, values);
+    return t(hasValue ? `progress.${key}` : `progress.${key}Empty`, {
+      ...values,
+      value: format.amount('mass', current.value),
+    });
   }
   if (hasValue) {
-    return t('progress.amount', values);
+    return t(
+      isProRata(goal, current) ? 'progress.proRata' : 'progress.amount',
+      {...values, unit: getPeriodUnit(goal.metric, goal.period, 1)},
+    );
   }
   const target = describeTarget(goal, format);
   return series.unreadable.has(current.range.from)

@@ -68,10 +68,14 @@ function formatChange(
 function offerGentleTarget(
   goal: Goal,
   fit: AmountFit,
-  {today, maternityStart, format}: OfferContext,
+  {today, effort, maternityStart, format}: OfferContext,
 ): Offer | undefined {
   const value = fitTarget(fit, 'gentle');
-  if (!maternityStart || value > goal.target - 2 * fit.limits.step) {
+  // Less sleep or water is no relief.
+  const isExertion = goal.metric !== 'sleep' && goal.metric !== 'water';
+  const isGentle =
+    value >= goal.target || (goal.origin === 'plan' && effort === 'gentle');
+  if (!maternityStart || !isExertion || isGentle) {
     return undefined;
   }
   return {

@@ -1,6 +1,6 @@
 import type {Break} from '../../models/break';
 import type {DayMap} from '../../models/days';
-import type {DatedTarget, Goal} from '../../models/goal';
+import type {DatedTarget, Goal, GoalMetric} from '../../models/goal';
 import type {DateRange, LocalDate, Weekday} from '../../models/time';
 import {datesIn, dayCount, periodsIn} from '../calendar/ranges';
 import {isDefined} from '../collections';
@@ -51,6 +51,10 @@ export function reachesTarget(value: number, target: number): boolean {
   return Math.round(value) >= Math.round(target);
 }
 
+export function isSummed(metric: GoalMetric): boolean {
+  return metric !== 'sleep' && metric !== 'weight';
+}
+
 function measurePeriod(
   {metric}: Goal,
   datedTarget: DatedTarget,
@@ -94,8 +98,9 @@ function judgePeriod(
   }
   if (lastDate >= today) {
     // A sum only grows, but a mean or a trend can slip until its last day is recorded.
-    const isSum = goal.metric !== 'sleep' && goal.metric !== 'weight';
-    return isReached && (isSum || days.has(lastDate)) ? 'met' : 'open';
+    return isReached && (isSummed(goal.metric) || days.has(lastDate))
+      ? 'met'
+      : 'open';
   }
   if (isReached) {
     return 'met';

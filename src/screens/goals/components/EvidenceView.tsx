@@ -35,7 +35,11 @@ export function EvidenceView({fit, target, aside}: Props): ReactElement {
         {aside}
       </View>
       {fit.metric !== 'weight' && (
-        <AccessNote state={fit.state} isEmpty={false} kind={fit.metric} />
+        <AccessNote
+          state={fit.state}
+          isEmpty={!fit.hasSource}
+          kind={fit.metric}
+        />
       )}
     </>
   );

@@ -8,7 +8,7 @@ import {Card} from '../../../components/Card';
 import {FigureText} from '../../../components/Figures';
 import {Text} from '../../../components/Text';
 import {useFormat, useToday} from '../../../contexts/CoreContext';
-import type {GoalCard} from '../../../lib/goals/goalCard';
+import {isProRata, type GoalCard} from '../../../lib/goals/goalCard';
 import {summariseGoal} from '../../../lib/goals/goalSummary';
 import {formatAmount} from '../../../lib/goals/goalText';
 import {describeRemaining} from '../../../lib/goals/remaining';
@@ -23,7 +23,6 @@ export function GoalProgressCard({card}: {card: GoalCard}): ReactElement {
   const {goal, current, series, hasSource} = card;
   const {metric, period} = goal;
   const {figure, caption} = summariseGoal(card, format);
-  const isScaled = metric !== 'weight' && current.target !== goal.target;
   return (
     <Card>
       <View className="flex-row items-center gap-4">
@@ -38,7 +37,7 @@ export function GoalProgressCard({card}: {card: GoalCard}): ReactElement {
         </View>
       </View>
       <Text>{describeRemaining(card, today, format)}</Text>
-      {isScaled && period !== 'day' && (
+      {isProRata(goal, current) && period !== 'day' && (
         <Text variant="small">
           {t(`detail.partial.${period}`, {
             target: formatAmount(metric, goal.target, format),
