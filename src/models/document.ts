@@ -14,9 +14,12 @@ export interface PersonDetails {
 
 export const EMPTY_PERSON_DETAILS: PersonDetails = {name: '', note: ''};
 
-export interface DocumentFigure {
+export interface Fact {
   label: string;
   value: string;
+}
+
+export interface DocumentFigure extends Fact {
   unit?: string;
 }
 
@@ -33,7 +36,7 @@ export type DocumentBlock =
   | {kind: 'paragraph'; text: string; muted?: boolean}
   | {kind: 'figures'; items: DocumentFigure[]; keepWithNext?: boolean}
   /** Label and value pairs, with the values aligned right. */
-  | {kind: 'stats'; items: {label: string; value: string}[]}
+  | {kind: 'stats'; items: Fact[]}
   /** Two columns under a divider, kept on one page. */
   | {kind: 'panel'; side: DocumentBlock[]; main: DocumentBlock[]}
   /** Labelled horizontal bars; `share` is a bar's length, from 0 to 1. */
@@ -47,7 +50,9 @@ export type DocumentBlock =
   /** Splits between rows and repeats its header on each page. */
   | ({kind: 'table'} & DocumentTable)
   /** Label and value pairs, one per line. */
-  | {kind: 'facts'; items: {label: string; value: string}[]}
+  | {kind: 'facts'; items: Fact[]}
+  /** Facts in small print, which never stand alone on a page. */
+  | {kind: 'footnotes'; items: Fact[]}
   /** Trusted SVG markup with its origin at the block's top left corner. */
   | {kind: 'svg'; height: number; markup: string};
 

@@ -1,4 +1,4 @@
-import type {BlockOf, DocumentBlock} from '../../models/document';
+import type {BlockOf, DocumentBlock, Fact} from '../../models/document';
 import {
   drawChart,
   drawDivider,
@@ -23,6 +23,7 @@ import {
 
 const DEFAULT_CHART_HEIGHT = 150;
 const FACT_LABEL_WIDTH = 150;
+const FOOTNOTE_SIZE = 10;
 const PANEL_SIDE_WIDTH = 216;
 const PANEL_GAP = 26;
 const PANEL_PADDING = 12;
@@ -74,23 +75,38 @@ function layoutChart(
   };
 }
 
-function layoutFacts({items}: BlockOf<'facts'>, width: number): Fragment[] {
-  const y = SMALL_STYLE.size;
+function layoutFacts(
+  items: readonly Fact[],
+  width: number,
+  size: number,
+): Fragment[] {
+  const labelStyle: TextStyle = {size, color: 'muted'};
   const lines = items.flatMap(({label, value}) => {
-    const labels = wrapText(label, SMALL_STYLE, FACT_LABEL_WIDTH - 10);
-    const values = wrapText(value, VALUE_STYLE, width - FACT_LABEL_WIDTH);
+    const labels = wrapText(label, labelStyle, FACT_LABEL_WIDTH - 10);
+    const values = wrapText(value, {size}, width - FACT_LABEL_WIDTH);
     return Array.from(
       {length: Math.max(labels.length, values.length)},
       (_, index) => ({
-        height: getLineHeight(SMALL_STYLE),
+        height: getLineHeight(labelStyle),
         markup:
-          drawText(labels[index] ?? '', {x: 0, y}, SMALL_STYLE) +
-          drawText(values[index] ?? '', {x: FACT_LABEL_WIDTH, y}, VALUE_STYLE),
+          drawText(labels[index] ?? '', {x: 0, y: size}, labelStyle) +
+          drawText(values[index] ?? '', {x: FACT_LABEL_WIDTH, y: size}, {size}),
         marginTop: index === 0 ? 4 : 0,
       }),
     );
   });
   return keepTogether(lines);
+}
+
+function layoutFootnotes(
+  {items}: BlockOf<'footnotes'>,
+  width: number,
+): Fragment[] {
+  return layoutFacts(items, width, FOOTNOTE_SIZE).map((line, index) => ({
+    ...line,
+    marginTop: index === 0 ? 18 : 0,
+    keepWithPrevious: true,
+  }));
 }
 
 function layoutPanel(
@@ -145,7 +161,9 @@ function layoutBlock(block: DocumentBlock, width: number): Fragment[] {
     case 'table':
       return layoutTable(block, width);
     case 'facts':
-      return layoutFacts(block, width);
+      return layoutFacts(block.items, width, VALUE_STYLE.size);
+    case 'footnotes':
+      return layoutFootnotes(block, width);
     case 'panel':
       return layoutPanel(block, width);
     case 'svg':

@@ -9,7 +9,7 @@ import {drawLines, getLineHeight, SMALL_STYLE, VALUE_STYLE} from './textStyles';
 
 const FIGURE_SIZE = 24;
 const FIGURE_HEIGHT = 28;
-const MIN_FIGURE_WIDTH = 160;
+const MIN_FIGURE_WIDTH = 145;
 /** A multiple of this many figures fills rows of narrower columns, leaving no row part full. */
 const DENSE_COLUMN_COUNT = 5;
 const GAP = 14;

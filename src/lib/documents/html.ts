@@ -21,8 +21,8 @@ function buildFontCss(): string {
     weight =>
       `@font-face{font-family:${FONTS[weight]};src:url(data:font/woff2;base64,${fonts[weight].woff2})}`,
   );
-  // A ligature glyph would make "fi" unsearchable in some PDF readers.
-  return `${faces.join('')}text{font-variant-ligatures:no-common-ligatures;text-rendering:geometricPrecision}`;
+  // `measureText` ignores kerning, and a ligature glyph makes "fi" unsearchable in some PDF readers.
+  return `${faces.join('')}text{font-kerning:none;font-variant-ligatures:no-common-ligatures;text-rendering:geometricPrecision}`;
 }
 
 export function buildPdfHtml({title, paper, pages}: PdfContent): string {

@@ -10,6 +10,7 @@ export interface Fragment {
   /** Drawn in the top margin, so also ignored at the top of a page. */
   marginMarkup?: string;
   keepWithNext?: boolean;
+  keepWithPrevious?: boolean;
   /** Drawn first when this fragment starts a page. */
   repeatedHeader?: Fragment;
 }
@@ -17,7 +18,10 @@ export interface Fragment {
 function groupKeptFragments(fragments: readonly Fragment[]): Fragment[][] {
   const groups: Fragment[][] = [];
   fragments.forEach((fragment, index) => {
-    if (fragments[index - 1]?.keepWithNext) {
+    if (
+      index > 0 &&
+      (fragments[index - 1].keepWithNext || fragment.keepWithPrevious)
+    ) {
       groups[groups.length - 1].push(fragment);
     } else {
       groups.push([fragment]);

@@ -9,7 +9,8 @@ const HEADER_STYLE: TextStyle = {size: 11, weight: 'medium', color: 'muted'};
 const LINE_HEIGHT = 15;
 const ROW_PADDING = 4;
 const MIN_COLUMN_GAP = 14;
-const MIN_ROWS_PER_PAGE = 4;
+const MAX_COLUMN_GAP = 120;
+const MIN_ROWS_PER_PAGE = 7;
 /** A row with more lines than a page can hold continues in a further fragment. */
 const MAX_FRAGMENT_LINES = 48;
 
@@ -75,7 +76,10 @@ function layoutColumns(
     columns[lastIndex].align === 'end'
       ? Math.max(1, lastIndex)
       : columns.length;
-  const gap = MIN_COLUMN_GAP + (available - sum(widths)) / gapCount;
+  const gap = Math.min(
+    MAX_COLUMN_GAP,
+    MIN_COLUMN_GAP + (available - sum(widths)) / gapCount,
+  );
   return columns.map(({align = 'start'}, index) => {
     const left = sum(widths.slice(0, index)) + gap * index;
     const width = widths[index];

@@ -1,4 +1,6 @@
 import {textOf} from '../../i18n';
+import type {DataKind} from '../../models/catalogue';
+import type {Fact} from '../../models/document';
 import type {KindState} from '../../models/report';
 import type {ExportedReport, ExportMetadata} from '../../models/reportExport';
 import type {DateRange} from '../../models/time';
@@ -8,12 +10,16 @@ import {groupBy, unique} from '../collections';
 import type {Formatter} from '../format/formatter';
 import {metricName} from '../health/names';
 
-export interface Fact {
-  label: string;
-  value: string;
-}
-
 const t = textOf('documents');
+
+function listKindNames(kinds: readonly DataKind[]): string {
+  const names = kinds.map(kind =>
+    kind === 'systolic' || kind === 'diastolic'
+      ? t('about.bloodPressure')
+      : metricName(kind),
+  );
+  return unique(names).join(', ');
+}
 
 /** The zones in which the days of `range` were cut, in order of first use. */
 export function getTimeZones(range: DateRange, calendar: Calendar): string[] {
@@ -70,9 +76,7 @@ export function describeLimitations(
     getLimitationReason(state, range, format),
   );
   return [...statesByReason].flatMap(([reason, group]) =>
-    reason
-      ? `${reason}: ${group.map(({kind}) => metricName(kind)).join(', ')}.`
-      : [],
+    reason ? `${reason}: ${listKindNames(group.map(({kind}) => kind))}.` : [],
   );
 }
 
@@ -89,7 +93,7 @@ export function describeSources({sources}: ExportedReport): Fact[] {
   return [...groupBy(sources, ({origin}) => origin)].map(([origin, group]) => ({
     label: t(`about.origin.${origin}`),
     value: group
-      .map(({name, kinds}) => `${name}: ${kinds.map(metricName).join(', ')}`)
+      .map(({name, kinds}) => `${name}: ${listKindNames(kinds)}`)
       .join('\n'),
   }));
 }

@@ -1,4 +1,5 @@
 import {textOf} from '../../i18n';
+import type {Fact} from '../../models/document';
 import type {ReportSeries} from '../../models/report';
 import type {ExportedReport, ExportMetadata} from '../../models/reportExport';
 import type {LocalDate} from '../../models/time';
@@ -8,9 +9,12 @@ import {
   describeEmptyReport,
   describeLimitations,
   describeSources,
-  type Fact,
 } from './provenance';
-import {getRecordedDates, summariseSeries} from './seriesSummary';
+import {
+  getRecordedDates,
+  isNumericSeries,
+  summariseSeries,
+} from './seriesSummary';
 import {
   buildAboutSheet,
   buildRecordSheet,
@@ -24,6 +28,15 @@ interface DailyColumn extends SheetColumn {
   getCell(date: LocalDate): Cell;
 }
 
+const SUMMARY_COLUMN_IDS = [
+  'days',
+  'average',
+  'lowestDay',
+  'highestDay',
+  'total',
+  'lowestReading',
+  'highestReading',
+] as const;
 const INTEGER_FORMAT = '#,##0';
 
 const t = textOf('documents');
@@ -92,22 +105,25 @@ function buildSummaryRows(
   format: Formatter,
 ): Cell[][] {
   const {title, series, range} = report;
-  const rows = series.flatMap(each => {
-    const summary = summariseSeries(each, range, today);
-    if (!summary) {
-      return [];
-    }
+  const rows = series.filter(isNumericSeries).map(each => {
+    const {dayCount, average, dayExtremes, readingExtremes, total} =
+      summariseSeries(each, range, today);
     const converter = createConverter(each.measure, format);
-    const values = [summary.average, summary.min, summary.max].map(value =>
-      createNumberCell(value, converter),
-    );
+    const values = [
+      average,
+      dayExtremes?.min,
+      dayExtremes?.max,
+      total,
+      readingExtremes?.min,
+      readingExtremes?.max,
+    ];
     return [
-      [
-        title,
-        createNumberColumn(each.name, converter).header,
-        ...values,
-        summary.dayCount,
-      ],
+      title,
+      createNumberColumn(each.name, converter).header,
+      dayCount,
+      ...values.map(value =>
+        value === undefined ? undefined : createNumberCell(value, converter),
+      ),
     ];
   });
   return rows.length > 0 ? rows : [[title, report.summary]];
@@ -138,7 +154,7 @@ export function buildReportSheets(
     columns: [
       {header: t('column.report')},
       {header: t('column.measure')},
-      ...(['average', 'lowest', 'highest', 'days'] as const).map(id => ({
+      ...SUMMARY_COLUMN_IDS.map(id => ({
         header: t(`column.${id}`),
         numberFormat: INTEGER_FORMAT,
       })),

@@ -5,54 +5,72 @@ import type {DateRange, LocalDate} from '../../models/time';
 import {datesIn} from '../calendar/ranges';
 import {isDefined} from '../collections';
 import {computeMeanClockMinute, subtractClockMinutes} from '../sleep/timing';
-import {extent, mean} from '../stats';
+import {extent, mean, sum} from '../stats';
 
-/** `min` and `max` are single readings where the days carry them, and otherwise whole days. */
-export interface SeriesSummary extends ValueRange {
-  average: number;
+/** All but `total` leave out incomplete days: unreadable ones, and today for a daily total. */
+export interface SeriesSummary {
   dayCount: number;
+  average?: number;
+  /** The lowest and highest day. For times of day, the earliest and latest around the average. */
+  dayExtremes?: ValueRange;
+  /** The lowest and highest single reading, if the days carry them. */
+  readingExtremes?: ValueRange;
+  /** Daily totals only. */
+  total?: number;
 }
 
-function summariseValues(
-  days: readonly DaySummary[],
-): SeriesSummary | undefined {
-  const average = mean(days.map(({value}) => value));
-  const limits = extent(
-    days.flatMap(({value, min = value, max = value}) => [min, max]),
-  );
-  return limits && average !== undefined
-    ? {...limits, average, dayCount: days.length}
-    : undefined;
+/** Flow levels are category codes, which have no meaningful average. */
+export function isNumericSeries({id}: ReportSeries): boolean {
+  return id !== 'menstrualFlow';
 }
 
-/** `min` and `max` are the earliest and latest time around the circular mean. */
-function summariseClockMinutes(
-  days: readonly DaySummary[],
-): SeriesSummary | undefined {
-  const minutes = days.map(({value}) => value);
+function summariseClockMinutes(minutes: readonly number[]): SeriesSummary {
   const average = computeMeanClockMinute(minutes);
-  if (average === undefined) {
-    return undefined;
-  }
-  const limits = extent(
-    minutes.map(minute => average + subtractClockMinutes(minute, average)),
-  );
-  return limits && {...limits, average, dayCount: days.length};
+  const dayExtremes =
+    average === undefined
+      ? undefined
+      : extent(
+          minutes.map(
+            minute => average + subtractClockMinutes(minute, average),
+          ),
+        );
+  return {dayCount: minutes.length, average, dayExtremes};
 }
 
-/** Summarises the completely read days of `range`. A daily total leaves out `today`, which is incomplete. */
 export function summariseSeries(
   {days, isTotal, measure, unreadable}: ReportSeries,
   range: DateRange,
   today: LocalDate,
-): SeriesSummary | undefined {
-  const recordedDays = datesIn(range)
-    .filter(date => (!isTotal || date < today) && !unreadable?.has(date))
-    .map(date => days.get(date))
-    .filter(isDefined);
-  return measure === 'clock'
-    ? summariseClockMinutes(recordedDays)
-    : summariseValues(recordedDays);
+): SeriesSummary {
+  const getDays = (dates: LocalDate[]): DaySummary[] =>
+    dates.map(date => days.get(date)).filter(isDefined);
+  const dates = datesIn(range);
+  const recordedDays = getDays(dates);
+  const completeDays = getDays(
+    dates.filter(date => (!isTotal || date < today) && !unreadable?.has(date)),
+  );
+  const values = completeDays.map(({value}) => value);
+  if (measure === 'clock') {
+    return summariseClockMinutes(values);
+  }
+  const hasReadings = completeDays.some(({min}) => min !== undefined);
+  return {
+    dayCount: values.length,
+    average: mean(values),
+    dayExtremes: extent(values),
+    readingExtremes: hasReadings
+      ? extent(
+          completeDays.flatMap(({value, min = value, max = value}) => [
+            min,
+            max,
+          ]),
+        )
+      : undefined,
+    total:
+      isTotal && recordedDays.length > 0
+        ? sum(recordedDays.map(({value}) => value))
+        : undefined,
+  };
 }
 
 /** The dates of `range` on which any of `series` has a value. */

@@ -1,4 +1,5 @@
 import {textOf} from '../../i18n';
+import type {Fact} from '../../models/document';
 import type {RecordColumn, RecordTable} from '../../models/report';
 import type {ExportMetadata} from '../../models/reportExport';
 import {DAY_MIN} from '../../models/time';
@@ -14,7 +15,7 @@ import {
   type SheetColumn,
 } from '../xlsx/sheet';
 import type {ExportList} from './lists';
-import {describeTimeZones, type Fact} from './provenance';
+import {describeTimeZones} from './provenance';
 import {appendUnit, dropEmptyColumns, roundValue} from './values';
 
 export type CellType = RecordColumn['type'] | 'clock';

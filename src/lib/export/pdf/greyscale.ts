@@ -1,23 +1,25 @@
-import type {ChartModel, Layer, LegendItem} from '../../../models/chart';
+import type {Layer, LegendItem} from '../../../models/chart';
+import type {ReportBlock} from '../../../models/report';
 import {unique} from '../../collections';
 
-interface LabelledChart {
-  chart: ChartModel;
-  legend?: readonly LegendItem[];
+const SERIES_OPACITIES = [1, 0.55, 0.3, 0.75];
+
+function isSolidSeries({kind, opacity = 1}: Layer): boolean {
+  return (kind === 'line' || kind === 'bars') && opacity === 1;
 }
 
-const SERIES_OPACITIES = [1, 0.5, 0.25, 0.75];
-
-const isSolidSeries = ({kind, opacity = 1}: Layer): boolean =>
-  (kind === 'line' || kind === 'bars') && opacity === 1;
-
-/** The tones have equal luminance, so series that differ only in tone also get different opacities. */
-export function adaptForGreyscale({
-  chart,
-  legend,
-}: LabelledChart): LabelledChart {
+/**
+ * The tones have about equal luminance, so a section's series that differ only in
+ * tone also get different opacities. Legends and breakdown rows follow their series.
+ */
+export function adaptForGreyscale(
+  blocks: readonly ReportBlock[],
+): ReportBlock[] {
+  const layers = blocks.flatMap(block =>
+    block.kind === 'chart' ? block.chart.layers : [],
+  );
   const seriesColors = unique(
-    chart.layers.filter(isSolidSeries).map(({color}) => color),
+    layers.filter(isSolidSeries).map(({color}) => color),
   );
 
   function applyOpacity<Item extends Layer | LegendItem>(item: Item): Item {
@@ -27,8 +29,16 @@ export function adaptForGreyscale({
       : item;
   }
 
-  return {
-    chart: {...chart, layers: chart.layers.map(applyOpacity)},
-    legend: legend?.map(applyOpacity),
-  };
+  return blocks.map(block => {
+    if (block.kind === 'chart') {
+      const chart = {
+        ...block.chart,
+        layers: block.chart.layers.map(applyOpacity),
+      };
+      return {...block, chart, legend: block.legend?.map(applyOpacity)};
+    }
+    return block.kind === 'breakdown'
+      ? {...block, rows: block.rows.map(applyOpacity)}
+      : block;
+  });
 }

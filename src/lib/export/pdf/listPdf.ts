@@ -1,4 +1,3 @@
-import {textOf} from '../../../i18n';
 import type {DocumentBlock} from '../../../models/document';
 import type {PdfContent} from '../../../models/export';
 import type {ExportMetadata} from '../../../models/reportExport';
@@ -8,9 +7,7 @@ import type {ExportList} from '../lists';
 import {describeCreation} from '../provenance';
 import {buildNoteBlocks} from './reportBlocks';
 import {getPageSetup} from './reportsPdf';
-import {buildRecordBlocks} from './tables';
-
-const t = textOf('documents');
+import {buildRecordBlocks} from './recordBlocks';
 
 export function buildListPdf(
   {title, period, emptyText, limitations, overviewBlocks, table}: ExportList,
@@ -27,8 +24,7 @@ export function buildListPdf(
     ...buildNoteBlocks(metadata.person.note),
     ...overviewBlocks,
     ...buildRecordBlocks(table, 'withYear', format),
-    {kind: 'heading', text: t('about.file')},
-    {kind: 'facts', items: describeCreation(metadata, format)},
+    {kind: 'footnotes', items: describeCreation(metadata, format)},
   ];
   return layoutDocument({
     title,

@@ -1,5 +1,5 @@
 import {textOf} from '../../../i18n';
-import type {DocumentBlock} from '../../../models/document';
+import type {DocumentBlock, Fact} from '../../../models/document';
 import type {
   ExportedReport,
   ExportMetadata,
@@ -10,13 +10,13 @@ import {
   describeEmptyReport,
   describeLimitations,
   describeSources,
-  type Fact,
 } from '../provenance';
+import {buildHistoryBlocks, getRowUnit} from './historyBlocks';
+import {buildRecordBlocks} from './recordBlocks';
 import {buildLeadBlocks, buildPanelBlocks} from './sectionBlocks';
-import {buildHistoryBlocks, buildRecordBlocks, getRowUnit} from './tables';
 
 /** For a period over 3 months; the week or month table then stands in for a longer list. */
-const MAX_LONG_PERIOD_RECORD_COUNT = 150;
+const MAX_LONG_PERIOD_RECORD_COUNT = 40;
 
 const t = textOf('documents');
 
@@ -26,7 +26,9 @@ function buildRecordListBlocks(
 ): DocumentBlock[] {
   const isShortPeriod = getRowUnit(range) === 'day';
   return records.flatMap(table =>
-    isShortPeriod || table.rows.length <= MAX_LONG_PERIOD_RECORD_COUNT
+    isShortPeriod ||
+    table.id === 'cycles' ||
+    table.rows.length <= MAX_LONG_PERIOD_RECORD_COUNT
       ? buildRecordBlocks(
           table,
           isShortPeriod ? 'withWeekday' : 'withYear',
@@ -103,9 +105,8 @@ export function buildReportBlocks(
     ),
     ...buildHistoryBlocks(report, today, format),
     ...buildRecordListBlocks(report, format),
-    {kind: 'heading', text: t('about.report')},
     {
-      kind: 'facts',
+      kind: 'footnotes',
       items: [
         ...describeCreation(metadata, format),
         ...describeSources(report),

@@ -43,8 +43,7 @@ function convertBlock(
   switch (block.kind) {
     case 'chart':
       return {
-        kind: 'chart',
-        ...adaptForGreyscale(block),
+        ...block,
         height: block.height ?? chartHeight,
       };
     case 'stats':
@@ -76,7 +75,7 @@ function convertBlocks(
   blocks: readonly ReportBlock[],
   chartHeight: number,
 ): DocumentBlock[] {
-  return blocks
+  return adaptForGreyscale(blocks)
     .map(block => convertBlock(block, chartHeight))
     .filter(isDefined);
 }
