@@ -165,6 +165,23 @@ test('the account’s focus and goals beat later onboarding defaults', async () 
   );
 });
 
+test('onboarding that ends before the first download replaces nothing', async () => {
+  const email = createEmail();
+  const oldPhone = await connectPhone(server, email, {now: '2026-12-01T09:00'});
+  await startProposedPlan(oldPhone.core, 'sleep');
+  await syncInOrder(oldPhone);
+  const newPhone = await connectPhone(server);
+  const {network} = newPhone.services;
+  // Goes offline as soon as the session is saved.
+  const unsubscribe = newPhone.core.subscribe(() => network.setOnline(false));
+  await signInPhone(server, newPhone, email);
+  unsubscribe();
+  await startProposedPlan(newPhone.core, 'sleep');
+  network.setOnline(true);
+  await syncInOrder(newPhone);
+  expect(await listSynced(newPhone)).toEqual(await listSynced(oldPhone));
+});
+
 test('signing in adds the phone’s records and deletes none of the account’s', async () => {
   const email = createEmail();
   const oldPhone = await connectPhone(server, email);

@@ -16,6 +16,8 @@ const linkedAccountSchema = z.object({
   /** Local and unique per sign-in, to discard the responses of an earlier session. `null` after a 401. */
   sessionId: z.string().nullable(),
   cursors: z.record(z.enum(SYNC_AREAS), z.int()),
+  /** After a sign-in during onboarding, the areas that are not yet fully downloaded. */
+  awaitedAreas: z.array(z.enum(SYNC_AREAS)),
 });
 export type LinkedAccount = z.infer<typeof linkedAccountSchema>;
 

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import type {Profile} from '../../models/account';
 import {isUntouchedDefault, type Goal} from '../../models/goal';
+import {SYNC_AREAS} from '../../models/sync';
 import {LINKED_ACCOUNT, loadAccount} from '../account/account';
 import type {Core} from '../core';
 import {FOCUS_PLAN} from '../focus/focusPlan';
@@ -37,18 +38,22 @@ const STASHED_RECORDS: Collection<z.infer<typeof stashedRecordSchema>> = {
     `${accountId}/${collectionName}/${record.key}`,
 };
 
-function isOnboardingDefault({collection, value}: LocalRecord): boolean {
-  return (
+/** Backdates a record that onboarding wrote, so that it cannot replace the account's own. */
+export function backdateDefault(record: LocalRecord): LocalRecord {
+  const {collection, value} = record;
+  const isDefault =
     collection === FOCUS_PLAN ||
-    (collection === GOALS && isUntouchedDefault(value as Goal))
-  );
+    (collection === GOALS &&
+      value !== undefined &&
+      isUntouchedDefault(value as Goal));
+  return isDefault ? {...record, changedAt: EARLIEST_CHANGE} : record;
 }
 
-/** A deletion or onboarding default made without an account must not replace the account's own record. */
+/** A deletion made without an account must not delete the account's own record either. */
 function adoptRecord(record: LocalRecord): LocalRecord {
-  return record.value === undefined || isOnboardingDefault(record)
+  return record.value === undefined
     ? {...record, changedAt: EARLIEST_CHANGE}
-    : record;
+    : backdateDefault(record);
 }
 
 /**
@@ -69,9 +74,12 @@ export function linkAccount(core: Core, profile: Profile): Promise<void> {
         .filter(({collectionName}) => collectionName === collection.name)
         .map(({record}) => ({...record, collection})),
     );
+    const records = [...queued, ...selectWinners(queued, restored)];
+    const isOnboarded = records.some(
+      ({collection}) => collection === FOCUS_PLAN,
+    );
     return [
-      ...queued,
-      ...selectWinners(queued, restored),
+      ...records,
       ...stash.map(item =>
         deleting(STASHED_RECORDS, STASHED_RECORDS.keyOf(item)),
       ),
@@ -79,6 +87,7 @@ export function linkAccount(core: Core, profile: Profile): Promise<void> {
         profile,
         sessionId: core.newId(),
         cursors: {goals: 0, plan: 0},
+        awaitedAreas: isOnboarded ? [] : [...SYNC_AREAS],
       }),
     ];
   });

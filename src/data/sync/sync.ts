@@ -27,6 +27,7 @@ import {
   listPendingRecords,
   selectWinners,
 } from './collections';
+import {backdateDefault} from './ownership';
 
 interface SyncSession {
   core: Core;
@@ -63,14 +64,23 @@ function applyPage(
   );
   return session.core.records.runTransaction(async () => {
     const account = await requireAccount(session);
-    if (incoming.length === 0 && account.cursors[area] === page.cursor) {
+    const isAwaited = account.awaitedAreas.includes(area);
+    if (!isAwaited && account.cursors[area] === page.cursor) {
       return [];
     }
     const local = await listLocalRecords(session.core, collections);
-    const cursors = {...account.cursors, [area]: page.cursor};
     return [
-      ...selectWinners(local, incoming),
-      saving(LINKED_ACCOUNT, {...account, cursors}),
+      ...selectWinners(
+        isAwaited ? local.map(backdateDefault) : local,
+        incoming,
+      ),
+      saving(LINKED_ACCOUNT, {
+        ...account,
+        cursors: {...account.cursors, [area]: page.cursor},
+        awaitedAreas: account.awaitedAreas.filter(
+          awaited => awaited !== area || page.hasMore,
+        ),
+      }),
     ];
   });
 }
@@ -124,6 +134,9 @@ async function syncProfile(session: SyncSession): Promise<void> {
 export async function syncAccount(core: Core): Promise<void> {
   await callApi(core, async (client, sessionId) => {
     const session = {core, client, sessionId};
+    for (const area of (await requireAccount(session)).awaitedAreas) {
+      await pullChanges(session, area);
+    }
     for (const area of SYNC_AREAS) {
       await pushChanges(session, area);
       await pullChanges(session, area);
