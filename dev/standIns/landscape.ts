@@ -48,7 +48,7 @@ export function drawLandscape(id: string): string {
   const seed = hashText(id);
   const [zenith, horizon, sun, ...ridges] = PALETTES[seed % PALETTES.length];
   const sunCenter = `cx="${600 + 260 * Math.sin(seed)}" cy="${290 + 50 * Math.cos(seed * 3)}"`;
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}" viewBox="0 0 ${WIDTH} ${HEIGHT}">
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}" viewBox="0 0 ${WIDTH} ${HEIGHT}" preserveAspectRatio="xMidYMid slice">
 <linearGradient id="sky" x2="0" y2="0.58"><stop stop-color="${zenith}"/><stop offset="1" stop-color="${horizon}"/></linearGradient>
 <rect width="${WIDTH}" height="${HEIGHT}" fill="url(#sky)"/>
 <g fill="${sun}"><circle ${sunCenter} r="150" opacity="0.14"/><circle ${sunCenter} r="100" opacity="0.22"/><circle ${sunCenter} r="58"/></g>

@@ -5,11 +5,7 @@ import {
 import type {Core} from '../../src/data/core';
 import type {RoutePoint, Workout} from '../../src/models/workout';
 import type {WorkoutExportOptions} from '../../src/models/workoutExport';
-import {
-  SENSOR_NAMES,
-  type Coordinate,
-  type Sensors,
-} from '../../src/models/workoutRecording';
+import {SENSOR_NAMES, type Sensors} from '../../src/models/workoutRecording';
 import {at, workout} from './phone';
 
 export const START_TIME = '2027-01-06T08:00';
@@ -66,36 +62,6 @@ export function createSensors(overrides: Partial<Sensors> = {}): Sensors {
     ...Object.fromEntries(SENSOR_NAMES.map(name => [name, []])),
     ...overrides,
   };
-}
-
-/** The great-circle distance by Vincenty's spherical formula, independent of the app's own. */
-export function measureDistanceM(from: Coordinate, to: Coordinate) {
-  const [lat1, lat2, lonDelta] = [from.lat, to.lat, to.lon - from.lon].map(
-    degrees => (degrees * Math.PI) / 180,
-  );
-  const {sin, cos} = Math;
-  const cross = Math.hypot(
-    cos(lat2) * sin(lonDelta),
-    cos(lat1) * sin(lat2) - sin(lat1) * cos(lat2) * cos(lonDelta),
-  );
-  const dot = sin(lat1) * sin(lat2) + cos(lat1) * cos(lat2) * cos(lonDelta);
-  return 6_371_000 * Math.atan2(cross, dot);
-}
-
-export function measureEndClearanceM(
-  point: Coordinate,
-  route: readonly Coordinate[],
-) {
-  return Math.min(
-    measureDistanceM(point, route[0]),
-    measureDistanceM(point, route.at(-1)),
-  );
-}
-
-export function parseGpxPoints(gpx: string): Coordinate[] {
-  return [...gpx.matchAll(/<trkpt lat="(.*?)" lon="(.*?)"/g)].map(
-    ([, lat, lon]) => ({lat: Number(lat), lon: Number(lon)}),
-  );
 }
 
 export async function createExportRequest(

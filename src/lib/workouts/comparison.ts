@@ -31,7 +31,6 @@ export function compareWithUsual(
   recentWorkouts: readonly Workout[],
   format: Formatter,
 ): string | undefined {
-  const sport = t(`sportNoun.${workout.sport}`);
   const earlier = recentWorkouts.filter(
     other => other.sport === workout.sport && other.start < workout.start,
   );
@@ -39,14 +38,13 @@ export function compareWithUsual(
   const usualMps = getUsualValue(earlier.map(getSpeedMps).filter(isDefined));
   if (speedMps && usualMps) {
     if (Math.abs(speedMps / usualMps - 1) < SPEED_TOLERANCE) {
-      return t('comparison.samePace', {sport});
+      return t('comparison.samePace');
     }
     // For a pace, this is the speed whose pace equals the difference of the two paces.
     const differenceMps = usesPace(workout)
       ? 1 / Math.abs(1 / speedMps - 1 / usualMps)
       : Math.abs(speedMps - usualMps);
     return t(speedMps > usualMps ? 'comparison.faster' : 'comparison.slower', {
-      sport,
       difference: figureText(formatSpeed(differenceMps, workout, format)),
     });
   }
@@ -57,9 +55,8 @@ export function compareWithUsual(
   }
   const differenceS = workout.activeS - usualS;
   return Math.abs(differenceS) < Math.max(60, usualS * DURATION_TOLERANCE)
-    ? t('comparison.sameDuration', {sport})
+    ? t('comparison.sameDuration')
     : t(differenceS > 0 ? 'comparison.longer' : 'comparison.shorter', {
-        sport,
         difference: format.difference('duration', differenceS / 60),
       });
 }

@@ -1,4 +1,5 @@
 import {textOf} from '../../i18n';
+import type texts from '../../i18n/locales/en/workouts.json';
 import type {Measure} from '../../models/measure';
 import {SECOND_MS} from '../../models/time';
 import type {Workout} from '../../models/workout';
@@ -17,7 +18,6 @@ import {
   usesPace,
 } from './units';
 import {getWeatherName} from './weather';
-import type texts from '../../i18n/locales/en/workouts.json';
 
 /** Two durations closer than this are shown as one. */
 const MIN_TIME_DIFFERENCE_S = 5;
@@ -185,10 +185,15 @@ export function listLoadFigures(
 }
 
 export function listConditionFigures(
-  {temperatureC, humidityPercent, weatherCode}: Workout,
+  {indoor, temperatureC, humidityPercent, weatherCode}: Workout,
   format: Formatter,
 ): WorkoutFigure[] {
   return [
+    createFigure(
+      'setting',
+      indoor ? t('detail.indoor') : undefined,
+      toPlainFigure,
+    ),
     createFigure('temperature', temperatureC, celsius =>
       format.figure('temperature', celsius, 0),
     ),

@@ -1,5 +1,4 @@
 import {textOf} from '../../i18n';
-import type {Sport} from '../../models/sport';
 import {
   DAY_MIN,
   DAY_MS,
@@ -17,10 +16,6 @@ import type {Formatter} from '../format/formatter';
 const MAX_TITLE_LENGTH = 120;
 
 const t = textOf('workouts');
-
-export function getSportName(sport: Sport): string {
-  return t(`sport.${sport}`);
-}
 
 /** Minutes after midnight at `time`, in the time zone where the workout took place. */
 function getWorkoutClockMinute(

@@ -1,7 +1,8 @@
 import {textOf} from '../../i18n';
+import {maxBy} from '../collections';
 import type {Formatter} from '../format/formatter';
 import type {Figure} from '../format/numbers';
-import {clamp, extent} from '../stats';
+import {clamp} from '../stats';
 import type {WorkoutAnalysis} from './analysis';
 import type {Split} from './splits';
 import {formatSpeed, getDistanceUnit, getSplitLengthM, usesPace} from './units';
@@ -26,8 +27,8 @@ export function listSplitRows(
   format: Formatter,
 ): SplitRow[] {
   const splitM = getSplitLengthM(workout, format.units);
-  const wholeSpeeds = splits.filter(split => split.isWhole).map(getSpeedMps);
-  const fastestMps = extent(wholeSpeeds)?.max;
+  const wholeSplits = splits.filter(split => split.isWhole);
+  const fastest = maxBy(wholeSplits, getSpeedMps);
   return splits.map(split => {
     const speedMps = getSpeedMps(split);
     const {meanHeartRate, altitudeChangeM} = split;
@@ -36,8 +37,10 @@ export function listSplitRows(
         ? String(split.number)
         : format.number(split.distanceM / splitM, 2),
       speed: formatSpeed(speedMps, workout, format),
-      fraction: clamp(speedMps / (fastestMps ?? speedMps), 0, 1),
-      isFastest: wholeSpeeds.length > 1 && speedMps === fastestMps,
+      fraction: clamp(speedMps / getSpeedMps(fastest ?? split), 0, 1),
+      isFastest:
+        split === fastest &&
+        wholeSplits.some(other => other.movingS - split.movingS >= 1),
       heartRate:
         meanHeartRate === undefined
           ? undefined
@@ -50,7 +53,7 @@ export function listSplitRows(
   });
 }
 
-/** `per km`, `per 100 m`, or `km/h per km`. */
+/** `per km`, `per 100 m`, or `km/h for each km`. */
 export function describeSplitUnit(
   {workout}: WorkoutAnalysis,
   format: Formatter,
@@ -58,5 +61,8 @@ export function describeSplitUnit(
   const {unit} = formatSpeed(1, workout, format);
   return usesPace(workout)
     ? t('splits.per', {unit: unit.replace('/', '')})
-    : `${unit}, ${t('splits.per', {unit: getDistanceUnit(workout, format.units).label})}`;
+    : t('splits.speedPer', {
+        speedUnit: unit,
+        unit: getDistanceUnit(workout, format.units).label,
+      });
 }

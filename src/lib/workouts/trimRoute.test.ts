@@ -2,13 +2,15 @@ import fc from 'fast-check';
 import {describe, expect, it} from 'vitest';
 import {formatterFor} from '../../../test/support/phone';
 import {
+  measureDistanceM,
+  measureEndClearanceM,
+} from '../../../test/support/routes';
+import {
   createNumberedRoute,
   createRoute,
   createRun,
   createSequence,
   createSpan,
-  measureDistanceM,
-  measureEndClearanceM,
   toInstant,
 } from '../../../test/support/workouts';
 import {moveCoordinate} from './geo';

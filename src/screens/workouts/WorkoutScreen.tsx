@@ -4,7 +4,6 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
-import {Text} from '../../components/Text';
 import {useFormat} from '../../contexts/CoreContext';
 import type {LoadedWorkout, WorkoutKey} from '../../data/workouts/detail';
 import {useWorkout} from '../../hooks/workouts';
@@ -61,16 +60,19 @@ function WorkoutCards({detail, onChangeTrim}: CardsProps): ReactElement {
         figures={listTechniqueFigures(analysis, format)}
       />
       <FiguresCard
-        title={t('detail.overview')}
-        figures={figures.slice(HEADLINE_FIGURE_COUNT)}
-      />
-      <FiguresCard
         title={t('detail.conditions')}
         figures={listConditionFigures(workout, format)}
       />
-      <Text variant="small" color="ink" className="py-1 text-center">
-        {t('detail.recordedWith', {device: getDeviceName(workout)})}
-      </Text>
+      <FiguresCard
+        title={t('detail.overview')}
+        figures={[
+          ...figures.slice(HEADLINE_FIGURE_COUNT),
+          {
+            label: t('figure.device'),
+            figure: {value: getDeviceName(workout), unit: ''},
+          },
+        ]}
+      />
       {openedMedia && (
         <MediaSheet
           workout={workout}

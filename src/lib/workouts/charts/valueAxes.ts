@@ -1,11 +1,11 @@
 import type {Axis} from '../../../models/chart';
 import type {Measure} from '../../../models/measure';
-import {steppedAxis, valueAxis} from '../../charts/axes';
+import {valueAxis} from '../../charts/axes';
 import type {Formatter} from '../../format/formatter';
 import {twoDigits} from '../../format/numbers';
 import {extent, percentile} from '../../stats';
 
-const PACE_STEPS_S = [10, 15, 30, 60, 90, 120, 180, 300, 600, 1200, 1800, 3600];
+const PACE_ROUNDINGS_S = [10, 15, 30];
 const PACE_PADDING = 0.03;
 /** Slower paces come from near-stops, and would flatten the rest of the chart. */
 const SLOWEST_PACE_PERCENTILE = 97;
@@ -23,14 +23,16 @@ export function createMeasureAxis(
 
 /** Over seconds per split, inverted so that faster is higher. */
 export function createPaceAxis(paces: readonly number[]): Axis {
-  const range = {
-    min: (extent(paces)?.min ?? 0) * (1 - PACE_PADDING),
-    max: (percentile(paces, SLOWEST_PACE_PERCENTILE) ?? 0) * (1 + PACE_PADDING),
-  };
-  const {min, max, ticks} = steppedAxis(
-    range,
-    PACE_STEPS_S,
-    seconds => `${Math.floor(seconds / 60)}:${twoDigits(seconds % 60)}`,
-  );
-  return {min: max, max: min, ticks};
+  const fastest = (extent(paces)?.min ?? 0) * (1 - PACE_PADDING);
+  const slowest =
+    (percentile(paces, SLOWEST_PACE_PERCENTILE) ?? 0) * (1 + PACE_PADDING);
+  const roundingS =
+    PACE_ROUNDINGS_S.find(seconds => slowest - fastest <= 6 * seconds) ?? 60;
+  const top = Math.floor(fastest / roundingS) * roundingS;
+  const step = Math.ceil((slowest - top) / 2 / roundingS) * roundingS;
+  const ticks = [top, top + step, top + 2 * step].map(at => ({
+    at,
+    label: `${Math.floor(at / 60)}:${twoDigits(at % 60)}`,
+  }));
+  return {min: top + 2 * step, max: top, ticks};
 }

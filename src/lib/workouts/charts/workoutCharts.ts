@@ -1,7 +1,7 @@
 import {textOf} from '../../../i18n';
 import type {Axis, ChartModel, Point} from '../../../models/chart';
 import type {ColorName} from '../../../models/tone';
-import type {SensorValue} from '../../../models/workout';
+import type {SensorValue, Workout} from '../../../models/workout';
 import type {Track} from '../../../models/workoutRecording';
 import {nearest} from '../../collections';
 import type {Formatter} from '../../format/formatter';
@@ -34,7 +34,8 @@ export interface WorkoutChart {
 interface Series extends Pick<WorkoutChart, 'id' | 'title'> {
   color: ColorName;
   points: Point[];
-  average?: number;
+  /** Defaults to the range of the values. */
+  caption?: string;
   maxGap?: number;
   createAxis(values: number[]): Axis;
   formatValue(value: number): string;
@@ -54,7 +55,8 @@ export function selectChartDomain(
 }
 
 function createSpeedSeries(
-  {workout, speedMps}: WorkoutAnalysis,
+  workout: Workout,
+  speedMps: number,
   domain: ChartDomain,
   format: Formatter,
 ): Series {
@@ -67,10 +69,13 @@ function createSpeedSeries(
     id: 'speed',
     title: t(isPace ? 'figure.pace' : 'figure.speed'),
     color: 'workout',
-    points: speedMps
-      ? computeSpeedSeries(domain).map(({x, y}) => ({x, y: convertSpeed(y)}))
-      : [],
-    average: speedMps && convertSpeed(speedMps),
+    points: computeSpeedSeries(domain).map(({x, y}) => ({
+      x,
+      y: convertSpeed(y),
+    })),
+    caption: t('chart.average', {
+      value: figureText(formatSpeed(speedMps, workout, format)),
+    }),
     createAxis: values =>
       isPace
         ? createPaceAxis(values)
@@ -81,7 +86,7 @@ function createSpeedSeries(
 }
 
 function buildChart(series: Series, domain: ChartDomain): WorkoutChart {
-  const {id, title, color, points, average, maxGap, formatValue} = series;
+  const {id, title, color, points, caption, maxGap, formatValue} = series;
   const values = points.map(point => point.y);
   const axis = series.createAxis(values);
   const low = Math.min(axis.min, axis.max);
@@ -92,10 +97,7 @@ function buildChart(series: Series, domain: ChartDomain): WorkoutChart {
   return {
     id,
     title,
-    caption:
-      average === undefined
-        ? t('chart.range', range)
-        : t('chart.average', {value: formatValue(average)}),
+    caption: caption ?? t('chart.range', range),
     chart: {
       x: domain.axis,
       y: axis,
@@ -126,12 +128,12 @@ function alignPlots(charts: WorkoutChart[]): WorkoutChart[] {
 
 /** Heart rate, then pace or speed, then elevation. A chart with no data is left out. */
 export function buildWorkoutCharts(
-  analysis: WorkoutAnalysis,
+  {workout, speedMps}: WorkoutAnalysis,
   heartRates: readonly SensorValue[],
   domain: ChartDomain,
   format: Formatter,
 ): WorkoutChart[] {
-  const {meanHeartRate, sport} = analysis.workout;
+  const {meanHeartRate, peakHeartRate, sport} = workout;
   const altitudePoints =
     sport === 'swim' ? [] : filterWithAltitude(domain.trackPoints);
   const allSeries: Series[] = [
@@ -140,12 +142,15 @@ export function buildWorkoutCharts(
       title: t('chart.heartRate'),
       color: 'heart',
       points: domain.mapSamples(heartRates),
-      average: meanHeartRate,
+      caption: t('chart.averageAndPeak', {
+        average: format.amount('heartRate', meanHeartRate),
+        peak: format.figure('heartRate', peakHeartRate).value,
+      }),
       maxGap: domain.maxGap,
       createAxis: values => createMeasureAxis(values, 'heartRate', 20, format),
       formatValue: bpm => format.amount('heartRate', bpm),
     },
-    createSpeedSeries(analysis, domain, format),
+    ...(speedMps ? [createSpeedSeries(workout, speedMps, domain, format)] : []),
     {
       id: 'elevation',
       title: t('chart.elevation'),

@@ -45,7 +45,7 @@ function drawFigureRow(
   width: number,
 ): string {
   const pitch = width / FIGURE_COUNT;
-  const maxWidth = pitch - 16;
+  const maxWidth = pitch - 32;
   return figures
     .slice(0, FIGURE_COUNT)
     .map(

@@ -25,7 +25,8 @@ import {layoutMemoryBoxes} from './memoryLayout';
 import type {ExportSource} from './source';
 
 /** The map is drawn at phone size and enlarged, so that its lines and labels keep their proportions. */
-const FEATURE_SCALE = 2;
+const MIN_FEATURE_SCALE = 1.8;
+const MAX_FEATURE_SHORT_SIDE = 320;
 const CAPTION_PADDING = 44;
 const DARK_THEME = themeOf('lagoon', 'dark');
 
@@ -38,7 +39,11 @@ interface MemoryContent {
 }
 
 export function getFeatureSize({width, height}: Box): Size {
-  return {width: width / FEATURE_SCALE, height: height / FEATURE_SCALE};
+  const scale = Math.max(
+    MIN_FEATURE_SCALE,
+    Math.min(width, height) / MAX_FEATURE_SHORT_SIDE,
+  );
+  return {width: Math.floor(width / scale), height: Math.ceil(height / scale)};
 }
 
 /** A postcard is meant for print, so its map is light. */
@@ -75,13 +80,13 @@ function drawArtwork(
     drawText(
       figureText(figure),
       {x: width / 2, y: baseline},
-      {size: 76, weight: 'semibold', color: 'card'},
+      {size: 64, weight: 'semibold', color: 'card'},
       'middle',
     ),
     drawText(
       label,
-      {x: width / 2, y: baseline + 30},
-      {size: 17, color: 'line'},
+      {x: width / 2, y: baseline + 26},
+      {size: 14, color: 'line'},
       'middle',
     ),
   ].join('');
@@ -121,7 +126,7 @@ export function drawMemoryImage(
         )
       : drawArtwork(source, figures[0], size, format);
     return drawTile(
-      translateMarkup(markup, {x: 0, y: 0}, FEATURE_SCALE),
+      translateMarkup(markup, {x: 0, y: 0}, box.width / size.width),
       'feature',
       box,
     );

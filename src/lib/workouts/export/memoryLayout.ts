@@ -6,7 +6,8 @@ const STACKED_CAPTION_HEIGHT = 292;
 const INLINE_CAPTION_HEIGHT = 172;
 /** From this width on, the title and the figures share one row. */
 export const MIN_INLINE_CAPTION_WIDTH = 1400;
-const PHOTO_FRACTION = 0.58;
+const PHOTO_FRACTION = 0.56;
+const PHOTO_ASPECT_RATIO = 4 / 3;
 
 /** A story's vertical margin clears the controls that apps draw over it. */
 const MARGINS: Record<MemoryLayout, {x: number; top: number; bottom: number}> =
@@ -40,8 +41,9 @@ function splitRows(box: Box, topFraction: number): [Box, Box] {
   ];
 }
 
-function splitLongerSide(box: Box, firstFraction: number): [Box, Box] {
-  return box.width > box.height
+/** Splits in the direction that keeps both parts nearest to a photo's shape. */
+function splitBox(box: Box, firstFraction: number): [Box, Box] {
+  return box.width > PHOTO_ASPECT_RATIO * box.height
     ? splitColumns(box, firstFraction)
     : splitRows(box, firstFraction);
 }
@@ -60,7 +62,7 @@ function tilePhotos(box: Box, count: number): Box[] {
     return [box];
   }
   const firstCount = count % 2 === 0 ? count / 2 : 1;
-  const [first, second] = splitLongerSide(box, 0.5);
+  const [first, second] = splitBox(box, 0.5);
   return [
     ...tilePhotos(first, firstCount),
     ...tilePhotos(second, count - firstCount),
@@ -90,8 +92,6 @@ export function layoutMemoryBoxes(
   if (photoCount === 0) {
     return {photos: [], feature: body, caption};
   }
-  const [photoArea, feature] = hasMap
-    ? splitLongerSide(body, PHOTO_FRACTION)
-    : [body];
+  const [photoArea, feature] = hasMap ? splitBox(body, PHOTO_FRACTION) : [body];
   return {photos: tilePhotos(photoArea, photoCount), feature, caption};
 }

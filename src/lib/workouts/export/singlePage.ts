@@ -2,7 +2,7 @@ import type {DocumentBlock} from '../../../models/document';
 import {layoutBlocks} from '../../documents/blocks';
 import {translateMarkup} from '../../documents/drawing';
 import {getContentHeight, type PageSetup} from '../../documents/layout';
-import {paginateFragments} from '../../documents/paginate';
+import {stackFragments} from '../../documents/paginate';
 import {getContentWidth} from '../../documents/paper';
 
 const SCALE_STEP = 0.96;
@@ -14,12 +14,11 @@ export function fitToSinglePage(
 ): string {
   for (let scale = 1; ; scale *= SCALE_STEP) {
     const width = getContentWidth(setup.paper) / scale;
-    const pages = paginateFragments(
+    const {height, markup} = stackFragments(
       layoutBlocks(createBlocks(width), width),
-      getContentHeight(setup) / scale,
     );
-    if (pages.length <= 1) {
-      return translateMarkup(pages.join(''), {x: 0, y: 0}, scale);
+    if (height * scale <= getContentHeight(setup)) {
+      return translateMarkup(markup, {x: 0, y: 0}, scale);
     }
   }
 }

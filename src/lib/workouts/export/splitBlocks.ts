@@ -15,7 +15,7 @@ import {describeSplitUnit, listSplitRows, type SplitRow} from '../splitRows';
 const ROW_HEIGHT = 22;
 const COLUMN_GAP = 40;
 const LABEL_WIDTH = 34;
-const VALUE_WIDTH = 58;
+const VALUE_WIDTH = 62;
 const MAX_SINGLE_COLUMN_ROWS = 12;
 /** A block cannot break across pages, so each must fit on one. */
 const MAX_ROWS_PER_BLOCK = 70;
@@ -63,14 +63,18 @@ function drawSplitRow(
   ].join('');
 }
 
-/** With `wholeOnly`, the remainder is left out, as it would reveal the exact distance. */
+/** `isTrimmed` leaves out the remainder and altitude changes, which would reveal the exact distance and the start's altitude. */
 export function createSplitSection(
   analysis: WorkoutAnalysis,
   width: number,
   format: Formatter,
-  wholeOnly: boolean,
+  isTrimmed: boolean,
 ): DocumentBlock[] {
-  const splits = analysis.splits.filter(split => split.isWhole || !wholeOnly);
+  const splits = isTrimmed
+    ? analysis.splits
+        .filter(split => split.isWhole)
+        .map(split => ({...split, altitudeChangeM: undefined}))
+    : analysis.splits;
   const rows = listSplitRows({workout: analysis.workout, splits}, format);
   if (rows.length === 0) {
     return [];

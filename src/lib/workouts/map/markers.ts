@@ -7,6 +7,7 @@ import type {
 } from '../../../models/workoutRecording';
 import {circlePath} from '../../charts/paths';
 import {nearest} from '../../collections';
+import {clamp} from '../../stats';
 import {getTrackTotals} from '../track';
 import type {TrimmedRoute} from '../trimRoute';
 import type {Projector} from './projection';
@@ -86,6 +87,17 @@ export function createEndMarkers({segments}: TrimmedRoute): RouteMarker[] {
   ];
 }
 
+function isNearMarker(
+  {x, y}: Point,
+  marker: RouteMarker,
+  project: Projector,
+): boolean {
+  const origin = getMarkerOrigin(marker, project);
+  const nearestX = clamp(x, origin.x, origin.x + marker.scene.width);
+  const nearestY = clamp(y, origin.y, origin.y + marker.scene.height);
+  return Math.hypot(nearestX - x, nearestY - y) < MARK_RADIUS_PX;
+}
+
 /** Numbered dots at round distances. One that would overlap an earlier marker is left out. */
 export function createDistanceMarkers(
   track: Track,
@@ -96,7 +108,6 @@ export function createDistanceMarkers(
   const total = getTrackTotals(track).distanceM / unitM;
   const interval =
     MARK_INTERVALS.find(size => total / size <= MAX_DISTANCE_MARKS) ?? total;
-  const occupied = existingMarkers.map(({position}) => project(position));
   const markers: RouteMarker[] = [];
   for (let value = interval; value < total; value += interval) {
     const position = nearest(
@@ -104,16 +115,12 @@ export function createDistanceMarkers(
       value * unitM,
       point => point.distanceM,
     )?.position;
-    if (!position) {
-      continue;
-    }
-    const {x, y} = project(position);
     if (
-      occupied.every(
-        other => Math.hypot(other.x - x, other.y - y) > 2 * MARK_RADIUS_PX,
+      position &&
+      ![...existingMarkers, ...markers].some(marker =>
+        isNearMarker(project(position), marker, project),
       )
     ) {
-      occupied.push({x, y});
       markers.push(
         createDotMarker(
           `distance-${value}`,

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from '../../../components/Card';
-import {StatGrid, type Stat} from '../../../components/Figures';
+import {FigureText, StatGrid, type Stat} from '../../../components/Figures';
 import {Text} from '../../../components/Text';
 import {useFormat} from '../../../contexts/CoreContext';
 import {useRecoveryHours} from '../../../hooks/workouts';
@@ -23,8 +23,21 @@ export function FiguresCard({
   figures: readonly Stat[];
 }): ReactElement | null {
   return figures.length === 0 ? null : (
-    <Card title={title}>
-      <StatGrid stats={figures} />
+    <Card title={title} padding="rows">
+      {figures.map(({label, figure, note}, index) => (
+        <View
+          key={label}
+          accessible
+          className={`flex-row flex-wrap items-baseline justify-end gap-x-3 border-line py-2.5 ${index > 0 ? 'border-t' : ''}`}>
+          <Text color="muted" className="shrink grow">
+            {label}
+          </Text>
+          {note !== undefined && <Text variant="small">{note}</Text>}
+          <Text variant="cardTitle" className="min-w-16 shrink text-right">
+            <FigureText figure={figure} size="cardTitle" />
+          </Text>
+        </View>
+      ))}
     </Card>
   );
 }

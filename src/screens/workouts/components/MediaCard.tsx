@@ -72,7 +72,7 @@ export function MediaCard({
       onPress={() => onOpenMedia(item)}
       className="w-28 gap-1">
       <MediaImage asset={item} />
-      <View className="flex-row flex-wrap justify-between gap-x-1 px-0.5">
+      <View className="flex-row flex-wrap gap-x-1.5 px-0.5">
         <Text variant="smallLabel">
           {formatWorkoutTime(workout, item.takenAt, format)}
         </Text>

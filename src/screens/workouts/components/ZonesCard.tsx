@@ -22,7 +22,7 @@ function Zone({row}: {row: ZoneRow}): ReactElement {
         <Text variant="smallLabel">{row.name}</Text>
         <Text
           variant="small"
-          className="shrink grow">{`${row.effort}, ${row.range}`}</Text>
+          className="min-w-24 flex-1">{`${row.effort}, ${row.range}`}</Text>
         <Text variant="label">{row.duration}</Text>
       </View>
       <View className="flex-row items-center gap-2">
