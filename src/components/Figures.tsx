@@ -38,7 +38,7 @@ export function StatGrid({
   stats: readonly Stat[];
   size?: FigureProps['size'];
 }): ReactElement {
-  const inPairs = stats.length === 2 || stats.length === 4;
+  const inPairs = stats.length <= 2 || stats.length === 4;
   return (
     <View className="-mr-2 flex-row flex-wrap gap-y-3">
       {stats.map(({label, note, figure, color}) => (

@@ -33,8 +33,10 @@ export interface LegendItem extends Paint {
   role?: 'usualRange';
 }
 
-export type Layer = Paint &
-  (
+export type Layer = Paint & {
+  /** Context behind the data, which a sparkline leaves out. */
+  isBackdrop?: boolean;
+} & (
     | /** Drawn with space between neighbours. They can rise from zero, float or be stacked. */
       {kind: 'bars'; bars: Block[]; slim?: boolean}
       /** Drawn edge to edge: sleep stages, zones, shaded stretches. */

@@ -1,4 +1,5 @@
 import {textOf} from '../../i18n';
+import {getStandardDrinkGrams} from '../../lib/log/drinks';
 import {
   createFigureSection,
   type FigureOptions,
@@ -6,7 +7,7 @@ import {
 import type {ReportScope, SectionResult} from '../../lib/reports/scope';
 import type {DataKind, MetricId} from '../../models/catalogue';
 import type {FocusId} from '../../models/focus';
-import type {RecordTable} from '../../models/report';
+import type {RecordTable, ReportStat} from '../../models/report';
 import type {ReportReader} from './reader';
 
 /**
@@ -65,20 +66,31 @@ export function defineSection<Input>(
   };
 }
 
-function getMetricNote(metric: MetricId): string | undefined {
-  return textOf('reports')(`about.${metric}`, {defaultValue: ''}) || undefined;
+function getMetricNote(
+  metric: MetricId,
+  {format}: ReportScope,
+): string | undefined {
+  const drinkGrams = getStandardDrinkGrams(format.locale.region);
+  return (
+    textOf('reports')(`about.${metric}`, {drinkGrams, defaultValue: ''}) ||
+    undefined
+  );
 }
 
 export function defineMetricSection(
   metric: MetricId,
   options: FigureOptions,
+  readExtraStats?: (
+    reader: ReportReader,
+  ) => Promise<(ReportStat | undefined)[]>,
 ): SectionDefinition {
   return defineSection(
-    reader => reader.readFigure(metric),
-    (figure, scope) =>
+    reader =>
+      Promise.all([reader.readFigure(metric), readExtraStats?.(reader)]),
+    ([figure, extraStats], scope) =>
       createFigureSection(
         figure,
-        {note: getMetricNote(metric), ...options},
+        {...options, extraStats, note: getMetricNote(metric, scope)},
         scope,
       ),
   );

@@ -33,6 +33,7 @@ export interface ReportReader {
     read: (task: TaskOptions) => Promise<DaySeries<T>>,
   ): Promise<DaySeries<T>>;
   readFigure(metric: MetricId, range?: DateRange): Promise<DailyFigure>;
+  readFigures(metrics: readonly MetricId[]): Promise<DailyFigure[]>;
   reduceDays<T>(
     reducer: DayReducer<T>,
     range?: DateRange,
@@ -92,6 +93,7 @@ export async function createReportReader(
 ): Promise<ReportReader> {
   const states = new Map<DataKind, KindState>();
   const sharedLoads = new Map<unknown, Promise<unknown>>();
+  const figureLoads = new Map<string, Promise<DailyFigure>>();
   const enqueue = createQueue();
   const historyRange = {
     from: addDays(range.from, -Math.max(USUAL_DAYS, dayCount(range))),
@@ -118,13 +120,17 @@ export async function createReportReader(
       });
       return series;
     },
-    readFigure: async (metric, days = historyRange) =>
-      createMetricFigure(
-        metric,
-        await reader.readDays(metric, subtask =>
-          core.health.days(metric, days, subtask),
+    readFigure: (metric, days = historyRange) =>
+      loadOnce(figureLoads, `${metric}/${days.from}/${days.to}`, async () =>
+        createMetricFigure(
+          metric,
+          await reader.readDays(metric, subtask =>
+            core.health.days(metric, days, subtask),
+          ),
         ),
       ),
+    readFigures: metrics =>
+      Promise.all(metrics.map(metric => reader.readFigure(metric))),
     reduceDays: (reducer, days = historyRange) =>
       reader.readDays(reducer.metric, subtask =>
         core.health.reduce(reducer, days, subtask),

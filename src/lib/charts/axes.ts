@@ -10,6 +10,7 @@ import {fromUnit, LITRE, shownUnit, toUnit} from '../format/units';
 import {extent} from '../stats';
 
 const MOST_INTERVALS = 3;
+const MIN_SPAN_DIGITS = 4;
 const CLOCK_STEPS = [1, 5, 10, 15, 30, 60, 120, 180, 240, 360, 480, 720];
 
 function intervalCount({min, max}: ValueRange, step: number): number {
@@ -58,9 +59,14 @@ export function valueAxis(
     min: 0,
     max: 0,
   };
-  const margin = fromZero || max > min ? 0 : finest;
+  // A minimum span keeps a difference of one last digit from filling the chart.
+  const shownSpan = toUnit(max, unit) - toUnit(min, unit);
+  const margin = fromZero
+    ? 0
+    : Math.max(0, (MIN_SPAN_DIGITS * finest - shownSpan) / 2);
+  const floor = min >= 0 ? 0 : -Infinity;
   const range = {
-    min: toUnit(min, unit) - margin,
+    min: Math.max(floor, toUnit(min, unit) - margin),
     max: toUnit(max, unit) + margin,
   };
   if (measure === 'duration') {

@@ -16,9 +16,13 @@ export interface Column extends ValueRange {
   lastRecordedDate: LocalDate;
 }
 
-export function columnUnit(range: DateRange): CalendarUnit {
+/** Sums switch to weeks sooner than means, as what is summed is absent on many days. */
+export function columnUnit(
+  range: DateRange,
+  aggregation: Aggregation = 'mean',
+): CalendarUnit {
   const count = dayCount(range);
-  if (count <= 100) {
+  if (count <= (aggregation === 'total' ? 45 : 100)) {
     return 'day';
   }
   return count <= 550 ? 'week' : 'month';

@@ -117,6 +117,7 @@ export function dailyChart(
           kind: 'blocks',
           color,
           opacity: BAND_OPACITY,
+          isBackdrop: true,
           blocks: band ? [band] : [],
         },
         ...createDataLayers(columns, options),

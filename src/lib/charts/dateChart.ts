@@ -41,13 +41,18 @@ interface DateChartContent {
 }
 
 export const BREAK_PAINT = {color: 'muted', opacity: 0.14} as const;
-export const TAG_PAINT = {color: 'accent'} as const;
+export const TAG_PAINT = {color: 'ink'} as const;
 
 const t = textOf('common');
 
 export function computeChartColumns(
   days: DayMap,
-  {range, unit = columnUnit(range), aggregation, runningDay}: DateChartOptions,
+  {
+    range,
+    aggregation,
+    unit = columnUnit(range, aggregation),
+    runningDay,
+  }: DateChartOptions,
   {calendar}: Formatter,
 ): Column[] {
   if (unit === 'day' || aggregation === 'total' || !runningDay) {
@@ -97,10 +102,12 @@ export function createDateChart(
   {y, layers, values, formatValue, describeColumn}: DateChartContent,
   format: Formatter,
 ): ChartModel {
-  const {name, range, tags, breaks = [], unit = columnUnit(range)} = options;
+  const {name, range, tags, breaks = []} = options;
+  const unit = options.unit ?? columnUnit(range, options.aggregation);
   const breakLayer: Layer = {
     kind: 'blocks',
     ...BREAK_PAINT,
+    isBackdrop: true,
     blocks: breaks
       .map(pause => sharedDays(pause, range))
       .filter(isDefined)

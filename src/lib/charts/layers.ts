@@ -147,7 +147,7 @@ export function layerShapes(layer: Layer, plot: Plot): PathShape[] {
       return [
         {
           ...paint,
-          d: layer.at.map(x => circlePath(across(x), 3, 2.5)).join(''),
+          d: layer.at.map(x => circlePath(across(x), 3, 2)).join(''),
         },
       ];
   }

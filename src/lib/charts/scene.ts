@@ -82,6 +82,8 @@ export function withoutAxes(chart: ChartModel): ChartModel {
     summary: chart.summary,
     x: {...chart.x, ticks: []},
     y: {...chart.y, ticks: []},
-    layers: chart.layers.filter(({kind}) => kind !== 'marks'),
+    layers: chart.layers.filter(
+      ({kind, isBackdrop}) => kind !== 'marks' && !isBackdrop,
+    ),
   };
 }

@@ -7,9 +7,14 @@ import type {
   ReportId,
   ReportSection,
 } from '../../models/report';
+import type {DateRange} from '../../models/time';
 import {BREAK_PAINT, TAG_PAINT} from '../charts/dateChart';
+import {figureText, NO_VALUE} from '../format/numbers';
+import {formatRangeLength} from './comparison';
 import {getReportName} from './names';
 import type {ReportScope, SectionResult} from './scope';
+
+const MIN_OVERVIEW_ROWS = 4;
 
 const t = textOf('reports');
 
@@ -48,6 +53,44 @@ function finishSection(
   return {...section, blocks};
 }
 
+/** In a report of many figures, inserts a table of their headlines after the lead's own sections. */
+function insertOverview(
+  sections: readonly SectionResult[],
+  range: DateRange,
+): readonly SectionResult[] {
+  const figures = sections.flatMap(({title, headline, summary}, index) =>
+    headline && summary && index > 0 ? [{title, index, ...headline}] : [],
+  );
+  if (
+    figures.length < MIN_OVERVIEW_ROWS ||
+    figures.every(({change}) => !change)
+  ) {
+    return sections;
+  }
+  const overview: SectionResult = {
+    id: 'overview',
+    title: t('overview.title'),
+    aside: t('overview.aside', {period: formatRangeLength(range)}),
+    blocks: [
+      {
+        kind: 'table',
+        columns: [
+          t('overview.figure'),
+          t('overview.value'),
+          t('overview.change'),
+        ],
+        rows: figures.map(({title, figure, change}) => [
+          title,
+          figureText(figure),
+          change?.text ?? NO_VALUE,
+        ]),
+      },
+    ],
+  };
+  const {index} = figures[0];
+  return [...sections.slice(0, index), overview, ...sections.slice(index)];
+}
+
 function summariseSections(sections: readonly SectionResult[]): string {
   const lead = sections.find(({summary}) => summary);
   if (!lead?.summary) {
@@ -70,7 +113,7 @@ export function assembleReport(
     title: getReportName(id),
     range,
     summary: summariseSections(sections),
-    sections: sections.map((section, index) =>
+    sections: insertOverview(sections, range).map((section, index) =>
       finishSection(section, index === 0),
     ),
     series: sections

@@ -3,6 +3,7 @@ import type {LegendItem} from '../../models/chart';
 import type {ValueRange} from '../../models/measure';
 import type {Headline, ReportBlock, ReportStat} from '../../models/report';
 import {dayCount} from '../calendar/ranges';
+import {columnUnit} from '../charts/columns';
 import {
   dailyChart,
   formatValueRange,
@@ -14,12 +15,7 @@ import {FEWEST_USUAL_DAYS, usualRange} from '../health/series';
 import {mean} from '../stats';
 import {compareWithUsual, explainChange, joinSentences} from './comparison';
 import {createSeries, listCompleteDays, type DailyFigure} from './dailyFigure';
-import {
-  createStatBlocks,
-  STATS,
-  type StatId,
-  type StatInput,
-} from './figureStats';
+import {STATS, type StatId, type StatInput} from './figureStats';
 import {createMeanHeadline, createTotalHeadline} from './headline';
 import {
   createGoalLookup,
@@ -28,6 +24,7 @@ import {
   type ReportScope,
   type SectionResult,
 } from './scope';
+import {createStatBlocks} from './statBlocks';
 
 export interface FigureOptions extends Pick<
   DailyChartOptions,
@@ -42,7 +39,6 @@ export interface FigureOptions extends Pick<
 
 /** A longer range rarely has history before it, so its missing usual range goes unexplained. */
 const MAX_EXPLAINED_RANGE_DAYS = 31;
-const SELF_NAMING_MEASURES = ['steps', 'floors', 'drinks'];
 
 const t = textOf('reports');
 
@@ -54,10 +50,13 @@ function createLegend(
   {measure, tone}: DailyFigure,
   usual: ValueRange | undefined,
   target: number | undefined,
+  {style}: FigureOptions,
   {format}: ReportScope,
 ): LegendItem[] {
   const usualItem: LegendItem | undefined = usual && {
-    label: t('legend.usual', {range: formatValueRange(usual, measure, format)}),
+    label: t(style === 'ranges' ? 'legend.usualMean' : 'legend.usual', {
+      range: formatValueRange(usual, measure, format),
+    }),
     color: tone,
     opacity: 0.25,
     role: 'usualRange',
@@ -93,16 +92,15 @@ function explainUsualRange(
 }
 
 function createSummary(
-  {name, measure, isTotal, kind}: DailyFigure,
+  {id, name, isTotal}: DailyFigure,
   {figure, caption}: Headline,
   isMean: boolean,
 ): string {
   const amount = figureText(figure);
-  const isNamed = !SELF_NAMING_MEASURES.includes(measure);
-  const subject = isNamed ? t('summary.named', {name, amount}) : amount;
-  if (kind === 'sleep') {
-    return t('summary.nightly', {subject});
-  }
+  const subject = t(`summary.of.${id}`, {
+    amount,
+    defaultValue: t('summary.named', {name, amount}),
+  });
   if (!isTotal) {
     return subject;
   }
@@ -134,7 +132,11 @@ export function createFigureSection(
   const input = {figure, days: series.days, completeDays, scope};
   const average = mean(completeDays.map(({value}) => value));
   const usual = isSummed ? undefined : usualRange(figure, range.from);
-  const goalOn = createGoalLookup(scope.goals, id);
+  const goalOn = createGoalLookup(
+    scope.goals,
+    id,
+    isSummed ? columnUnit(range, 'total') : 'day',
+  );
   const headline = isSummed
     ? createTotalHeadline(figure, scope)
     : createMeanHeadline(figure, completeDays, scope);
@@ -151,7 +153,13 @@ export function createFigureSection(
     },
     format,
   );
-  const legend = createLegend(figure, usual, goalOn?.(range.to), scope);
+  const legend = createLegend(
+    figure,
+    usual,
+    goalOn?.(range.to),
+    options,
+    scope,
+  );
   return {
     id,
     title: name,
@@ -172,8 +180,8 @@ export function createFigureSection(
     blocks: [
       {kind: 'chart', chart, legend: [...extraLegend, ...legend]},
       ...createStatBlocks([
-        ...extraStats,
         ...stats.map(stat => STATS[stat](input)),
+        ...extraStats,
       ]),
       ...createNoteBlocks(note),
     ],

@@ -1,15 +1,13 @@
 import {textOf} from '../../i18n';
 import type {DayMap} from '../../models/days';
-import type {ReportBlock, ReportStat} from '../../models/report';
-import type {LocalDate} from '../../models/time';
-import {yearOf} from '../calendar/dates';
+import type {ReportStat} from '../../models/report';
 import {dayCount, includesDate} from '../calendar/ranges';
-import {isDefined, maxBy} from '../collections';
-import {NO_VALUE, type Figure} from '../format/numbers';
+import {maxBy} from '../collections';
 import type {DayValue} from '../health/series';
 import {sum} from '../stats';
 import type {DailyFigure} from './dailyFigure';
 import {createGoalLookup, getLastDate, type ReportScope} from './scope';
+import {createRatioFigure, formatRangeDate} from './statBlocks';
 
 export interface StatInput {
   figure: DailyFigure;
@@ -22,45 +20,9 @@ export interface StatInput {
 /** Returns undefined when the stat would add nothing to the headline. */
 export type StatBuilder = (input: StatInput) => ReportStat | undefined;
 
-const MAX_YEARLESS_RANGE_DAYS = 200;
 const MIN_WEEKLY_RATE_DAYS = 14;
 
 const t = textOf('reports');
-
-/** A day of the report's range, with its year only where the range leaves that unclear. */
-export function formatRangeDate(
-  date: LocalDate,
-  {range, format}: ReportScope,
-): string {
-  const needsYear =
-    dayCount(range) > MAX_YEARLESS_RANGE_DAYS &&
-    yearOf(range.from) !== yearOf(range.to);
-  return format.date(date, needsYear ? 'withYear' : 'withWeekday');
-}
-
-/** `3 of 7`. */
-export function createRatioFigure(
-  count: number,
-  total: number,
-  {format}: ReportScope,
-): Figure {
-  return {
-    value: format.number(count),
-    unit: t('stat.of', {total: format.number(total)}),
-  };
-}
-
-export function createMissingStat(label: string, note: string): ReportStat {
-  return {label, note, figure: {value: NO_VALUE, unit: ''}};
-}
-
-/** A `stats` block of the defined `stats`, or no block. */
-export function createStatBlocks(
-  stats: readonly (ReportStat | undefined)[],
-): ReportBlock[] {
-  const defined = stats.filter(isDefined);
-  return defined.length > 0 ? [{kind: 'stats', stats: defined}] : [];
-}
 
 function createDayStat(
   label: string,
@@ -79,12 +41,15 @@ function createDayStat(
 function createExtremeStat(
   edge: 'min' | 'max',
   input: StatInput,
+  label: string = t(
+    `stat.${input.figure.kind === 'sleep' ? 'night' : 'day'}.${edge}`,
+  ),
 ): ReportStat | undefined {
   const sign = edge === 'max' ? 1 : -1;
   const day = maxBy(input.completeDays, ({value}) => sign * value);
   return input.completeDays.length < 2
     ? undefined
-    : createDayStat(t(`stat.${edge}`), day, input);
+    : createDayStat(label, day, input);
 }
 
 function createExtremeReadingStat(
@@ -95,7 +60,7 @@ function createExtremeReadingStat(
     date,
     value: day[edge] ?? day.value,
   }));
-  return createExtremeStat(edge, {...input, completeDays});
+  return createExtremeStat(edge, {...input, completeDays}, t(`stat.${edge}`));
 }
 
 export const STATS = {
@@ -140,6 +105,15 @@ export const STATS = {
             figure.measure,
             (7 * total) / coveredDays,
           ),
+        };
+  },
+  weeklyGoal({figure, scope: {goals, range, format}}) {
+    const target = createGoalLookup(goals, figure.id, 'week')?.(range.to);
+    return target === undefined
+      ? undefined
+      : {
+          label: t('stat.weeklyGoal'),
+          figure: format.figure(figure.measure, target),
         };
   },
   /** Of the complete days that had a goal and no break. */

@@ -39,7 +39,10 @@ export function createMeanHeadline(
       ? describeChange(average - previous.value, measure, format)
       : undefined;
   if (count > 1) {
-    const caption = t(`caption.${getCaptionKey(figure)}`, {count});
+    const caption = t(`caption.${getCaptionKey(figure)}`, {
+      count,
+      number: format.number(count),
+    });
     return {figure: format.figure(measure, average), caption, change};
   }
   const day =

@@ -1,7 +1,12 @@
 import type {DayMap} from '../../models/days';
 import type {Goal} from '../../models/goal';
 import type {ReportSection, ReportSeries} from '../../models/report';
-import type {DateRange, Instant, LocalDate} from '../../models/time';
+import type {
+  CalendarUnit,
+  DateRange,
+  Instant,
+  LocalDate,
+} from '../../models/time';
 import {includesDate} from '../calendar/ranges';
 import type {GoalLookup} from '../charts/dailyLayers';
 import type {DateChartOptions} from '../charts/dateChart';
@@ -56,18 +61,19 @@ export function getChartOptions(
 }
 
 /**
- * The daily target of the figure `id` on each date, or undefined without a goal.
+ * The figure's target for one `period`, on each date, or undefined without a goal.
  * Sleep and weight targets are not sums, so a goal of any period has one.
  */
 export function createGoalLookup(
   goals: readonly Goal[],
   id: string,
+  period: CalendarUnit = 'day',
 ): GoalLookup | undefined {
   const isTimeInBed = id === 'timeInBed';
   const metric = isTimeInBed ? 'sleep' : id;
   const isSummed = metric !== 'sleep' && metric !== 'weight';
   const matching = goals.filter(
-    goal => goal.metric === metric && (goal.period === 'day' || !isSummed),
+    goal => goal.metric === metric && (goal.period === period || !isSummed),
   );
   if (matching.length === 0) {
     return undefined;

@@ -1,7 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Card} from '../../components/Card';
+import {Chip} from '../../components/Chip';
 import {Loaded} from '../../components/Loaded';
 import {getMetricIcon} from '../../components/metricIcons';
 import {Row} from '../../components/Row';
@@ -17,11 +19,21 @@ import {PreviewRow} from './components/PreviewRow';
 
 function LeadingReports({previews}: {previews: ReportPreview[]}): ReactElement {
   const {t} = useTranslation('reports');
+  const navigation = useNavigation();
   const focus = useFocus().data;
+  const reorder = (
+    <View className="-my-2">
+      <Chip
+        label={t('list.reorder')}
+        onPress={() => navigation.navigate('ReportOrder')}
+      />
+    </View>
+  );
   return (
     <Card
       title={focus ? t(`list.heading.${focus}`) : t('list.yours')}
-      padding="rows">
+      padding="rows"
+      aside={reorder}>
       {previews.map((preview, index) => (
         <PreviewRow
           key={preview.id}

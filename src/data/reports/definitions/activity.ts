@@ -45,12 +45,14 @@ export const ACTIVITY_REPORT: ReportDefinition = {
     defineSection(reader => reader.readFigure('steps'), createWeekdaySection),
     defineMetricSection('distance', TOTAL_OPTIONS),
     ACTIVE_ENERGY,
-    defineMetricSection('exercise', EVENT_OPTIONS),
+    defineMetricSection('exercise', {
+      ...EVENT_OPTIONS,
+      stats: ['highestDay', 'weeklyRate', 'weeklyGoal', 'goalMet'],
+    }),
     defineMetricSection('floors', TOTAL_OPTIONS),
     defineMetricSection('standHours', INTAKE_OPTIONS),
     defineSection(
-      reader =>
-        Promise.all(SUMMED_METRICS.map(metric => reader.readFigure(metric))),
+      reader => reader.readFigures(SUMMED_METRICS),
       createActivityBestsSection,
     ),
   ],

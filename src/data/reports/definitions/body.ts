@@ -1,9 +1,11 @@
 import {TREND_WARM_UP_DAYS} from '../../../lib/body/weightTrend';
 import {addDays} from '../../../lib/calendar/dates';
 import {
+  createWaistStats,
   createWeightSection,
   type WeightInput,
 } from '../../../lib/reports/sections/weight';
+import type {ReportStat} from '../../../models/report';
 import {loadAboutYou} from '../../focus/aboutYou';
 import {
   defineMetricSection,
@@ -24,6 +26,15 @@ async function readWeight(reader: ReportReader): Promise<WeightInput> {
   return {figure, heightCm, isPregnant};
 }
 
+async function readWaistStats({
+  core,
+  readFigure,
+  scope,
+}: ReportReader): Promise<ReportStat[]> {
+  const {heightCm} = await loadAboutYou(core);
+  return createWaistStats(await readFigure('waist'), heightCm, scope);
+}
+
 export const WEIGHT = defineSection(readWeight, createWeightSection);
 
 export const BODY_REPORT: ReportDefinition = {
@@ -32,6 +43,10 @@ export const BODY_REPORT: ReportDefinition = {
     WEIGHT,
     defineMetricSection('bodyFat', LEVEL_OPTIONS),
     defineMetricSection('leanMass', LEVEL_OPTIONS),
-    defineMetricSection('waist', LEVEL_OPTIONS),
+    defineMetricSection(
+      'waist',
+      {style: 'line', stats: ['latest']},
+      readWaistStats,
+    ),
   ],
 };

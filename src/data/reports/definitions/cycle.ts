@@ -1,7 +1,7 @@
 import {sortIntoDays} from '../../../lib/calendar/sortIntoDays';
 import {sortedByKey} from '../../../lib/collections';
 import {getLifeStageOn} from '../../../lib/cycle/lifeStage';
-import {findHelpTopic, getHelpMessage} from '../../../lib/help/helpRules';
+import {findHelpTopic} from '../../../lib/help/helpRules';
 import {getLastDate, pluckDays, selectDays} from '../../../lib/reports/scope';
 import {
   createBleedingSection,
@@ -54,18 +54,13 @@ export async function readBleeding(
       reader.scope.range,
     ),
   );
-  const topic =
-    lastDate &&
-    findHelpTopic(
-      [{metric: 'spotting', value: 1}],
-      await loadHelpContext(reader.core, lastDate),
-    );
-  const message = topic && getHelpMessage(topic);
-  return {
-    flowDays,
-    spottingDays: spotting.days,
-    advice: message ? `${message.title}. ${message.body}` : undefined,
-  };
+  const helpTopic = lastDate
+    ? findHelpTopic(
+        [{metric: 'spotting', value: 1}],
+        await loadHelpContext(reader.core, lastDate),
+      )
+    : undefined;
+  return {flowDays, spottingDays: spotting.days, helpTopic};
 }
 
 async function readPregnancy(

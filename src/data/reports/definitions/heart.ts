@@ -44,7 +44,7 @@ export const HEART_REPORT: ReportDefinition = {
     RECOVERY,
     CARDIO_FITNESS,
     defineSection(
-      reader => Promise.all(EVENTS.map(metric => reader.readFigure(metric))),
+      reader => reader.readFigures(EVENTS),
       createHeartEventsSection,
     ),
   ],

@@ -84,8 +84,7 @@ export const MENOPAUSE_REPORT: ReportDefinition = {
     defineSection(
       reader =>
         Promise.all([readNights(reader), readEpisodes(reader, 'nightSweats')]),
-      ([nights, {days}], scope) =>
-        createSleepBesideSweatsSection([nights, days], scope),
+      createSleepBesideSweatsSection,
     ),
   ],
   recordTables: [reader => loadSymptomTable(reader, MENOPAUSE_SYMPTOMS)],

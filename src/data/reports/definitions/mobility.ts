@@ -1,4 +1,7 @@
-import {createStairsSection} from '../../../lib/reports/sections/stairs';
+import {
+  createCadenceStats,
+  createStairsSection,
+} from '../../../lib/reports/sections/mobility';
 import {
   defineMetricSection,
   defineSection,
@@ -6,9 +9,8 @@ import {
   type ReportDefinition,
 } from '../definition';
 
-const GAIT = [
-  'walkingSpeed',
-  'stepLength',
+const PACE = ['walkingSpeed', 'stepLength'] as const;
+const BALANCE = [
   'walkingAsymmetry',
   'doubleSupport',
   'walkingSteadiness',
@@ -16,13 +18,17 @@ const GAIT = [
 const STAIRS = ['stairAscentSpeed', 'stairDescentSpeed'] as const;
 
 export const MOBILITY_REPORT: ReportDefinition = {
-  kinds: [...GAIT, ...STAIRS, 'sixMinuteWalk'],
+  kinds: [...PACE, ...BALANCE, ...STAIRS, 'sixMinuteWalk'],
   sections: [
-    ...GAIT.map(metric => defineMetricSection(metric, LEVEL_OPTIONS)),
-    defineSection(
-      reader => Promise.all(STAIRS.map(metric => reader.readFigure(metric))),
-      createStairsSection,
+    defineMetricSection(
+      'walkingSpeed',
+      {style: 'line', stats: ['lowestDay', 'highestDay']},
+      async ({readFigures, scope}) =>
+        createCadenceStats(await readFigures(PACE), scope),
     ),
+    defineMetricSection('stepLength', LEVEL_OPTIONS),
+    ...BALANCE.map(metric => defineMetricSection(metric, LEVEL_OPTIONS)),
+    defineSection(reader => reader.readFigures(STAIRS), createStairsSection),
     defineMetricSection('sixMinuteWalk', LEVEL_OPTIONS),
   ],
 };

@@ -1,6 +1,5 @@
 import {addDays} from '../../../lib/calendar/dates';
 import {dayCount} from '../../../lib/calendar/ranges';
-import {createFigureSection} from '../../../lib/reports/figureSection';
 import {
   createBedtimeCaffeineStat,
   createMacronutrientSection,
@@ -46,19 +45,17 @@ async function readBedtimeCaffeine(
 }
 
 const MACRONUTRIENT_SECTION = defineSection(
-  reader =>
-    Promise.all(MACRONUTRIENTS.map(metric => reader.readFigure(metric))),
+  reader => reader.readFigures(MACRONUTRIENTS),
   createMacronutrientSection,
 );
 const ENERGY = defineMetricSection('dietaryEnergy', INTAKE_OPTIONS);
 const SUGAR = defineMetricSection('sugar', INTAKE_OPTIONS);
 const FIBRE = defineMetricSection('fibre', INTAKE_OPTIONS);
 const ALCOHOL = defineMetricSection('alcohol', EVENT_OPTIONS);
-const CAFFEINE = defineSection(
-  reader =>
-    Promise.all([reader.readFigure('caffeine'), readBedtimeCaffeine(reader)]),
-  ([figure, stat], scope) =>
-    createFigureSection(figure, {...INTAKE_OPTIONS, extraStats: [stat]}, scope),
+const CAFFEINE = defineMetricSection(
+  'caffeine',
+  INTAKE_OPTIONS,
+  async reader => [await readBedtimeCaffeine(reader)],
 );
 
 export const NUTRITION_REPORT: ReportDefinition = {

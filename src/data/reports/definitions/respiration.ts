@@ -1,4 +1,8 @@
 import {
+  createInhalerStats,
+  createPeakFlowStats,
+} from '../../../lib/reports/sections/respiration';
+import {
   defineMetricSection,
   EVENT_OPTIONS,
   LEVEL_OPTIONS,
@@ -30,10 +34,20 @@ export const RESPIRATION_REPORT: ReportDefinition = {
       style: 'bars',
       stats: ['highestDay', 'latest'],
     }),
-    defineMetricSection('peakFlow', {
-      style: 'ranges',
-      stats: ['lowestReading', 'highestReading', 'latest'],
-    }),
-    defineMetricSection('inhalerUse', EVENT_OPTIONS),
+    defineMetricSection(
+      'peakFlow',
+      SPREAD_OPTIONS,
+      async ({readFigure, scope}) =>
+        createPeakFlowStats(await readFigure('peakFlow'), scope),
+    ),
+    defineMetricSection(
+      'inhalerUse',
+      EVENT_OPTIONS,
+      async ({readFigures, scope}) =>
+        createInhalerStats(
+          await readFigures(['inhalerUse', 'peakFlow']),
+          scope,
+        ),
+    ),
   ],
 };

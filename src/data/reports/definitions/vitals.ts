@@ -3,7 +3,10 @@ import {dayCount, daysEnding} from '../../../lib/calendar/ranges';
 import {mapValues} from '../../../lib/collections';
 import {createReadingsReducer} from '../../../lib/reports/readingReducers';
 import {getLastDate, selectDays} from '../../../lib/reports/scope';
-import {createPressureSection} from '../../../lib/reports/sections/bloodPressure';
+import {
+  createPressureSection,
+  type PressureInput,
+} from '../../../lib/reports/sections/bloodPressure';
 import {createGlucoseProfileSection} from '../../../lib/reports/sections/glucoseProfile';
 import {
   createGlucoseRangeSection,
@@ -11,13 +14,9 @@ import {
 } from '../../../lib/reports/sections/glucoseRange';
 import {createMoodSection} from '../../../lib/reports/sections/mood';
 import {createSymptomsSection} from '../../../lib/reports/sections/symptoms';
-import {
-  pairPressures,
-  type PressureReading,
-} from '../../../lib/vitals/bloodPressure';
+import {pairPressures} from '../../../lib/vitals/bloodPressure';
 import {GLUCOSE_DAYS} from '../../../lib/vitals/glucoseDays';
 import {SYMPTOM_IDS} from '../../../models/catalogue/symptoms';
-import type {DayMap} from '../../../models/days';
 import {
   defineMetricSection,
   defineSection,
@@ -35,17 +34,17 @@ import {
 } from '../recordTables';
 import {readIsPregnant, readSymptoms} from '../sharedReads';
 
-async function readPressures(
-  reader: ReportReader,
-): Promise<DayMap<PressureReading[]>> {
-  const [systolic, diastolic] = await Promise.all([
+async function readPressures(reader: ReportReader): Promise<PressureInput> {
+  const [systolic, diastolic, isPregnant] = await Promise.all([
     reader.reduceDays(createReadingsReducer('systolic')),
     reader.reduceDays(createReadingsReducer('diastolic')),
+    readIsPregnant(reader),
   ]);
-  return mapValues(systolic.days, (samples, date) => {
+  const days = mapValues(systolic.days, (samples, date) => {
     const readings = pairPressures(samples, diastolic.days.get(date) ?? []);
     return readings.length > 0 ? readings : undefined;
   });
+  return {days, isPregnant};
 }
 
 /** Of a long range, only the last three months with readings are read sample by sample. */
@@ -73,6 +72,11 @@ const GLUCOSE_SECTIONS = [
   defineSection(readGlucose, createGlucoseProfileSection),
 ];
 
+const MIND_SECTIONS = [
+  defineSection(reader => reader.readFigure('mood'), createMoodSection),
+  defineMetricSection('mindfulMinutes', EVENT_OPTIONS),
+];
+
 export const VITALS_REPORT: ReportDefinition = {
   kinds: [
     'systolic',
@@ -89,10 +93,9 @@ export const VITALS_REPORT: ReportDefinition = {
     defineMetricSection('temperature', SPREAD_OPTIONS),
     defineMetricSection('wristTemperature', LEVEL_OPTIONS),
     defineSection(readSymptoms, createSymptomsSection),
-    defineSection(reader => reader.readFigure('mood'), createMoodSection),
-    defineMetricSection('mindfulMinutes', EVENT_OPTIONS),
+    ...MIND_SECTIONS,
   ],
-  leadsByFocus: {glucose: GLUCOSE_SECTIONS},
+  leadsByFocus: {glucose: GLUCOSE_SECTIONS, stress: MIND_SECTIONS},
   recordTables: [
     loadPressureTable,
     loadGlucoseTable,

@@ -4,7 +4,7 @@ import {createSlotChart, describeHourSlot} from '../../charts/slotChart';
 import {maxBy} from '../../collections';
 import {sum} from '../../stats';
 import type {DailyFigure} from '../dailyFigure';
-import {formatRangeDate} from '../figureStats';
+import {formatRangeDate} from '../statBlocks';
 import {selectDays, type ReportScope, type SectionResult} from '../scope';
 
 const t = textOf('reports');

@@ -5,8 +5,10 @@ import type {ReportBlock} from '../../../models/report';
 import {sortedByKey} from '../../collections';
 import {getFlowName} from '../../cycle/cycleText';
 import {metricName} from '../../health/names';
+import type {HelpTopic} from '../../help/helpRules';
 import type {PeriodGap} from '../../menopause/menopause';
-import {createStatBlocks} from '../figureStats';
+import {createAdviceBlock} from '../advice';
+import {createStatBlocks} from '../statBlocks';
 import {
   getLastDate,
   selectDays,
@@ -21,14 +23,14 @@ export interface BleedingInput {
   flowDays: DayMap;
   spottingDays: DayMap;
   gap?: PeriodGap;
-  /** The message to show when bleeding in the range should be checked. */
-  advice?: string;
+  /** Set when bleeding in the range should be checked. */
+  helpTopic?: HelpTopic;
 }
 
 const t = textOf('reports');
 
 export function createBleedingSection(
-  {flowDays, spottingDays, gap, advice}: BleedingInput,
+  {flowDays, spottingDays, gap, helpTopic}: BleedingInput,
   scope: ReportScope,
 ): SectionResult | undefined {
   const {range, format} = scope;
@@ -44,10 +46,10 @@ export function createBleedingSection(
     {name: metricName('spotting'), days: spotting},
   ].filter(({days}) => days.size > 0);
   const shadeLabels = [FLOW.light, FLOW.medium, FLOW.heavy].map(getFlowName);
-  const sentences = [
-    advice,
-    gap?.meetsDefinition ? t('bleeding.definition') : undefined,
-  ];
+  const definition: ReportBlock = {
+    kind: 'sentence',
+    text: t('bleeding.definition'),
+  };
   return {
     id: 'bleeding',
     title,
@@ -83,9 +85,8 @@ export function createBleedingSection(
           note: format.date(gap.lastFlowDate, 'withYear'),
         },
       ]),
-      ...sentences.flatMap((text): ReportBlock[] =>
-        text ? [{kind: 'sentence', text}] : [],
-      ),
+      ...(helpTopic ? [createAdviceBlock(helpTopic)] : []),
+      ...(gap?.meetsDefinition ? [definition] : []),
     ],
     readings: lastDate ? {kind: 'menstrualFlow', date: lastDate} : undefined,
     series: [

@@ -2,13 +2,14 @@ import {textOf} from '../../../i18n';
 import type {LegendItem} from '../../../models/chart';
 import type {DayMap} from '../../../models/days';
 import type {Change, ReportBlock, ReportStat} from '../../../models/report';
-import type {DateRange} from '../../../models/time';
+import {DAY_MS, type DateRange} from '../../../models/time';
 import {valueAxis} from '../../charts/axes';
 import {createSpanChart} from '../../charts/spanChart';
 import {mapValues, maxBy} from '../../collections';
 import type {Formatter} from '../../format/formatter';
 import {figureText, type Figure} from '../../format/numbers';
 import {metricName} from '../../health/names';
+import {findHelpTopic} from '../../help/helpRules';
 import {extent, sum} from '../../stats';
 import {
   summarisePressures,
@@ -16,12 +17,13 @@ import {
   type PressureAverage,
   type PressureReading,
 } from '../../vitals/bloodPressure';
+import {createAdviceBlock} from '../advice';
 import {describeChange, explainChange, isComparable} from '../comparison';
 import {
   createMissingStat,
   createStatBlocks,
   formatRangeDate,
-} from '../figureStats';
+} from '../statBlocks';
 import {getPreviousRange} from '../periods';
 import {
   getChartOptions,
@@ -32,6 +34,12 @@ import {
 } from '../scope';
 
 type PressureDays = DayMap<PressureReading[]>;
+
+export interface PressureInput {
+  /** Includes the previous period, and holds no day without a reading. */
+  days: PressureDays;
+  isPregnant: boolean;
+}
 
 const COMPONENTS = ['systolic', 'diastolic'] as const;
 const COLORS = {systolic: 'heart', diastolic: 'water'} as const;
@@ -110,9 +118,22 @@ function comparePressures(
     : undefined;
 }
 
-/** `allDays` includes the previous period, and holds no day without a reading. */
+/** The get-help message, if the latest reading is from the last 24 hours and calls for one. */
+function createHelpBlocks(
+  latest: PressureReading,
+  isPregnant: boolean,
+  {now}: ReportScope,
+): ReportBlock[] {
+  const values = COMPONENTS.map(metric => ({metric, value: latest[metric]}));
+  const topic =
+    now - latest.start < DAY_MS
+      ? findHelpTopic(values, {isPregnant})
+      : undefined;
+  return topic ? [createAdviceBlock(topic)] : [];
+}
+
 export function createPressureSection(
-  allDays: PressureDays,
+  {days: allDays, isPregnant}: PressureInput,
   scope: ReportScope,
 ): SectionResult | undefined {
   const {range, format} = scope;
@@ -154,7 +175,10 @@ export function createPressureSection(
     title,
     headline: {
       figure,
-      caption: t(home ? 'pressure.homeAverage' : 'pressure.average', {count}),
+      caption: t(home ? 'pressure.homeAverage' : 'pressure.average', {
+        count,
+        number: format.number(count),
+      }),
       change,
     },
     summary: t('summary.named', {name: title, amount: figureText(figure)}),
@@ -170,6 +194,7 @@ export function createPressureSection(
           note: formatRangeDate(format.calendar.dateOf(highest.start), scope),
         },
       ]),
+      ...createHelpBlocks(readings[readings.length - 1], isPregnant, scope),
     ],
     readings: {kind: 'systolic', date: lastDate},
     series,

@@ -1,25 +1,28 @@
 import {textOf} from '../../../i18n';
-import type {ChartModel, LegendItem} from '../../../models/chart';
-import type {Cycle} from '../../../models/cycle';
+import type {ChartModel, Layer, LegendItem} from '../../../models/chart';
+import type {Cycle, Prediction} from '../../../models/cycle';
 import type {StageInterval} from '../../../models/lifeStage';
 import type {Headline, ReportBlock, ReportStat} from '../../../models/report';
 import type {DateRange} from '../../../models/time';
 import {addDays} from '../../calendar/dates';
 import {createCellBlock, createRowAxis, getGridHeight} from '../../charts/grid';
 import {getCycleDay} from '../../cycle/cycles';
+import {describePrediction} from '../../cycle/cycleText';
 import {
   computeCycleStatistics,
   type CycleStatistics,
 } from '../../cycle/statistics';
 import {figureText, type Figure} from '../../format/numbers';
-import {explainChange} from '../comparison';
-import {createStatBlocks, formatRangeDate} from '../figureStats';
+import {explainChange, joinSentences} from '../comparison';
+import {createStatBlocks, formatRangeDate} from '../statBlocks';
 import {getPreviousRange} from '../periods';
 import type {ReportScope, SectionResult} from '../scope';
 
 export interface CycleHistory {
   cycles: readonly Cycle[];
   intervals: readonly StageInterval[];
+  /** As of today. */
+  prediction: Prediction;
 }
 
 const MAX_CHARTED_CYCLES = 13;
@@ -69,14 +72,14 @@ function createCycleRowsBlock(
     {label: t('cycle.rest'), color: 'cycle', opacity: 0.25},
   ];
   const createLayer = (
-    field: 'periodDays' | 'totalDays',
-    opacity?: number,
-  ): ChartModel['layers'][number] => ({
+    {color, opacity}: Omit<LegendItem, 'label'>,
+    lengths: number[],
+  ): Layer => ({
     kind: 'blocks',
-    color: 'cycle',
+    color,
     opacity,
-    blocks: rows.map((row, rowIndex) =>
-      createCellBlock({rowIndex, from: 0, to: row[field]}),
+    blocks: lengths.map((to, rowIndex) =>
+      createCellBlock({rowIndex, from: 0, to}),
     ),
   });
   const chart: ChartModel = {
@@ -88,10 +91,20 @@ function createCycleRowsBlock(
         label: t('cycle.day', {day: (index + 1) * 7}),
       })),
     },
-    y: createRowAxis(rows.map(({label}) => label)),
+    y: createRowAxis(rows.map(row => t('cycle.rowLabel', row))),
     layers: [
-      createLayer('totalDays', legend[1].opacity),
-      createLayer('periodDays'),
+      createLayer(
+        {color: 'inset'},
+        rows.map(() => weekCount * 7),
+      ),
+      createLayer(
+        legend[1],
+        rows.map(row => row.totalDays),
+      ),
+      createLayer(
+        legend[0],
+        rows.map(row => row.periodDays),
+      ),
     ],
     summary: rows.map(row => t('cycle.rowSummary', row)).join(' '),
   };
@@ -183,6 +196,11 @@ export function createCyclesSection(
   const headline = hasMedian
     ? createMedianHeadline(statistics, history, scope)
     : latestHeadline;
+  const outlook = describePrediction(history.prediction, scope.format);
+  const latestSummary =
+    cycleDay === undefined
+      ? t('bleeding.lastOn', {date})
+      : t('cycle.summary', {day: cycleDay});
   return {
     id: 'cycles',
     title: t(hasMedian ? 'cycle.length' : 'cycle.latest'),
@@ -192,8 +210,13 @@ export function createCyclesSection(
           name: t('cycle.length'),
           amount: figureText(headline.figure),
         })
-      : `${figureText(headline.figure)} ${headline.caption}`,
-    leadSentence: explainChange(headline.change, range),
+      : latestSummary,
+    leadSentence: joinSentences(
+      explainChange(headline.change, range),
+      range.to === scope.today
+        ? `${outlook.title}. ${outlook.body}`
+        : undefined,
+    ),
     blocks: [
       createCycleRowsBlock(cycles, cycleDay, scope),
       ...createStatBlocks(

@@ -17,7 +17,7 @@ import {describeStage, formatTimeSpan} from '../../sleep/hypnogram';
 import {computeSleepEfficiency} from '../../sleep/quality';
 import {SHORTEST_MAIN_SLEEP_MIN} from '../../sleep/sleepDays';
 import {createNoteBlocks} from '../figureSection';
-import {createStatBlocks} from '../figureStats';
+import {createStatBlocks} from '../statBlocks';
 import type {TimedValue} from '../readingReducers';
 import {createHypnogramBlock} from './sleepStages';
 

@@ -21,7 +21,7 @@ import {
   createMissingStat,
   createRatioFigure,
   createStatBlocks,
-} from '../figureStats';
+} from '../statBlocks';
 import type {ReportScope, SectionResult} from '../scope';
 
 export interface GlucoseInput {
@@ -65,6 +65,13 @@ function getBandLabel(
     format.amount('glucose', mgDl / MG_DL_PER_MMOL_L);
   if (band === 'veryLow') {
     return t('glucose.under', {amount: formatMgDl(limits.low.min)});
+  }
+  if (band === 'high') {
+    return t('glucose.between', {
+      from: format.figure('glucose', limits.inRange.max / MG_DL_PER_MMOL_L)
+        .value,
+      to: formatMgDl(limits.high.max),
+    });
   }
   if (band === 'veryHigh') {
     return t('glucose.over', {amount: formatMgDl(limits.high.max)});
@@ -130,11 +137,16 @@ export function createGlucoseRangeSection(
   if (!summary) {
     return undefined;
   }
+  const isContinuous = summary.timeInRange !== undefined;
   const rows = GLUCOSE_BANDS.map(band => ({
     ...BAND_PAINTS[band],
     label: getBandLabel(band, isPregnant, format),
     share: summary.bands[band] / 100,
-    text: format.amount('finePercent', summary.bands[band]),
+    text: isContinuous
+      ? format.amount('finePercent', summary.bands[band])
+      : t('count.reading', {
+          count: Math.round((summary.bands[band] * summary.readingCount) / 100),
+        }),
   }));
   const mornings = days.map(({morning}) => morning).filter(isDefined);
   const morningStat = {
@@ -142,7 +154,6 @@ export function createGlucoseRangeSection(
     figure: format.figure('glucose', mean(mornings)),
     note: textOf('common')('count.day', {count: mornings.length}),
   };
-  const isContinuous = summary.timeInRange !== undefined;
   return {
     id: 'glucoseRange',
     title: t(isContinuous ? 'glucose.timeInRange' : 'glucose.readings'),

@@ -1,7 +1,7 @@
 import {textOf} from '../../../i18n';
 import {sum} from '../../stats';
 import {createSeries, type DailyFigure} from '../dailyFigure';
-import {formatRangeDate} from '../figureStats';
+import {formatRangeDate} from '../statBlocks';
 import {getLastDate, type ReportScope, type SectionResult} from '../scope';
 
 const t = textOf('reports');

@@ -27,7 +27,7 @@ import {
 } from '../../pregnancy/weightGain';
 import type {DailyFigure} from '../dailyFigure';
 import {createFigureSection} from '../figureSection';
-import {createStatBlocks} from '../figureStats';
+import {createStatBlocks} from '../statBlocks';
 import {
   pluckDays,
   selectDays,

@@ -6,7 +6,7 @@ import {groupBy, mapValues} from '../../collections';
 import {metricName} from '../../health/names';
 import {sum} from '../../stats';
 import {describeChange, explainChange, isComparable} from '../comparison';
-import {createRatioFigure, createStatBlocks} from '../figureStats';
+import {createRatioFigure, createStatBlocks} from '../statBlocks';
 import {getPreviousRange} from '../periods';
 import type {DoseTally, MedicineTally} from '../readingReducers';
 import {

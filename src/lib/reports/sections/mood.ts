@@ -85,7 +85,10 @@ export function createMoodSection(
     title: figure.name,
     headline: {
       figure: {value: mood, unit: ''},
-      caption: t('caption.days', {count: average.dayCount}),
+      caption: t('caption.days', {
+        count: average.dayCount,
+        number: format.number(average.dayCount),
+      }),
     },
     summary: t('mood.summary', {mood}),
     aside:
@@ -100,6 +103,6 @@ export function createMoodSection(
       {kind: 'breakdown', rows},
     ],
     readings: {kind: 'mood', date: lastDate},
-    series: [series],
+    series: [{...series, name: t('mood.scale')}],
   };
 }

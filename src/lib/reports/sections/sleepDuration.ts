@@ -17,7 +17,7 @@ import {
   type DailyFigure,
 } from '../dailyFigure';
 import {createFigureSection} from '../figureSection';
-import {createRatioFigure, createStatBlocks} from '../figureStats';
+import {createRatioFigure, createStatBlocks} from '../statBlocks';
 import {getPreviousRange} from '../periods';
 import {
   pluckDays,

@@ -14,7 +14,7 @@ import {
   MIN_REGULARITY_PAIRS,
 } from '../../sleep/quality';
 import {mean} from '../../stats';
-import {createMissingStat, createStatBlocks} from '../figureStats';
+import {createMissingStat, createStatBlocks} from '../statBlocks';
 import {
   createGoalLookup,
   pluckDays,

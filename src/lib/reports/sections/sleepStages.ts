@@ -11,7 +11,7 @@ import {mapValues} from '../../collections';
 import type {Formatter} from '../../format/formatter';
 import {createHypnogram, describeStage} from '../../sleep/hypnogram';
 import {sum} from '../../stats';
-import {formatRangeDate} from '../figureStats';
+import {formatRangeDate} from '../statBlocks';
 import {
   getChartOptions,
   pluckDays,

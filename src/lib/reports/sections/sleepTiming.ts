@@ -15,7 +15,7 @@ import {
   subtractClockMinutes,
 } from '../../sleep/timing';
 import {extent} from '../../stats';
-import {createMissingStat, createStatBlocks} from '../figureStats';
+import {createMissingStat, createStatBlocks} from '../statBlocks';
 import {
   getChartOptions,
   pluckDays,

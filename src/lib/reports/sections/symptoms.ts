@@ -7,7 +7,7 @@ import {dayCount} from '../../calendar/ranges';
 import {groupBy, unique} from '../../collections';
 import {metricName} from '../../health/names';
 import {getIntensityName} from '../../symptoms/symptoms';
-import {createRatioFigure} from '../figureStats';
+import {createRatioFigure} from '../statBlocks';
 import type {ReportScope, SectionResult} from '../scope';
 import {createOccurrenceGrid} from './occurrenceGrid';
 

@@ -12,7 +12,7 @@ import {getZoneStarts} from '../../workouts/zones';
 import {joinSentences} from '../comparison';
 import type {DailyFigure} from '../dailyFigure';
 import {createFigureSection, createNoteBlocks} from '../figureSection';
-import {createStatBlocks, formatRangeDate} from '../figureStats';
+import {createStatBlocks, formatRangeDate} from '../statBlocks';
 import {
   getChartOptions,
   pluckDays,

@@ -13,7 +13,7 @@ import {figureText} from '../../format/numbers';
 import {describeChange, formatRangeLength} from '../comparison';
 import {createSeries, type DailyFigure} from '../dailyFigure';
 import {createFigureSection} from '../figureSection';
-import {createMissingStat, formatRangeDate} from '../figureStats';
+import {createMissingStat, formatRangeDate} from '../statBlocks';
 import {getPreviousRange} from '../periods';
 import {selectDays, type ReportScope, type SectionResult} from '../scope';
 
@@ -147,4 +147,21 @@ export function createWeightSection(
     leadSentence: comparison?.sentence,
     series: [...(section.series ?? []), createSeries(trendSeries, range)],
   };
+}
+
+/** The ratio of the range's last waist measurement to the height. */
+export function createWaistStats(
+  waist: DailyFigure,
+  heightCm: number | undefined,
+  {range, format}: ReportScope,
+): ReportStat[] {
+  const latest = [...selectDays(waist.days, range).values()].pop();
+  return latest && heightCm
+    ? [
+        {
+          label: t('weight.waistToHeight'),
+          figure: format.figure('index', latest.value / heightCm, 2),
+        },
+      ]
+    : [];
 }

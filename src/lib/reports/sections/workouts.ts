@@ -9,7 +9,7 @@ import type {Days} from '../../health/series';
 import {sum} from '../../stats';
 import type {DailyFigure} from '../dailyFigure';
 import {createFigureSection} from '../figureSection';
-import {formatRangeDate} from '../figureStats';
+import {formatRangeDate} from '../statBlocks';
 import {
   pluckDays,
   selectDays,
@@ -100,6 +100,7 @@ export function createWorkoutTimeSection(
       ...section,
       summary: t('workouts.summary', {
         count: workouts.length,
+        number: format.number(workouts.length),
         time: format.amount('duration', sumMinutes(workouts)),
       }),
       series: [

@@ -68,7 +68,7 @@ export function ReadingList(props: Props): ReactElement {
 
   function getPressHandler(row: ReadingRow): (() => void) | undefined {
     if ('sport' in row) {
-      return undefined;
+      return () => navigation.navigate('Workout', {id: row.id, date});
     }
     const {entryId, start} = row;
     return entryId === undefined

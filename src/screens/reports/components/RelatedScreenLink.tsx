@@ -6,13 +6,17 @@ import {REPORT_ICONS} from '../../../components/metricIcons';
 import {Row} from '../../../components/Row';
 import {REPORT_TONES, type ReportId} from '../../../models/report';
 
-const ROUTES = {cycle: 'Cycle', menopause: 'Menopause'} as const;
+const ROUTES = {
+  workouts: 'Workouts',
+  cycle: 'Cycle',
+  menopause: 'Menopause',
+} as const;
 
 /** Leads to the screen where the report's subject is browsed or logged, if it has one. */
 export function RelatedScreenLink({id}: {id: ReportId}): ReactNode {
   const {t} = useTranslation('reports');
   const navigation = useNavigation();
-  if (id !== 'cycle' && id !== 'menopause') {
+  if (id !== 'workouts' && id !== 'cycle' && id !== 'menopause') {
     return null;
   }
   return (

@@ -1,7 +1,9 @@
 import {textOf} from '../../../i18n';
+import type {ReportStat} from '../../../models/report';
 import {createMultiSeriesChart} from '../../charts/multiSeriesChart';
+import {mean} from '../../stats';
 import {createSeries, listCompleteDays, type DailyFigure} from '../dailyFigure';
-import {createStatBlocks} from '../figureStats';
+import {createStatBlocks} from '../statBlocks';
 import {createMeanHeadline} from '../headline';
 import {getChartOptions, type ReportScope, type SectionResult} from '../scope';
 
@@ -58,4 +60,26 @@ export function createStairsSection(
     ],
     series: lines.map(({series}) => series),
   };
+}
+
+/** Steps a minute, from the days that have both a walking speed (m/s) and a step length (cm). */
+export function createCadenceStats(
+  [speed, stepLength]: readonly DailyFigure[],
+  scope: ReportScope,
+): ReportStat[] {
+  const cadence = mean(
+    listCompleteDays(speed, scope).flatMap(({date, value}) => {
+      const lengthCm = stepLength.days.get(date)?.value;
+      return lengthCm ? [(60 * value) / (lengthCm / 100)] : [];
+    }),
+  );
+  return cadence === undefined
+    ? []
+    : [
+        {
+          label: t('mobility.cadence'),
+          figure: scope.format.figure('count', cadence),
+          note: t('mobility.cadenceNote'),
+        },
+      ];
 }

@@ -1,0 +1,71 @@
+import {textOf} from '../../i18n';
+import type {DayMap} from '../../models/days';
+import type {ReportBlock, ReportStat} from '../../models/report';
+import type {LocalDate} from '../../models/time';
+import {yearOf} from '../calendar/dates';
+import {dayCount} from '../calendar/ranges';
+import {groupBy, isDefined} from '../collections';
+import {NO_VALUE, type Figure} from '../format/numbers';
+import {mean} from '../stats';
+import {listCompleteDays, type DailyFigure} from './dailyFigure';
+import type {ReportScope} from './scope';
+
+const MAX_YEARLESS_RANGE_DAYS = 200;
+
+const t = textOf('reports');
+
+/** A day of the report's range, with its year only where the range leaves that unclear. */
+export function formatRangeDate(
+  date: LocalDate,
+  {range, format}: ReportScope,
+): string {
+  const needsYear =
+    dayCount(range) > MAX_YEARLESS_RANGE_DAYS &&
+    yearOf(range.from) !== yearOf(range.to);
+  return format.date(date, needsYear ? 'withYear' : 'withWeekday');
+}
+
+/** `3 of 7`. */
+export function createRatioFigure(
+  count: number,
+  total: number,
+  {format}: ReportScope,
+): Figure {
+  return {
+    value: format.number(count),
+    unit: t('stat.of', {total: format.number(total)}),
+  };
+}
+
+export function createMissingStat(label: string, note: string): ReportStat {
+  return {label, note, figure: {value: NO_VALUE, unit: ''}};
+}
+
+/** A `stats` block of the defined `stats`, or no block. */
+export function createStatBlocks(
+  stats: readonly (ReportStat | undefined)[],
+): ReportBlock[] {
+  const defined = stats.filter(isDefined);
+  return defined.length > 0 ? [{kind: 'stats', stats: defined}] : [];
+}
+
+/** The figure's mean on the days with an event, then on the others. Empty unless both kinds of day exist. */
+export function createSplitStats(
+  figure: DailyFigure,
+  eventDays: DayMap,
+  labels: [withEvent: string, without: string],
+  scope: ReportScope,
+): ReportStat[] {
+  const groups = groupBy(
+    listCompleteDays(figure, scope),
+    ({date}) => labels[eventDays.get(date)?.value ? 0 : 1],
+  );
+  return (groups.size < 2 ? [] : labels).map(label => {
+    const values = (groups.get(label) ?? []).map(({value}) => value);
+    return {
+      label,
+      figure: scope.format.figure(figure.measure, mean(values)),
+      note: textOf('common')('count.day', {count: values.length}),
+    };
+  });
+}
