@@ -6,7 +6,7 @@ import {MomentField} from '../../../components/forms/MomentField';
 import {AmountField} from '../../../components/forms/TextField';
 import {Segmented} from '../../../components/Segmented';
 import {FormSheet} from '../../../components/FormSheet';
-import {useFormat, useToday} from '../../../contexts/CoreContext';
+import {useFormat} from '../../../contexts/CoreContext';
 import type {Undo} from '../../../data/cycle/entryChanges';
 import {useDraftId, useUndoToast} from '../../../hooks/cycle';
 import {useClock, useDeleteFeed, useSaveFeed} from '../../../hooks/lactation';
@@ -25,7 +25,6 @@ interface Props {
 export function FeedSheet({selection, onClose}: Props): ReactElement {
   const {t} = useTranslation(['cycle', 'common']);
   const format = useFormat();
-  const today = useToday();
   const getNow = useClock();
   const id = useDraftId();
   const showUndoToast = useUndoToast();
