@@ -37,6 +37,10 @@ function formatHeartRateRange(
     : t('timeline.valueRange', {low: format.number(min), high});
 }
 
+export function getBandName({id, inBedMin}: TimelineBand): string {
+  return t(inBedMin === undefined ? `band.${id}` : 'band.inBed');
+}
+
 /** The band's figure for the day, or `undefined` if nothing counts towards it. */
 export function formatBandSummary(
   {id, items, summary, inBedMin}: TimelineBand,
@@ -49,9 +53,7 @@ export function formatBandSummary(
     return items.length > 0 ? t('timeline.dosesTaken', {count}) : undefined;
   }
   if (inBedMin !== undefined) {
-    return t('timeline.timeInBed', {
-      amount: format.amount('duration', inBedMin),
-    });
+    return format.amount('duration', inBedMin);
   }
   if (!summary) {
     return undefined;

@@ -33,7 +33,9 @@ const MAX_LINE_GAP_MS = HOUR_MS;
 const STAGE_ROWS: readonly SleepStage[] = ['awake', 'rem', 'core', 'deep'];
 
 /** The day's span mapped onto a rectangle in pixels. */
-interface Frame extends TimeSpan, Size {}
+interface Frame extends TimeSpan, Size {
+  now: Instant;
+}
 /** `color` defaults to the band's tone. */
 type Mark = Pick<PathShape, 'd'> & Partial<PathShape>;
 type DrawItems = (items: readonly TimelineItem[], frame: Frame) => Mark[];
@@ -49,8 +51,9 @@ export function getInstantAt(x: number, day: TimeSpan, width: number): Instant {
   return day.start + (x / width) * (day.end - day.start);
 }
 
+/** A bucket that is still in progress is centred no later than `frame.now`. */
 function getCenterX({start, end}: TimeSpan, frame: Frame): number {
-  return getX((start + end) / 2, frame, frame.width);
+  return getX(clamp(frame.now, start, (start + end) / 2), frame, frame.width);
 }
 
 /** `ratio` runs from 0 at the bottom of the item area to 1 at its top. */
@@ -116,12 +119,17 @@ const drawSteps: DrawItems = (items, frame) => {
   const scale = Math.max(MIN_STEPS_SCALE, ...buckets.map(({value}) => value));
   const bars = buckets.map(bucket => {
     const left = getX(bucket.start, frame, frame.width);
-    const width =
-      (getX(bucket.end, frame, frame.width) - left) * BAR_WIDTH_RATIO;
+    const right = getX(bucket.end, frame, frame.width);
+    const width = (right - left) * BAR_WIDTH_RATIO;
     const bottom = getY(0, frame);
     const top = Math.min(bottom - 2, getY(bucket.value / scale, frame));
-    const x = getCenterX(bucket, frame) - width / 2;
-    return rectPath(x, top, width, bottom - top, 1.5);
+    return rectPath(
+      left + (right - left - width) / 2,
+      top,
+      width,
+      bottom - top,
+      1.5,
+    );
   });
   return [{d: bars.join('')}];
 };
@@ -179,7 +187,7 @@ export function createBandScene(
   size: Size,
   selected?: TimeSpan,
 ): Scene {
-  const frame = {start, end, ...size};
+  const frame = {start, end, now, ...size};
   const color = BANDS[id].tone;
   const track = {margin: TRACK_MARGIN, radius: TRACK_RADIUS};
   const shapes: Omit<PathShape, 'kind'>[] = [

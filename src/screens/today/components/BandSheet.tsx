@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AccessNote} from '../../../components/AccessNote';
 import {Sheet} from '../../../components/Sheet';
@@ -7,6 +6,7 @@ import {Text} from '../../../components/Text';
 import {useFormat, useToday} from '../../../contexts/CoreContext';
 import {
   formatBandSummary,
+  getBandName,
   getEmptyBandText,
 } from '../../../lib/today/describeTimeline';
 import {findDefaultItemIndex} from '../../../lib/today/timelineItems';
@@ -23,7 +23,7 @@ import {ItemDetail} from './ItemDetail';
 
 const TRACK_HEIGHT = 56;
 const GRAPH_TRACK_HEIGHT = 104;
-const GRAPH_BANDS: readonly BandId[] = ['sleep', 'activity', 'heart'];
+const GRAPH_BANDS: readonly BandId[] = ['activity', 'heart'];
 
 interface Props {
   timeline: Timeline;
@@ -39,7 +39,6 @@ export function BandSheet({
   initialIndex,
   onClose,
 }: Props): ReactElement {
-  const {t} = useTranslation('today');
   const format = useFormat();
   const today = useToday();
   const [selectedIndex, setSelectedIndex] = useState(initialIndex);
@@ -52,7 +51,7 @@ export function BandSheet({
   const item: TimelineItem | undefined = band.items[index];
   const isGraph = itemCount > 0 && GRAPH_BANDS.includes(band.id);
   return (
-    <Sheet title={t(`band.${band.id}`)} onClose={onClose}>
+    <Sheet title={getBandName(band)} onClose={onClose}>
       <View>
         <View className="flex-row flex-wrap justify-between gap-x-3 pb-1">
           <Text color="muted">{format.day(timeline.date, today)}</Text>
@@ -64,7 +63,7 @@ export function BandSheet({
           timeline={timeline}
           band={band}
           height={isGraph ? GRAPH_TRACK_HEIGHT : TRACK_HEIGHT}
-          selected={item}
+          selected={itemCount > 1 ? item : undefined}
           selectsOnDrag
           onSelect={setSelectedIndex}
         />

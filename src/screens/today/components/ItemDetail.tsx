@@ -3,12 +3,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {Chart} from '../../../components/charts/Chart';
 import {Legend} from '../../../components/charts/Legend';
 import {FigureText} from '../../../components/Figures';
 import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
 import {useFormat} from '../../../contexts/CoreContext';
-import {formatTimeSpan} from '../../../lib/sleep/hypnogram';
+import {createHypnogram, formatTimeSpan} from '../../../lib/sleep/hypnogram';
 import {describeItem} from '../../../lib/today/describeTimeline';
 import type {TimelineItem} from '../../../models/timeline';
 
@@ -29,8 +30,8 @@ export function ItemDetail({
   const format = useFormat();
   const {figure, label, source, stages = []} = describeItem(item, format);
   return (
-    <View className="items-center gap-2 rounded-xl bg-inset p-3">
-      <View className="w-full flex-row items-center gap-2">
+    <View className="gap-3">
+      <View className="flex-row items-center gap-2 rounded-xl bg-inset p-3">
         {itemCount > 1 && (
           <IconButton
             icon={ChevronLeft}
@@ -60,7 +61,12 @@ export function ItemDetail({
           />
         )}
       </View>
-      {stages.length > 0 && <Legend items={stages} />}
+      {item.type === 'sleep' && stages.length > 0 && (
+        <>
+          <Chart chart={createHypnogram(item, format)} height={120} />
+          <Legend items={stages} />
+        </>
+      )}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View, type LayoutChangeEvent} from 'react-native';
 import {AccessNote} from '../../../components/AccessNote';
 import {Icon} from '../../../components/Icon';
 import {TONE_ICONS} from '../../../components/metricIcons';
@@ -11,6 +11,7 @@ import {useFormat} from '../../../contexts/CoreContext';
 import {NO_VALUE} from '../../../lib/format/numbers';
 import {
   formatBandSummary,
+  getBandName,
   getEmptyBandText,
 } from '../../../lib/today/describeTimeline';
 import {
@@ -22,25 +23,31 @@ import {BandSheet} from './BandSheet';
 import {BandTrack, TimeAxis} from './BandTrack';
 
 const BAND_HEIGHT = 44;
-const LABEL_WIDTH = 104;
+const MIN_LABEL_WIDTH = 108;
 
-/** With large text the label column widens, and the track wraps onto its own line. */
+interface RowProps {
+  label?: ReactNode;
+  labelWidth: number;
+  onLabelLayout?(event: LayoutChangeEvent): void;
+  children: ReactNode;
+}
+
+/** If large text leaves the track too narrow, it wraps onto its own line. */
 function TimelineRow({
   label,
+  labelWidth,
+  onLabelLayout,
   children,
-}: {
-  label?: ReactNode;
-  children: ReactNode;
-}): ReactElement {
-  const {fontScale} = useWindowDimensions();
+}: RowProps): ReactElement {
   return (
     <View className="flex-row flex-wrap items-center">
       <View
-        className="w-[6.5rem]"
-        style={{minWidth: LABEL_WIDTH * Math.min(fontScale, 2)}}>
+        className="pr-1.5"
+        style={{minWidth: labelWidth}}
+        onLayout={onLabelLayout}>
         {label}
       </View>
-      <View className="grow basis-[150px]">{children}</View>
+      <View className="grow basis-[140px]">{children}</View>
     </View>
   );
 }
@@ -54,7 +61,7 @@ function BandLabel({
 }): ReactElement {
   const {t} = useTranslation('today');
   const summary = formatBandSummary(band, useFormat());
-  const name = t(`band.${band.id}`);
+  const name = getBandName(band);
   const {tone} = BANDS[band.id];
   return (
     <Touchable
@@ -65,7 +72,7 @@ function BandLabel({
       onPress={onPress}
       className="min-h-11 flex-row items-center gap-1.5">
       <Icon icon={TONE_ICONS[tone]} color={tone} size={17} />
-      <View className="flex-1">
+      <View>
         <Text variant="smallLabel">{name}</Text>
         <Text variant="caption">{summary ?? NO_VALUE}</Text>
       </View>
@@ -81,6 +88,13 @@ export function TimelineView({timeline}: {timeline: Timeline}): ReactElement {
     bandIndex: number;
     itemIndex?: number;
   }>();
+
+  const [labelWidth, setLabelWidth] = useState(MIN_LABEL_WIDTH);
+
+  /** Every label takes the width of the widest, so that the tracks share one time axis. */
+  function updateLabelWidth({nativeEvent: {layout}}: LayoutChangeEvent): void {
+    setLabelWidth(width => Math.max(width, Math.floor(layout.width)));
+  }
 
   /** A workout opens its own screen. Without `itemIndex`, the band's only item is meant, if it has one. */
   function openItem(bandIndex: number, itemIndex?: number): void {
@@ -104,6 +118,8 @@ export function TimelineView({timeline}: {timeline: Timeline}): ReactElement {
       {timeline.bands.map((band, bandIndex) => (
         <TimelineRow
           key={band.id}
+          labelWidth={labelWidth}
+          onLabelLayout={updateLabelWidth}
           label={<BandLabel band={band} onPress={() => openItem(bandIndex)} />}>
           {band.state.access === 'denied' && band.items.length === 0 ? (
             <AccessNote state={band.state} isEmpty />
@@ -117,7 +133,7 @@ export function TimelineView({timeline}: {timeline: Timeline}): ReactElement {
           )}
         </TimelineRow>
       ))}
-      <TimelineRow>
+      <TimelineRow labelWidth={labelWidth}>
         <TimeAxis timeline={timeline} />
       </TimelineRow>
       {selection && (

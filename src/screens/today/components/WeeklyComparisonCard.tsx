@@ -21,6 +21,9 @@ function ComparisonSummary({weeks, metrics}: WeeklyComparison): ReactNode {
   const title = t(
     weeks.isThisWeek ? 'comparison.thisWeek' : 'comparison.lastWeek',
   );
+  const hasBothWeeks = metrics.some(
+    ({current, previous}) => current && previous,
+  );
   const firstWeekday = weekdayOf(weeks.current.from);
   const lastWeekday = weekdayOf(weeks.current.to);
   const weekdays =
@@ -43,9 +46,13 @@ function ComparisonSummary({weeks, metrics}: WeeklyComparison): ReactNode {
             </View>
           ))}
         </View>
+        {!hasBothWeeks && (
+          <Text variant="caption">{t('comparison.needsBothWeeks')}</Text>
+        )}
       </Card>
       {isSheetOpen && (
         <Sheet title={title} onClose={() => setSheetOpen(false)}>
+          <Text variant="small">{t('comparison.explanation', {weekdays})}</Text>
           {metrics.map(comparison => (
             <MetricComparisonBars
               key={comparison.metric}
@@ -53,7 +60,6 @@ function ComparisonSummary({weeks, metrics}: WeeklyComparison): ReactNode {
               weeks={weeks}
             />
           ))}
-          <Text variant="small">{t('comparison.explanation', {weekdays})}</Text>
         </Sheet>
       )}
     </>
