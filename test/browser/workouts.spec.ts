@@ -29,13 +29,9 @@ const formatClock = (time: number) =>
   });
 const getPins = (page: Page) => page.getByRole('button', {name: /^Map pin/});
 
-async function stepTrim(
-  page: Page,
-  direction: 'Increase' | 'Decrease',
-  stepCount: number,
-) {
+async function raiseTrim(page: Page, stepCount: number) {
   for (let step = 0; step < stepCount; step++) {
-    await tap(page, new RegExp(`^${direction}`));
+    await tap(page, /^Raise/);
   }
 }
 
@@ -55,7 +51,7 @@ test('acceptance 4: a walk exported as GPX with a 500 m trim keeps 500 m from it
     .click();
   await tap(page, 'Export');
   await tap(page, 'GPX', 'radio');
-  await stepTrim(page, 'Increase', 6);
+  await raiseTrim(page, 6);
   await expect(page.getByText('at least 500 m', {exact: true})).toBeVisible();
 
   const points = parseGpxPoints(String(await shareFile(page)));
@@ -127,7 +123,7 @@ test('selecting more photos under limited access adds their pins', async ({
 test('a chosen trim applies to the detail map', async ({page}) => {
   await open(page, RUN_PATH);
   await tap(page, 'Export');
-  await stepTrim(page, 'Increase', 2);
+  await raiseTrim(page, 2);
   await tap(page, 'Back');
   await expect(page.getByText(/At least 300 m around/)).toBeVisible();
 });

@@ -137,13 +137,13 @@ describe('the doctor summary', () => {
         sample('headache', INTENSITY.mild, '2027-01-06T12:00'),
         sample('nausea', INTENSITY.mild, '2027-01-05T12:00'),
       ],
-      workouts: [workout('ride', '2026-12-20T10:00', 90, {distanceM: 30_000})],
+      workouts: [workout('run', '2026-12-20T10:00', 90, {distanceM: 15_000})],
     });
     const text = listTexts(await exportRun({format: 'doctor'})).join('|');
     expect(text).toContain(
       'Based on a maximum of 180 bpm, estimated from age.',
     );
-    expect(text).toContain('|17 to 23 Dec|1|1 h 30 min|30,0 km|');
+    expect(text).toContain('|17 to 23 Dec|1|1 h 30 min|15,0 km|');
     expect(text).toContain(
       '|Symptoms logged|Headache (mild)|Recording device|Chest strap|',
     );

@@ -3,6 +3,7 @@ import {parse} from 'csv-parse/sync';
 import fc from 'fast-check';
 import {describe, expect, it} from 'vitest';
 import {phoneWith, sample} from '../../../test/support/phone';
+import {parseGpxPoints} from '../../../test/support/routes';
 import {
   createExportRequest,
   createNumberedRoute,
@@ -10,7 +11,6 @@ import {
   createSequence,
   createSpan,
   exportWorkout,
-  parseGpxPoints,
   START_TIME,
 } from '../../../test/support/workouts';
 import {createTimestampFormatter} from '../../lib/workouts/export/text';

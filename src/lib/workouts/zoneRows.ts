@@ -11,6 +11,7 @@ const ZONE_EFFORTS = [
   'hard',
   'maximum',
 ] as const;
+const ZONE_OPACITIES = [0.2, 0.34, 0.52, 0.73, 1];
 const MIN_REPORTED_GAP_S = 60;
 
 const t = textOf('workouts');
@@ -53,7 +54,7 @@ export function listZoneRows(
       : format.stopwatch(seconds),
     percent: format.amount('percent', (100 * seconds) / totalS),
     fraction: seconds / totalS,
-    opacity: 0.28 + 0.18 * index,
+    opacity: ZONE_OPACITIES[index],
   }));
 }
 

@@ -11,7 +11,7 @@ import {assemblePdf, formatPersonLine} from '../../documents/layout';
 import {getPaper} from '../../documents/paper';
 import type {Formatter} from '../../format/formatter';
 import {NO_VALUE} from '../../format/numbers';
-import {metricName} from '../../health/names';
+import {metricName, sportName} from '../../health/names';
 import {sum} from '../../stats';
 import {getIntensityName} from '../../symptoms/symptoms';
 import {createTimeDomain} from '../charts/domain';
@@ -62,13 +62,13 @@ function isHeartRateFigure({id}: WorkoutFigure): boolean {
 
 function createRecentTrainingTable(
   {workouts, unreadable}: DoctorContext['recent'],
-  lastDate: LocalDate,
+  {date: lastDate, sport}: WorkoutSummary,
   format: Formatter,
 ): DocumentBlock {
   const labels = [
     t('doctor.workouts'),
     t('figure.time'),
-    t('figure.distance'),
+    t('doctor.sportDistance', {sport: sportName(sport)}),
     t('figure.load'),
   ];
   const rows = Array.from({length: RECENT_WEEK_COUNT}, (_, index) => {
@@ -81,6 +81,7 @@ function createRecentTrainingTable(
     }
     const weekWorkouts = workouts.filter(({date}) => includesDate(week, date));
     const distances = weekWorkouts
+      .filter(workout => workout.sport === sport)
       .map(({distanceM}) => distanceM)
       .filter(isDefined);
     return [
