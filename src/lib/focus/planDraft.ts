@@ -16,7 +16,7 @@ import {
 } from '../goals/goalFit';
 import {USUAL_PERIODS} from '../goals/goalLimits';
 import {applyTarget, isActive, markRetired} from '../goals/targets';
-import type {MaternityStage} from '../goals/weightTarget';
+import {findLossRestriction, type MaternityStage} from '../goals/weightTarget';
 import {clamp} from '../stats';
 import {FOCUS_GOALS} from './focusGoals';
 import {NO_CHOICES, type PlanChoices} from './planChoices';
@@ -143,4 +143,12 @@ export function getAddableKeys({
       knownKeys.find(key => key.metric === metric)?.period ??
       USUAL_PERIODS[metric],
   }));
+}
+
+/** Whether a weight goal is allowed so far, but still lacks weight, height or age. */
+export function awaitsBodyDetails({goals}: PlanDraft): boolean {
+  return goals.some(
+    ({fit, target}) =>
+      fit.metric === 'weight' && !target && !findLossRestriction(fit.body),
+  );
 }

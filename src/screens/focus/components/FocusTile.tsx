@@ -49,7 +49,7 @@ export function FocusTile({
       onPress={() => onPress()}
       className={`flex-1 gap-2 rounded-card border-2 bg-card p-3 ${isSelected ? 'border-accent' : 'border-card'}`}>
       <View className="flex-row flex-wrap items-center justify-between gap-y-1">
-        <IconDisc {...FOCUS_ICONS[focus]} size={40} />
+        <IconDisc {...FOCUS_ICONS[focus]} />
         {badge !== undefined && (
           <View className="max-w-full rounded-full bg-tint px-2 py-1">
             <Text variant="caption" color="accent" maxFontSizeMultiplier={1.5}>

@@ -1,11 +1,10 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Loaded} from '../../../components/Loaded';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
-import {usePlanProposal, useStartPlan} from '../../../hooks/focus';
+import {usePlanProposal} from '../../../hooks/focus';
 import {describePlanBasis, getPlanTitle} from '../../../lib/focus/focusText';
 import {
   addGoal,
@@ -19,12 +18,14 @@ import {
   getAddableKeys,
   hasFittedGoal,
 } from '../../../lib/focus/planDraft';
+import {isActive} from '../../../lib/goals/targets';
 import type {FocusId} from '../../../models/focus';
 import {EffortPicker} from '../../goals/components/EffortPicker';
 import {AddGoalCard} from './AddGoalCard';
+import {PlanChangesCard} from './PlanChangesCard';
 import {PlannedGoalCard} from './PlannedGoalCard';
 import {ReportOrderPreview} from './ReportOrderPreview';
-import {RunningGoalsCard} from './RunningGoalsCard';
+import {StartPlanButton} from './StartPlanButton';
 
 interface Props {
   focus: FocusId;
@@ -44,17 +45,11 @@ export function PlanEditor({
   const {t} = useTranslation('focus');
   const [choices, setChoices] = useState(NO_CHOICES);
   const load = usePlanProposal(focus, choices.addedKeys);
-  const start = useStartPlan();
   const draft = load.data && draftPlan(load.data, choices);
   const title = getPlanTitle(load.data);
 
   const submitButton = (
-    <Button
-      label={submitLabel}
-      disabled={!draft}
-      busy={start.isPending}
-      onPress={() => draft && start.mutate(draft, {onSuccess: onStarted})}
-    />
+    <StartPlanButton label={submitLabel} draft={draft} onStarted={onStarted} />
   );
   return (
     <Screen title={renderHeader ? undefined : title} footer={submitButton}>
@@ -66,6 +61,9 @@ export function PlanEditor({
               <Text className="px-2 pb-1">
                 {describePlanBasis(proposal, draft)}
               </Text>
+              {proposal.storedGoals.some(isActive) && (
+                <PlanChangesCard draft={draft} />
+              )}
               {hasFittedGoal(draft) && (
                 <Card>
                   <EffortPicker
@@ -81,15 +79,12 @@ export function PlanEditor({
                 <PlannedGoalCard
                   key={goal.id}
                   goal={goal}
-                  showsChange={proposal.storedGoals.length > 0}
                   onChange={setting =>
                     setChoices(setSetting(choices, goal.fit.metric, setting))
                   }
                   onDrop={() => setChoices(dropGoal(choices, goal.fit.metric))}
                 />
               ))}
-              <RunningGoalsCard outcome="own" goals={draft.ownGoals} />
-              <RunningGoalsCard outcome="retired" goals={draft.retiredGoals} />
               <AddGoalCard
                 keys={getAddableKeys(draft)}
                 onAdd={key => setChoices(addGoal(choices, focus, key))}

@@ -4,10 +4,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from '../../../components/Card';
-import {Badge} from '../../../components/Chip';
 import {Stepper} from '../../../components/forms/Stepper';
-import {IconButton} from '../../../components/IconButton';
+import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
 import {useFormat} from '../../../contexts/CoreContext';
 import type {PlannedGoal} from '../../../lib/focus/planDraft';
 import {
@@ -73,15 +73,12 @@ function UnsetWeightCard({fit}: {fit: WeightFit}): ReactElement {
 
 interface Props {
   goal: PlannedGoal;
-  /** Whether to say if the goal is kept from the running plan or added. */
-  showsChange: boolean;
   onChange(setting: number): void;
   onDrop(): void;
 }
 
 export function PlannedGoalCard({
-  goal: {fit, target, predecessor},
-  showsChange,
+  goal: {fit, target},
   onChange,
   onDrop,
 }: Props): ReactElement | null {
@@ -91,29 +88,12 @@ export function PlannedGoalCard({
     return fit.metric === 'weight' ? <UnsetWeightCard fit={fit} /> : null;
   }
   const dropButton = (
-    <View className="-my-1">
-      <IconButton
-        icon={Trash2}
-        ground="none"
-        label={t('plan.dropNamed', {name: getFitName(fit)})}
-        onPress={onDrop}
-      />
-    </View>
-  );
-  const changeBadge = predecessor ? (
-    <Badge
-      icon={Flame}
-      label={t(
-        predecessor.target === target.value || fit.metric === 'weight'
-          ? 'plan.kept'
-          : 'plan.keptChanged',
-        {
-          before: formatShortAmount(fit.metric, predecessor.target, format),
-        },
-      )}
-    />
-  ) : (
-    <Badge label={t('plan.added')} color="good" />
+    <Touchable
+      aria-label={t('plan.dropNamed', {name: getFitName(fit)})}
+      className="-my-1 h-11 w-11 items-center justify-center"
+      onPress={() => onDrop()}>
+      <Icon icon={Trash2} color="muted" size={18} />
+    </Touchable>
   );
   return (
     <Card>
@@ -128,7 +108,6 @@ export function PlannedGoalCard({
           onChange={onChange}
         />
       </FitHeader>
-      {showsChange && <View className="flex-row">{changeBadge}</View>}
       <EvidenceView fit={fit} target={target} aside={dropButton} />
     </Card>
   );

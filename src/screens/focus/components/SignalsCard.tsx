@@ -1,4 +1,4 @@
-import {CommonActions, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';
@@ -22,9 +22,7 @@ export function SignalsCard({
           title={name}
           subtitle={text}
           trailing={chart && <Sparkline chart={chart} width={84} />}
-          onPress={() =>
-            navigation.dispatch(CommonActions.navigate('Report', {id: report}))
-          }
+          onPress={() => navigation.navigate('Report', {id: report})}
         />
       ))}
       {signals.some(({chart}) => chart) && (

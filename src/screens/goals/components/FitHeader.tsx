@@ -20,8 +20,8 @@ export function FitHeader({
   children,
 }: Props): ReactElement {
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-1 gap-y-2">
-      <View className="max-w-full flex-row items-center gap-2.5">
+    <View className="flex-row flex-wrap items-center justify-center gap-x-1 gap-y-2">
+      <View className="max-w-full grow flex-row items-center gap-2.5">
         <IconDisc
           icon={getMetricIcon(fit.metric)}
           color={METRICS[fit.metric].tone}
