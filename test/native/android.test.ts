@@ -38,6 +38,8 @@ describe('the Android manifest', () => {
       ...writtenTypes('android').map(type => `health.WRITE_${type.permission}`),
       // It cannot be requested: the user grants it from a route's consent screen.
       'health.READ_EXERCISE_ROUTES',
+      // `WatchScheduler` requests it when sessions are first sent.
+      'health.WRITE_PLANNED_EXERCISE',
     ];
     const declared = permissions(false).filter(name =>
       name.startsWith('health.'),

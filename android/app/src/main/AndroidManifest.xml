@@ -57,6 +57,9 @@
     <uses-permission android:name="android.permission.health.WRITE_SLEEP" />
     <uses-permission android:name="android.permission.health.WRITE_WEIGHT" />
 
+    <!-- Training plan sessions, which watch apps read from Health Connect. -->
+    <uses-permission android:name="android.permission.health.WRITE_PLANNED_EXERCISE" />
+
     <!-- Added by libraries, for features that the app does not use. -->
     <uses-permission android:name="android.permission.ACCESS_COARSE_LOCATION" tools:node="remove" />
     <uses-permission android:name="android.permission.ACCESS_FINE_LOCATION" tools:node="remove" />
