@@ -11,6 +11,7 @@ import {choice, type Command, type Flags} from '../command';
 
 function parseReportIds(flag: Flags[string]): readonly ReportId[] {
   const ids = String(flag)
+    .replace(/,\s*$/, '')
     .split(',')
     .map(id => choice('report', id, [...REPORT_IDS, 'all']));
   return REPORT_IDS.filter(id => ids.includes('all') || ids.includes(id));

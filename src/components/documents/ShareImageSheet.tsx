@@ -17,7 +17,7 @@ interface Props {
   title: string;
   range: DateRange;
   onClose(): void;
-  /** Controls shown above the preview. */
+  /** Controls shown beneath the preview. */
   children?: ReactNode;
 }
 
@@ -45,12 +45,12 @@ export function ShareImageSheet({
           shareLabel={t('image.share')}
         />
       }>
-      {children}
       <SvgPreview
         image={image}
         label={t('image.preview', {name})}
         maxHeight={340}
       />
+      {children}
       {isSignedIn && (
         <KeepImageButton kind={subject} title={name} image={image} />
       )}

@@ -13,6 +13,9 @@ import type {Formatter} from '../format/formatter';
 import {createFramedImage, type ImageFrame} from './imageFrame';
 
 const FRAME: ImageFrame = {width: 600, height: 400, scale: 3};
+/** A chart with more labelled rows than this makes the image taller. */
+const MAX_ROW_COUNT = 10;
+const ROW_HEIGHT = 16;
 const FIGURE_SIZE = 30;
 const FIGURE_HEIGHT = 32;
 const CAPTION_HEIGHT = 24;
@@ -41,13 +44,14 @@ function drawContent(
   ].join('');
 }
 
-/** Returns a 1800 × 1200 image that depends on no screen size, theme or text scale. */
+/** Returns an image 1800 px wide that depends on no screen size, theme or text scale. */
 export function createChartImage(
   model: ChartImageModel,
   format: Formatter,
 ): ImageContent {
+  const extraRowCount = Math.max(0, model.chart.y.ticks.length - MAX_ROW_COUNT);
   return createFramedImage(
-    FRAME,
+    {...FRAME, height: FRAME.height + extraRowCount * ROW_HEIGHT},
     {title: model.title, period: format.range(model.range, 'long')},
     size => drawContent(model, size),
   );
