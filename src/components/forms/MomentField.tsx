@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {useFormat, useToday} from '../../contexts/CoreContext';
 import type {Instant} from '../../models/time';
+import {Grid} from '../Grid';
 import {DateField, TimeField} from './DateField';
 
 interface Props {
@@ -27,21 +27,19 @@ export function MomentField({
   const date = calendar.dateOf(value);
   const minute = calendar.clockMinuteOf(value);
   return (
-    <View className="flex-row flex-wrap gap-2.5">
+    <Grid maxColumnCount={2} minCellDigits={14}>
       <DateField
         label={dateLabel ?? t('field.date')}
         value={date}
         max={today}
-        className="grow basis-[7.5rem]"
         onChange={newDate => onChange(calendar.instantAt(newDate, minute))}
       />
       <TimeField
         label={timeLabel ?? t('field.time')}
         value={minute}
         error={error}
-        className="grow basis-[7.5rem]"
         onChange={newMinute => onChange(calendar.instantAt(date, newMinute))}
       />
-    </View>
+    </Grid>
   );
 }

@@ -13,7 +13,7 @@ import type {Sample} from '../../models/sample';
 import type {DateRange} from '../../models/time';
 import type {Core} from '../core';
 
-const MAX_FREQUENCY_COUNT = 4;
+const MAX_FREQUENCY_COUNT = 3;
 
 export interface Frequency<Id> {
   id: Id;

@@ -38,7 +38,7 @@ export function createLevelChart(
       ...options,
       days: averageByColumn(options, format),
       measure: 'decibels',
-      style: 'dots',
+      style: 'line',
     },
     format,
   );

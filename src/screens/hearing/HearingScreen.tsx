@@ -1,17 +1,20 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Loaded} from '../../components/Loaded';
+import {PeriodSelector} from '../../components/PeriodSelector';
 import {Screen} from '../../components/Screen';
 import {useSoundLevels, useWeeklyDose} from '../../hooks/hearing';
+import {usePeriod} from '../../hooks/period';
 import {AllowanceCard} from './components/AllowanceCard';
 import {DoseCard} from './components/DoseCard';
 import {LevelCard} from './components/LevelCard';
 
 function LevelHistory(): ReactElement {
-  const period = '7d';
-  const load = useSoundLevels(period);
+  const selection = usePeriod();
+  const load = useSoundLevels(selection.period);
   return (
     <>
+      <PeriodSelector selection={selection} />
       <Loaded load={load} skeleton={[204, 204]}>
         {metrics =>
           metrics.map(levels => (

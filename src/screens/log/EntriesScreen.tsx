@@ -1,5 +1,3 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import History from 'lucide-react-native/icons/history';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -7,11 +5,10 @@ import {FlatList, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AccessNote} from '../../components/AccessNote';
 import {Card} from '../../components/Card';
-import {IconButton} from '../../components/IconButton';
 import {Loaded} from '../../components/Loaded';
 import {Notice} from '../../components/Notice';
+import {RangeStepper} from '../../components/RangeStepper';
 import {Screen} from '../../components/Screen';
-import {Text} from '../../components/Text';
 import {useFormat, useToday} from '../../contexts/CoreContext';
 import {useOwnEntries} from '../../hooks/log';
 import {addMonths, startOfMonth} from '../../lib/calendar/dates';
@@ -57,7 +54,7 @@ function DayList({entries}: {entries: Entry[]}): ReactElement {
 
 /** The user's own entries, one month at a time. */
 export function EntriesScreen(): ReactElement {
-  const {t} = useTranslation(['log', 'common']);
+  const {t} = useTranslation('log');
   const format = useFormat();
   const currentMonth = startOfMonth(useToday());
   const [month, setMonth] = useState(currentMonth);
@@ -65,25 +62,12 @@ export function EntriesScreen(): ReactElement {
   return (
     <Screen title={t('history.title')} scrolls={false}>
       <View className="flex-1 gap-2.5 px-3">
-        <View className="flex-row items-center rounded-sheet bg-card px-1">
-          <IconButton
-            icon={ChevronLeft}
-            ground="none"
-            label={t('common:date.previousMonth')}
-            onPress={() => setMonth(addMonths(month, -1))}
-          />
-          <Text
-            variant="cardTitle"
-            aria-live="polite"
-            className="flex-1 text-center">
-            {format.date(month, 'month')}
-          </Text>
-          <IconButton
-            icon={ChevronRight}
-            ground="none"
-            label={t('common:date.nextMonth')}
-            disabled={month >= currentMonth}
-            onPress={() => setMonth(addMonths(month, 1))}
+        <View className="rounded-sheet bg-card px-1">
+          <RangeStepper
+            label={format.date(month, 'month')}
+            hasEarlier
+            hasLater={month < currentMonth}
+            onStep={step => setMonth(addMonths(month, step))}
           />
         </View>
         {load.data?.failedRead && (

@@ -3,8 +3,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Loaded} from '../../components/Loaded';
+import {PeriodSelector} from '../../components/PeriodSelector';
 import {Screen} from '../../components/Screen';
 import {useAssessments, useMoodHistory} from '../../hooks/mood';
+import {usePeriod} from '../../hooks/period';
 import {AssessmentsCard} from './components/AssessmentsCard';
 import {CheckInsCard} from './components/CheckInsCard';
 import {MoodSummaryCard} from './components/MoodSummaryCard';
@@ -12,8 +14,8 @@ import {MoodSummaryCard} from './components/MoodSummaryCard';
 export function MoodScreen(): ReactElement {
   const {t} = useTranslation('log');
   const navigation = useNavigation();
-  const period = '7d';
-  const moodHistory = useMoodHistory(period);
+  const selection = usePeriod();
+  const moodHistory = useMoodHistory(selection.period);
   const assessments = useAssessments();
   return (
     <Screen
@@ -26,6 +28,7 @@ export function MoodScreen(): ReactElement {
           }
         />
       }>
+      <PeriodSelector selection={selection} />
       <Loaded load={moodHistory} skeleton={[380, 160]}>
         {history => (
           <>

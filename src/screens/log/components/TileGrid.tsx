@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from '../../../components/Card';
+import {Grid} from '../../../components/Grid';
 import {Icon, IconDisc} from '../../../components/Icon';
 import {getMetricIcon} from '../../../components/metricIcons';
 import {Text} from '../../../components/Text';
@@ -10,7 +11,6 @@ import {useTileStatus} from '../../../hooks/log';
 import {getKindMetric} from '../../../lib/log/entryKinds';
 import type {TileId} from '../../../lib/log/tiles';
 import {METRICS} from '../../../models/catalogue';
-import {useGridCellClass} from './useGridCellClass';
 
 /** Keeps the status line's height while it loads. */
 const NO_BREAK_SPACE = '\u00A0';
@@ -53,12 +53,11 @@ function LeadTile({id, onPress}: TileProps): ReactElement {
 
 function Tile({id, onPress}: TileProps): ReactElement {
   const {t} = useTranslation('log');
-  const cellClass = useGridCellClass();
   const status = useTileStatus(id).data;
   return (
     <Card
       padding="none"
-      className={`min-w-[6.5rem] grow py-3 pl-3 pr-1.5 ${cellClass}`}
+      className="grow py-3 pl-3 pr-1.5"
       onPress={() => onPress(id)}>
       <TileIcon id={id} />
       <Text variant="smallLabel" className="pt-2">
@@ -77,11 +76,11 @@ export function TileGrid({
   return (
     <>
       <LeadTile id={leadId} onPress={onPress} />
-      <View className="flex-row flex-wrap gap-2.5">
+      <Grid maxColumnCount={3} minCellDigits={12}>
         {otherIds.map(id => (
           <Tile key={id} id={id} onPress={onPress} />
         ))}
-      </View>
+      </Grid>
     </>
   );
 }

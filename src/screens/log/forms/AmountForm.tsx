@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {MomentField} from '../../../components/forms/MomentField';
 import {AmountField} from '../../../components/forms/TextField';
+import {Grid} from '../../../components/Grid';
 import {Segmented} from '../../../components/Segmented';
 import {Text} from '../../../components/Text';
 import {useFormat} from '../../../contexts/CoreContext';
@@ -24,11 +24,10 @@ function ServingFields({form}: {form: EntryForm<AmountDraft>}): ReactElement {
   const {t} = useTranslation('log');
   const {draft, errors, update} = form;
   return (
-    <View className="flex-row gap-2.5">
+    <Grid maxColumnCount={2} minCellDigits={14}>
       <AmountField
         measure="volume"
         label={t('field.volume')}
-        className="flex-1"
         value={draft.volume}
         error={errors.volume}
         onChangeText={volume => update({volume})}
@@ -36,12 +35,11 @@ function ServingFields({form}: {form: EntryForm<AmountDraft>}): ReactElement {
       <AmountField
         measure="finePercent"
         label={t('field.strength')}
-        className="flex-1"
         value={draft.strength}
         error={errors.strength}
         onChangeText={strength => update({strength})}
       />
-    </View>
+    </Grid>
   );
 }
 

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {Field} from '../../../components/forms/Field';
+import {Grid} from '../../../components/Grid';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {useFormat} from '../../../contexts/CoreContext';
@@ -10,7 +10,6 @@ import type {DrinkPreset} from '../../../lib/log/drinks';
 import {findUsualAmount} from '../../../lib/log/suggestions';
 import {METRICS} from '../../../models/catalogue';
 import type {AmountKind} from '../../../models/entryKind';
-import {useGridCellClass} from '../components/useGridCellClass';
 
 interface Props {
   kind: AmountKind;
@@ -22,7 +21,6 @@ interface Props {
 export function DrinkPresets({kind, presets, onSelect}: Props): ReactElement {
   const {t} = useTranslation('log');
   const format = useFormat();
-  const cellClass = `min-w-[5.5rem] ${useGridCellClass()}`;
   const recent = useRecentOwnSamples(kind).data ?? [];
   const usualAmount = findUsualAmount(
     recent,
@@ -34,7 +32,7 @@ export function DrinkPresets({kind, presets, onSelect}: Props): ReactElement {
       : [...presets, {label: t('drink.usual'), value: usualAmount}];
   return (
     <Field label={t('drink.presets')}>
-      <View className="flex-row flex-wrap gap-2">
+      <Grid maxColumnCount={3} minCellDigits={10}>
         {choices.map(preset => {
           const amount = format.amount(METRICS[kind].measure, preset.value);
           const [title, subtitle] =
@@ -42,7 +40,7 @@ export function DrinkPresets({kind, presets, onSelect}: Props): ReactElement {
           return (
             <Touchable
               key={preset.label}
-              className={`min-h-16 grow items-center justify-center rounded-xl bg-tint px-1 py-2 ${cellClass}`}
+              className="min-h-16 grow items-center justify-center rounded-xl bg-tint px-1 py-2"
               onPress={() => onSelect(preset)}>
               <Text variant="label" color="accent" className="text-center">
                 {title}
@@ -56,7 +54,7 @@ export function DrinkPresets({kind, presets, onSelect}: Props): ReactElement {
             </Touchable>
           );
         })}
-      </View>
+      </Grid>
     </Field>
   );
 }

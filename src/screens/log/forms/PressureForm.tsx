@@ -1,8 +1,9 @@
 import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Platform, View, type TextInput} from 'react-native';
+import {Platform, type TextInput} from 'react-native';
 import {MomentField} from '../../../components/forms/MomentField';
 import {AmountField} from '../../../components/forms/TextField';
+import {Grid} from '../../../components/Grid';
 import {useEntryForm} from '../../../hooks/useEntryForm';
 import {metricName} from '../../../lib/health/names';
 import {getEntryKindName} from '../../../lib/log/entryKinds';
@@ -32,7 +33,7 @@ export function PressureForm(props: FormProps): ReactElement {
 
   return (
     <FormFrame {...props} title={getEntryKindName('pressure')} form={form}>
-      <View className="flex-row flex-wrap gap-2.5">
+      <Grid maxColumnCount={2} minCellDigits={14}>
         <AmountField
           measure="pressure"
           label={metricName('systolic')}
@@ -41,7 +42,6 @@ export function PressureForm(props: FormProps): ReactElement {
           returnKeyType="next"
           submitBehavior="submit"
           autoFocus={!props.original}
-          className="grow basis-[7.5rem]"
           value={draft.systolic}
           error={errors.systolic}
           onChangeText={changeSystolic}
@@ -54,13 +54,12 @@ export function PressureForm(props: FormProps): ReactElement {
           hint={t('field.lowerNumber')}
           keyboardType={PAIR_KEYBOARD}
           selectTextOnFocus={false}
-          className="grow basis-[7.5rem]"
           value={draft.diastolic}
           error={errors.diastolic}
           onChangeText={diastolic => update({diastolic})}
           onSubmitEditing={() => form.submit()}
         />
-      </View>
+      </Grid>
       <MomentField
         value={draft.time}
         error={errors.time}

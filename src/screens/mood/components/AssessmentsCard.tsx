@@ -3,12 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AccessNote} from '../../../components/AccessNote';
 import {Card} from '../../../components/Card';
+import {HelpText} from '../../../components/Help';
 import {getMetricIcon} from '../../../components/metricIcons';
 import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';
 import {useFormat} from '../../../contexts/CoreContext';
 import type {Assessments} from '../../../data/mood/moodHistory';
 import {metricName} from '../../../lib/health/names';
+import {findHelpTopic} from '../../../lib/help/helpRules';
 import {joinDetails} from '../../../lib/log/describeEntry';
 import {MAX_SCORES, type Assessment} from '../../../lib/mood/assessments';
 import {AssessmentSheet} from './AssessmentSheet';
@@ -21,8 +23,15 @@ export function AssessmentsCard({
   const {t} = useTranslation('log');
   const format = useFormat();
   const [opened, setOpened] = useState<Assessment>();
+  const latestPhq9 = results.find(({metric}) => metric === 'phq9');
+  const helpTopic = latestPhq9 && findHelpTopic([latestPhq9]);
   return (
     <Card title={t('assessment.title')} padding="rows">
+      {helpTopic && (
+        <View className="py-2">
+          <HelpText topic={helpTopic} />
+        </View>
+      )}
       <PagedRows
         items={results}
         initialCount={4}
