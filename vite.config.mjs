@@ -1,7 +1,13 @@
 import {fileURLToPath} from 'node:url';
 import tailwind from 'tailwindcss';
+import {require as requireTypeScript} from 'tsx/cjs/api';
 import {defineConfig} from 'vite';
-import {createPdfEndpointPlugin} from './dev/node/pdfEndpoint';
+
+// Vite expects a config's imports to be loadable by Node, so TypeScript goes through tsx.
+const {createPdfEndpointPlugin} = requireTypeScript(
+  './dev/node/pdfEndpoint.ts',
+  import.meta.url,
+);
 
 const here = path => fileURLToPath(new URL(path, import.meta.url));
 

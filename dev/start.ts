@@ -1,6 +1,6 @@
 import {createServer} from 'vite';
 import {runCommand} from '../server/command';
-import {startBackend} from './backend/backend';
+import {createBackendPlugin, startBackend} from './backend/backend';
 import {prepareDatabase, resolveDatabaseUrl} from './backend/postgres';
 
 async function startDevelopment(): Promise<void> {
@@ -9,8 +9,12 @@ async function startDevelopment(): Promise<void> {
   await prepareDatabase(databaseUrl).catch((error: Error) =>
     console.warn(`${error.message} Until then the app runs without accounts.`),
   );
-  const {proxy} = await startBackend(databaseUrl);
-  const preview = await createServer({server: {port, proxy}, logLevel: 'warn'});
+  const backend = await startBackend(databaseUrl);
+  const preview = await createServer({
+    server: {port},
+    plugins: [createBackendPlugin(backend)],
+    logLevel: 'warn',
+  });
   await preview.listen();
   console.log(`Daykeel is at http://127.0.0.1:${port}`);
 }

@@ -69,6 +69,10 @@ export function handleError(
     const level = errorCode === 'internal' ? 'error' : 'warn';
     request.log[level](describeForLog(error), message);
   }
+  if (errorCode === 'tooLarge') {
+    // Closing at once would reset a client that is still uploading, before it reads the 413.
+    reply.removeHeader('connection');
+  }
   if (details.retryAfterS !== undefined) {
     reply.header('retry-after', details.retryAfterS);
   }

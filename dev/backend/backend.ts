@@ -1,4 +1,4 @@
-import type {ProxyOptions} from 'vite';
+import type {Plugin, PreviewServer, ViteDevServer} from 'vite';
 import {createApp} from '../../server/app';
 import type {Api, ServerContext} from '../../server/context';
 import {connectDatabase} from '../../server/database/connection';
@@ -13,8 +13,6 @@ export interface Backend {
   app: Api;
   context: ServerContext;
   mailbox: Mailbox;
-  /** Vite's proxy settings for the API under /api and the mailbox at /dev/mailbox. */
-  proxy: Record<string, ProxyOptions>;
   close(): Promise<void>;
 }
 
@@ -34,20 +32,33 @@ export async function startBackend(
     ...overrides,
   };
   const app = await createApp(context, {logLevel: 'error'});
-  app.get('/dev/mailbox', {schema: {hide: true}}, () => mailbox.messages);
   const url = await app.listen({host: '127.0.0.1', port: 0});
   return {
     url,
     app,
     context,
     mailbox,
-    proxy: {
-      '/api/': {target: url, rewrite: path => path.slice('/api'.length)},
-      '/dev/mailbox': {target: url},
-    },
     async close() {
       await app.close();
       await mailbox.close();
     },
+  };
+}
+
+/** A Vite plugin that serves the API under /api and the mailbox at /dev/mailbox. */
+export function createBackendPlugin({app, mailbox}: Backend): Plugin {
+  function mountBackend({middlewares}: ViteDevServer | PreviewServer): void {
+    middlewares.use('/api', (request, response) =>
+      app.routing(request, response),
+    );
+    middlewares.use('/dev/mailbox', (_request, response) => {
+      response.setHeader('content-type', 'application/json');
+      response.end(JSON.stringify(mailbox.messages));
+    });
+  }
+  return {
+    name: 'daykeel-backend',
+    configureServer: mountBackend,
+    configurePreviewServer: mountBackend,
   };
 }

@@ -49,8 +49,7 @@ export function addExportRoutes(api: Api, context: ServerContext): void {
       schema: {
         summary: 'Download a kept image',
         params: paramsSchema,
-        produces: ['image/png'],
-        response: {200: z.unknown()},
+        response: {200: {content: {'image/png': {schema: z.unknown()}}}},
       },
     },
     async ({account, params}, reply) => {

@@ -3,7 +3,6 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useIsSignedIn} from '../hooks/account';
 import {useKeepImage, type KeepRequest} from '../hooks/keptImages';
 import {getApiFailure} from '../lib/account/apiError';
 import {Button} from './Button';
@@ -13,7 +12,6 @@ import {RequestFailure} from './RequestFailure';
 /** Uploads a chart or goal image to the account. Without a session it opens sign-in. */
 export function KeepImageButton(request: KeepRequest): ReactElement {
   const {t} = useTranslation('account');
-  const isSignedIn = useIsSignedIn();
   const keep = useKeepImage();
   const keepImage = (): void => keep.mutate(request);
 
@@ -32,7 +30,7 @@ export function KeepImageButton(request: KeepRequest): ReactElement {
       compact
       look="tinted"
       icon={CloudUpload}
-      label={t(isSignedIn === false ? 'images.signInToKeep' : 'images.keep')}
+      label={t('images.keep')}
       busy={keep.isPending}
       onPress={keepImage}
     />

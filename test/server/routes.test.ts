@@ -149,7 +149,7 @@ test.each([
 test('a body past the limit gets a 413 that states it', async () => {
   const user = await server.signIn();
   const {status, body} = await user.send('PUT /profile', {
-    focus: 'x'.repeat(70_000),
+    focus: 'x'.repeat(20_000_000),
   });
   expect([status, body.message]).toEqual([413, 'The body exceeds 65536 bytes']);
 });

@@ -6,6 +6,7 @@ import type {PanelProps, PanelSection} from '../section';
 
 const POLL_MS = 1500;
 const VISIBLE_COUNT = 3;
+const ADDRESS_STYLE = {overflow: 'hidden', textOverflow: 'ellipsis'};
 
 function Body({preview, services}: PanelProps): ReactElement {
   const {server} = readServerFlags(preview.address);
@@ -24,7 +25,7 @@ function Body({preview, services}: PanelProps): ReactElement {
     <dl>
       {messages.slice(0, VISIBLE_COUNT).map((mail, index) => (
         <div key={index} title={mail.text}>
-          <dt>{mail.to}</dt>
+          <dt style={ADDRESS_STYLE}>{mail.to}</dt>
           <dd>{findCode([mail], mail.to)}</dd>
         </div>
       ))}

@@ -2,7 +2,7 @@ import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {build, preview} from 'vite';
-import {startBackend} from '../../../dev/backend/backend';
+import {createBackendPlugin, startBackend} from '../../../dev/backend/backend';
 import {createTemporaryDatabase} from '../../../dev/backend/postgres';
 
 /**
@@ -19,7 +19,8 @@ export default async function startServers() {
   const backend = await startBackend(database.url);
   const server = await preview({
     build: {outDir},
-    preview: {port: 0, strictPort: false, proxy: backend.proxy},
+    preview: {port: 0, strictPort: false},
+    plugins: [createBackendPlugin(backend)],
   });
   process.env.PREVIEW_URL = server.resolvedUrls.local[0];
   process.env.PREVIEW_DATABASE_URL = database.url;
