@@ -173,7 +173,7 @@ export function layoutDoctorSummary(
     ),
     ...createStrokeSection(analysis, format),
     {kind: 'heading', text: t('doctor.recentTraining')},
-    createRecentTrainingTable(context.recent, workout.date, format),
+    createRecentTrainingTable(context.recent, workout, format),
     {kind: 'heading', text: t('doctor.context')},
     createFacts(workout, context),
   ];
