@@ -1,5 +1,4 @@
 import {fillRestDays} from '../../lib/goals/goalSeries';
-import type {Days} from '../../lib/health/series';
 import {
   COMPARED_METRICS,
   type ComparedMetric,
@@ -10,12 +9,14 @@ import {
   type ComparedWeeks,
   type WeekComparison,
 } from '../../lib/today/compareWeeks';
+import type {DaySeries, ReadState} from '../../models/days';
 import type {DateRange} from '../../models/time';
 import type {Core} from '../core';
 import {loadFocus} from '../focus/focusPlan';
 
 export interface MetricComparison extends WeekComparison {
   metric: ComparedMetric;
+  state: ReadState;
 }
 
 export interface WeeklyComparison {
@@ -27,7 +28,7 @@ async function loadComparedSeries(
   {health}: Core,
   metric: ComparedMetric,
   range: DateRange,
-): Promise<{metric: ComparedMetric; series: Days}> {
+): Promise<{metric: ComparedMetric; series: DaySeries}> {
   const series = await health.days(metric, range);
   if (metric === 'exercise') {
     const steps = await health.days('steps', range);
@@ -56,6 +57,7 @@ export async function loadWeeklyComparison(
     weeks,
     metrics: compared.map(({metric, series}) => ({
       metric,
+      state: series,
       ...compareWeeks(series, weeks),
     })),
   };

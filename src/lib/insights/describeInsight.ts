@@ -13,7 +13,10 @@ export interface InsightText {
 }
 
 /** Estimates are rounded to these steps, in base units, to avoid false precision. */
-const ROUNDING_STEPS: Record<DriverMetric | 'dietaryEnergy', number> = {
+const ROUNDING_STEPS: Record<
+  DriverMetric | 'dietaryEnergy' | 'glucose',
+  number
+> = {
   steps: 100,
   exercise: 5,
   caffeine: 10,
@@ -21,6 +24,7 @@ const ROUNDING_STEPS: Record<DriverMetric | 'dietaryEnergy', number> = {
   water: 50,
   sleep: 5,
   dietaryEnergy: 10,
+  glucose: 0.1,
 };
 
 function formatEstimate(
@@ -41,6 +45,7 @@ function formatEffectSize(
     case 'sleep':
     case 'steps':
     case 'dietaryEnergy':
+    case 'glucose':
       return formatEstimate(outcome, effect, format);
     case 'sleepEfficiency':
       return format.number(Math.abs(effect));

@@ -20,7 +20,7 @@ export function AboutScreen(): ReactElement {
           <Text variant="title" className="pt-2">
             {t('common:appName')}
           </Text>
-          <Text color="muted" className="text-center">
+          <Text color="muted" className="px-8 text-center">
             {t('about.tagline')}
           </Text>
           <Text variant="small">{t('about.version', {version})}</Text>

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {AccessNote} from '../../../components/AccessNote';
 import {IconDisc} from '../../../components/Icon';
 import {getMetricIcon} from '../../../components/metricIcons';
 import {Meter} from '../../../components/Progress';
@@ -54,7 +55,7 @@ function WeekBar({
       ? t('comparison.recordedDays', {range, recorded: average.dayCount, total})
       : range;
   return (
-    <View className="gap-0.5">
+    <View accessible className="gap-0.5">
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="small">{label}</Text>
         <Text variant={week === 'current' ? 'smallLabel' : 'small'}>
@@ -75,9 +76,9 @@ function WeekBar({
 }
 
 export function MetricComparisonBars(props: Props): ReactElement {
-  const {metric} = props.comparison;
+  const {metric, state, current, previous} = props.comparison;
   return (
-    <View accessible className="flex-row items-start gap-2.5">
+    <View className="flex-row items-start gap-2.5">
       <IconDisc icon={getMetricIcon(metric)} color={METRICS[metric].tone} />
       <View className="flex-1 gap-1.5 pt-1.5">
         <View className="flex-row flex-wrap justify-between gap-x-3">
@@ -88,6 +89,11 @@ export function MetricComparisonBars(props: Props): ReactElement {
         </View>
         <WeekBar {...props} week="current" />
         <WeekBar {...props} week="previous" />
+        <AccessNote
+          state={state}
+          isEmpty={!current && !previous}
+          kind={metric}
+        />
       </View>
     </View>
   );

@@ -18,6 +18,9 @@ const SHORTCUTS = [
   {route: 'Hearing', icon: Ear},
 ] as const;
 
+/** Tiles share one line equally, until large text makes them wider and they wrap. */
+const TILE_STYLE = {minWidth: `${84 / SHORTCUTS.length}%`} as const;
+
 export function ShortcutRow(): ReactElement {
   const {t} = useTranslation('today');
   const navigation = useNavigation();
@@ -27,12 +30,10 @@ export function ShortcutRow(): ReactElement {
         <Touchable
           key={route}
           onPress={() => navigation.navigate(route)}
-          className="grow items-center gap-1 rounded-xl bg-card pb-2 pt-2.5">
+          className="grow items-center gap-1 rounded-xl bg-card px-1 pb-2 pt-2.5"
+          style={TILE_STYLE}>
           <Icon icon={icon} color="accent" />
-          <Text
-            variant="caption"
-            color="ink"
-            className="min-w-[54px] text-center">
+          <Text variant="caption" color="ink" className="text-center">
             {t(`shortcut.${route}`)}
           </Text>
         </Touchable>
