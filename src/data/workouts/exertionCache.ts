@@ -1,5 +1,5 @@
 import {startOfMonth} from '../../lib/calendar/dates';
-import {groupBy} from '../../lib/collections';
+import {chunk, groupBy} from '../../lib/collections';
 import {buildHeartRateHistogram} from '../../lib/workouts/heartRate';
 import type {DaySeries, StoreFault} from '../../models/days';
 import type {DateRange} from '../../models/time';
@@ -10,6 +10,7 @@ import {faultOf} from '../health/faults';
 import {breathe, type TaskOptions} from '../tasks';
 
 const CACHE_NAMESPACE = 'workouts/exertion1';
+const READ_BATCH_SIZE = 8;
 
 /** The sensor data behind load and zones. It does not depend on the user's settings. */
 export interface Exertion {
@@ -25,7 +26,7 @@ interface CacheEntry extends Exertion {
 type MonthEntries = Partial<Record<string, CacheEntry>>;
 
 export interface ExertionRead {
-  exertionById: Map<string, Exertion>;
+  exertionById: Map<string, Exertion | undefined>;
   fault?: StoreFault;
 }
 
@@ -71,7 +72,7 @@ export async function loadExertions(
       startOfMonth(core.calendar.dateOf(start)),
     ),
   ];
-  const exertionById = new Map<string, Exertion>();
+  const exertionById = new Map<string, Exertion | undefined>();
   let fault = dailySensors[0].fault;
 
   for (const [monthIndex, [month, monthWorkouts]] of months.entries()) {
@@ -79,25 +80,22 @@ export async function loadExertions(
       CACHE_NAMESPACE,
       [month],
     );
-    let isDirty = false;
-    for (const workout of monthWorkouts) {
-      await breathe(signal);
-      const cached = entries[workout.id];
-      let entry = cached;
-      try {
-        entry = fault
-          ? cached
-          : await refreshEntry(core, workout, dailySensors, cached);
-      } catch (error) {
-        fault = faultOf(error);
+    const cachedEntries = {...entries};
+    try {
+      for (const batch of fault ? [] : chunk(monthWorkouts, READ_BATCH_SIZE)) {
+        await breathe(signal);
+        const refreshed = await Promise.all(
+          batch.map(workout =>
+            refreshEntry(core, workout, dailySensors, entries[workout.id]),
+          ),
+        );
+        batch.forEach(({id}, index) => (entries[id] = refreshed[index]));
       }
-      if (entry) {
-        entries[workout.id] = entry;
-        exertionById.set(workout.id, entry);
-      }
-      isDirty ||= entry !== cached;
+    } catch (error) {
+      fault = faultOf(error);
     }
-    if (isDirty) {
+    monthWorkouts.forEach(({id}) => exertionById.set(id, entries[id]));
+    if (monthWorkouts.some(({id}) => entries[id] !== cachedEntries[id])) {
       await core.cache.write([
         {folder: CACHE_NAMESPACE, name: month, value: entries},
       ]);

@@ -102,6 +102,18 @@ describe('distance and moving time', () => {
     expect(findBestEfforts(movement.track)[0].elapsedS).toBeCloseTo(300);
   });
 
+  it('keeps the true pace when a noisy route covers half of the workout', () => {
+    const movement = measure(
+      createRoute([
+        [0, 0],
+        [3000, 300],
+      ]),
+      createRun(600, {distanceM: 2000}),
+    );
+    expect(formatPace(movement)).toBe('5:00');
+    expect(movement.track.at(-1).distanceM).toBeCloseTo(1000);
+  });
+
   it('adds distance but no pace for untimed points', () => {
     const points = createRoute([
       [0, 0],

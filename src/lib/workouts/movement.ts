@@ -11,7 +11,7 @@ import {filterTimed, getTrackTotals, scaleTrack} from './track';
 
 const MIN_DISTANCE_SAMPLES = 10;
 const MIN_SENSOR_COVERAGE = 0.9;
-/** A route that misses more than this fraction of both time and distance is partial. */
+/** A route is partial if both its time and its distance differ from the recorded totals by more than this fraction. */
 const PARTIAL_ROUTE_TOLERANCE = 0.02;
 
 export interface Movement {
@@ -88,6 +88,28 @@ function buildSensorTrack({
     : undefined;
 }
 
+/**
+ * Scaling part of a route to the whole distance would overstate its speed, so it
+ * is only ever scaled down. The time that it does not cover counts as moving.
+ */
+function measurePartialRoute(
+  recording: WorkoutRecording,
+  track: Track,
+  distanceM: number,
+): Movement {
+  const totals = getTrackTotals(track);
+  const movingS = recording.workout.activeS - (totals.timerS - totals.movingS);
+  const coveredM = distanceM * (totals.movingS / movingS || 1);
+  const routeScale =
+    totals.distanceM > distanceM ? coveredM / totals.distanceM : 1;
+  return {
+    track: buildSensorTrack(recording) ?? scaleTrack(track, routeScale),
+    distanceM,
+    movingS,
+    routeScale,
+  };
+}
+
 function measureRoute(recording: WorkoutRecording): Movement | undefined {
   const {workout, points} = recording;
   const track = buildRouteTrack(splitRoute(points, workout.pauses), workout);
@@ -98,15 +120,9 @@ function measureRoute(recording: WorkoutRecording): Movement | undefined {
   const {activeS, distanceM = totals.distanceM} = workout;
   const isPartial =
     totals.timerS < activeS * (1 - PARTIAL_ROUTE_TOLERANCE) &&
-    totals.distanceM < distanceM * (1 - PARTIAL_ROUTE_TOLERANCE);
+    Math.abs(totals.distanceM / distanceM - 1) > PARTIAL_ROUTE_TOLERANCE;
   if (isPartial) {
-    // Scaling part of a route to the whole distance would overstate its speed.
-    return {
-      track: buildSensorTrack(recording) ?? track,
-      distanceM,
-      movingS: activeS - (totals.timerS - totals.movingS),
-      routeScale: 1,
-    };
+    return measurePartialRoute(recording, track, distanceM);
   }
   const routeScale = distanceM / totals.distanceM;
   const timedPoints = filterTimed(track);

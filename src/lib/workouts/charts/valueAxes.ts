@@ -18,7 +18,17 @@ export function createMeasureAxis(
   format: Formatter,
 ): Axis {
   const {min, max} = extent(values) ?? {min: 0, max: 0};
-  return valueAxis([min, Math.max(max, min + minSpan)], measure, format);
+  const axis = valueAxis([min, Math.max(max, min + minSpan)], measure, format);
+  // An altitude reads as "1,500", not as the default "1.5k".
+  return measure === 'elevation'
+    ? {
+        ...axis,
+        ticks: axis.ticks.map(({at}) => ({
+          at,
+          label: format.figure(measure, at).value,
+        })),
+      }
+    : axis;
 }
 
 /** Over seconds per split, inverted so that faster is higher. */
