@@ -12,6 +12,10 @@ import {devNetwork, type DevNetwork} from './network';
 import {devPermissions, type DevPermissions} from './permissions';
 import {createDevPhotoLibrary} from './photoLibrary';
 import {secretsIn} from './storage';
+import {
+  createDevWatchScheduler,
+  type DevWatchScheduler,
+} from './watchScheduler';
 
 /** What differs between the browser, the command line and a test. */
 export interface Surroundings {
@@ -30,6 +34,7 @@ export interface DevServices extends Services {
   api: DevApiTransport;
   billing: DevBilling;
   documentState: DocumentState;
+  watchScheduler: DevWatchScheduler;
 }
 
 export function devServices({
@@ -56,5 +61,6 @@ export function devServices({
     billing: createDevBilling(clock, openStorage('billing')),
     ...createDocumentServices(),
     photoLibrary: createDevPhotoLibrary(permissions, listCaptures),
+    watchScheduler: createDevWatchScheduler(),
   };
 }

@@ -7,14 +7,27 @@ export interface TaskOptions {
 
 export class Cancelled extends Error {}
 
-const LONGEST_BUSY_MS = 30;
-let lastBreathAt = 0;
+const TIME_SLICE_MS = 30;
+let timeSliceStart = 0;
 
-/** Call it between pieces of long work: it lets the screen draw, and throws once cancelled. */
-export async function breathe(signal?: AbortSignal): Promise<void> {
-  if (performance.now() - lastBreathAt > LONGEST_BUSY_MS) {
+// Concurrent tasks resume through a queue, so that they share one time slice.
+const enqueueYield = createQueue();
+
+function isTimeSliceExpired(): boolean {
+  return performance.now() - timeSliceStart > TIME_SLICE_MS;
+}
+
+async function renewExpiredTimeSlice(): Promise<void> {
+  if (isTimeSliceExpired()) {
     await new Promise<void>(resolve => setTimeout(resolve, 0));
-    lastBreathAt = performance.now();
+    timeSliceStart = performance.now();
+  }
+}
+
+/** Yields to the event loop once the time slice has expired. Throws `Cancelled` if `signal` is aborted. */
+export async function breathe(signal?: AbortSignal): Promise<void> {
+  if (isTimeSliceExpired()) {
+    await enqueueYield(renewExpiredTimeSlice);
   }
   if (signal?.aborted) {
     throw new Cancelled();

@@ -1,15 +1,19 @@
-import {useEffect, useState} from 'react';
+import {useSyncExternalStore} from 'react';
 import {AccessibilityInfo} from 'react-native';
+import {createEmitter} from '../data/emitter';
 
-let lastKnown = false;
+const changes = createEmitter();
+let isMotionReduced = false;
+
+function setMotionReduced(isReduced: boolean): void {
+  isMotionReduced = isReduced;
+  changes.emit();
+}
+
+// Read at import, so that the value is known before the first animation starts.
+void AccessibilityInfo.isReduceMotionEnabled().then(setMotionReduced);
+AccessibilityInfo.addEventListener('reduceMotionChanged', setMotionReduced);
 
 export function useReducedMotion(): boolean {
-  const [reduced, setReduced] = useState(lastKnown);
-  useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then(enabled => {
-      lastKnown = enabled;
-      setReduced(enabled);
-    });
-  }, []);
-  return reduced;
+  return useSyncExternalStore(changes.subscribe, () => isMotionReduced);
 }

@@ -9,6 +9,7 @@ import {photoLibrary} from './photoLibrary';
 import {DatePicker, TimePicker} from './pickers';
 import appSupport from './specs/NativeAppSupport';
 import healthStore from './specs/NativeHealthStoreBridge';
+import watchScheduler from './specs/NativeWatchScheduler';
 import {cacheStorage, recordStorage, secrets} from './storage';
 
 export const nativeServices: Services = {
@@ -24,6 +25,7 @@ export const nativeServices: Services = {
   ...documentServices,
   photoLibrary,
   mapSnapshots,
+  watchScheduler,
 };
 
 export const nativeViews: PlatformViews = {DatePicker, TimePicker, StreetMap};

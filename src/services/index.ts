@@ -7,6 +7,7 @@ import type {MapSnapshots} from './maps';
 import type {Permissions} from './permissions';
 import type {PhotoLibrary} from './photoLibrary';
 import type {KeyValueStorage, Secrets} from './storage';
+import type {WatchScheduler} from './watchScheduler';
 
 /** Everything outside the app's own code. Each entry hands its own set to `App`. */
 export interface Services extends DocumentServices {
@@ -25,4 +26,5 @@ export interface Services extends DocumentServices {
   photoLibrary: PhotoLibrary;
   /** Undefined without a Mapbox token. */
   mapSnapshots?: MapSnapshots;
+  watchScheduler: WatchScheduler;
 }
