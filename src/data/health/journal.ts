@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {textOf} from '../../i18n';
 import {byStart, touchesSpan} from '../../lib/calendar/spans';
+import {compareText, isDefined} from '../../lib/collections';
 import {groupIntoEntries} from '../../lib/log/entries';
 import {memoize} from '../../lib/memoize';
 import {METRIC_IDS, METRICS, type MetricId} from '../../models/catalogue';
@@ -62,6 +63,15 @@ export interface JournalPart {
   unsettled: Reading[];
 }
 
+/** Skips the key sort of `records.list`, which would dominate each read of a large journal. */
+async function listUnsorted<Value>(
+  records: Records,
+  collection: Collection<Value>,
+): Promise<Value[]> {
+  const stored = await records.listStored(collection);
+  return stored.map(({value}) => value).filter(isDefined);
+}
+
 export async function readJournal(
   records: Records,
   metric: MetricId,
@@ -70,8 +80,8 @@ export async function readJournal(
   const logged = loggedAs(metric);
   const [rows, errands] = METRICS[logged].logged
     ? await Promise.all([
-        records.list(journalOf(logged)),
-        records.list(ERRANDS),
+        listUnsorted(records, journalOf(logged)),
+        listUnsorted(records, ERRANDS),
       ])
     : [[], []];
   return {
@@ -84,7 +94,7 @@ export async function readJournal(
         source: t('appName'),
         sourceKind: 'user',
       }))
-      .sort(byStart),
+      .sort((a, b) => byStart(a, b) || compareText(a.id, b.id)),
     unsettledIds: new Set(errands.map(({entryId}) => entryId)),
     unsettled: errands
       .flatMap(({outdated, wanted}) => [...outdated, ...wanted])

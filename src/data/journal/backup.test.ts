@@ -84,6 +84,11 @@ test('an entry that was backdated into the health store is not doubled', async (
   });
 });
 
+test('a trace amount below the range of its form is accepted', () => {
+  const meal = createEntry('meal', {dietaryEnergy: 120, caffeine: 0.4});
+  expect(parseJournal(createFile([meal])).ok).toBe(true);
+});
+
 test('a byte order mark, indentation and CRLF are accepted', () => {
   const indented = JSON.stringify(JSON.parse(createFile([WATER])), null, 2);
   expect(

@@ -11,7 +11,7 @@ import {METRICS, type MetricId} from '../../models/catalogue';
 import {SYMPTOM_IDS} from '../../models/catalogue/symptoms';
 import {INTENSITY} from '../../models/categories';
 import type {Core} from '../core';
-import {loadCycle} from '../cycle/cycle';
+import {loadCycleAround} from '../cycle/cycle';
 import {loadFocus} from '../focus/focusPlan';
 import {loadReportOrder} from '../focus/reportOrder';
 import {loadSymptomDays} from '../symptoms/symptoms';
@@ -111,7 +111,7 @@ export async function loadTileStatus(core: Core, id: TileId): Promise<string> {
     case 'symptom':
       return loadSymptomStatus(core);
     case 'period': {
-      const {cycleDay} = await loadCycle(core);
+      const {cycleDay} = await loadCycleAround(core, core.today());
       return cycleDay === undefined
         ? t('tile.add')
         : t('tile.cycleDay', {day: cycleDay});

@@ -8,6 +8,7 @@ import {
   PREGNANCY_RESULT,
   SLEEP_STATE,
 } from '../../models/categories';
+import type {ValueRange} from '../../models/measure';
 import type {Entry, Reading} from '../../models/sample';
 import {totalMinutes} from '../calendar/spans';
 import {unique} from '../collections';
@@ -29,11 +30,17 @@ const CODE_TABLES: Partial<Record<MetricId, Record<string, number>>> = {
   pregnancyTest: PREGNANCY_RESULT,
 };
 
+/** An amount that adds up, such as the caffeine in a meal, can lie outside the range of its own form. */
+function getValueRange(metric: MetricId): ValueRange {
+  const {summary, range = DEFAULT_VALUE_RANGE} = METRICS[metric];
+  return summary === 'total' ? DEFAULT_VALUE_RANGE : range;
+}
+
 function hasValidValue({metric, value}: Reading): boolean {
   const codes = isSymptom(metric) ? INTENSITY : CODE_TABLES[metric];
   return codes
     ? Object.values<number>(codes).includes(value)
-    : isInRange(value, METRICS[metric].range ?? DEFAULT_VALUE_RANGE);
+    : isInRange(value, getValueRange(metric));
 }
 
 /** Only a life stage can last longer than the longest symptom. */
