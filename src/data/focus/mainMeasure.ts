@@ -9,6 +9,8 @@ import {
   type MainMeasure,
 } from '../../lib/focus/mainMeasure';
 import {USUAL_DAYS} from '../../lib/health/series';
+import type {DataKind} from '../../models/catalogue';
+import type {ReadState} from '../../models/days';
 import type {FocusId} from '../../models/focus';
 import type {PregnancyProgress} from '../../models/lifeStage';
 import type {LocalDate} from '../../models/time';
@@ -62,10 +64,27 @@ const FOCUS_MEASURES: Record<FocusId, readonly MeasureId[]> = {
   fitness: ['steps'],
 };
 
+/** The data whose access decides whether the focus can have a main measure. */
+const SOURCE_KINDS: Record<FocusId, DataKind> = {
+  loseWeight: 'weight',
+  sleep: 'sleep',
+  sport: 'workouts',
+  heart: 'restingHeartRate',
+  glucose: 'glucose',
+  stress: 'hrv',
+  womensHealth: 'menstrualFlow',
+  fitness: 'steps',
+};
+
 /** The main measure or, without one, the lead goal and how to get the measure. */
 export type FocusHeadline =
   | {measure: MainMeasure}
-  | {measure?: undefined; leadGoal?: GoalDetail; hint: string};
+  | {
+      measure?: undefined;
+      leadGoal?: GoalDetail;
+      hint: string;
+      source?: {kind: DataKind; state: ReadState};
+    };
 
 async function loadFirstMeasure(
   core: Core,
@@ -103,6 +122,7 @@ function buildPregnancyMeasure(
     caption: t('measure.caption.pregnancy'),
     color: 'cycle',
     text: t('measure.due', {date: format.date(dueDate, 'long')}),
+    screen: 'Pregnancy',
     progress: (week + day / 7) / FULL_TERM_WEEKS,
   };
 }
@@ -118,6 +138,7 @@ async function loadCycleMeasure(core: Core): Promise<MainMeasure | undefined> {
     caption: t('measure.caption.cycle'),
     color: 'cycle',
     text: `${title}. ${body}`,
+    screen: 'Cycle',
     progress:
       prediction.status === 'estimated'
         ? cycleDay / prediction.cycleLengthDays
@@ -141,8 +162,12 @@ export async function loadFocusHeadline(core: Core): Promise<FocusHeadline> {
   if (measure) {
     return {measure};
   }
+  const kind = SOURCE_KINDS[focus];
   const lead = (await loadGoalCards(core)).at(0);
   return {
+    source: hidesWeight
+      ? undefined
+      : {kind, state: await core.health.stateOf(kind)},
     leadGoal: lead && (await loadGoalDetail(core, lead.goal.id)),
     hint: t(`measure.hint.${hidesWeight ? 'pregnancy' : focus}`),
   };

@@ -50,10 +50,7 @@ export function describePlanBasis(
 }
 
 /** The end of `Week 4 · 2 of 3 met`. */
-export function describePlanStatus(
-  cards: readonly GoalCard[],
-  offerCount: number,
-): string {
+export function describePlanStatus(cards: readonly GoalCard[]): string {
   const periods = cards.map(({current}) => current);
   const met = countMet(periods);
   if (periods.length === 0) {
@@ -62,9 +59,7 @@ export function describePlanStatus(
   if (periods.every(({status}) => status === 'paused')) {
     return t('status.paused');
   }
-  if (offerCount > 0) {
-    return t('status.offer');
-  }
+
   if (met === 0) {
     return t('status.none');
   }

@@ -37,6 +37,8 @@ export interface MainMeasure {
   chart?: ChartModel;
   /** From 0 to 1, for a measure that counts through a cycle or a pregnancy. */
   progress?: number;
+  /** The screen with the detail of such a measure. */
+  screen?: 'Cycle' | 'Pregnancy';
 }
 
 /** Counted from 1, in calendar weeks, so that it advances with each check-in. */

@@ -24,6 +24,10 @@ export interface Adjustment {
   periods: GoalPeriod[];
 }
 
+function getMinCount(period: Goal['period']): number {
+  return period === 'day' ? MIN_COUNTED_DAYS : 1;
+}
+
 /**
  * The counted periods of each of the `weekCount` weeks up to `lastWeek`, under the
  * latest target. Empty unless every one of those weeks has enough of them and no break.
@@ -46,7 +50,7 @@ function getCountedWeeks(
         isCounted(period) && !period.isPartial && period.range.to >= targetFrom,
     ),
   );
-  const minCount = goal.period === 'day' ? MIN_COUNTED_DAYS : 1;
+  const minCount = getMinCount(goal.period);
   const hasBreak = weeks.flat().some(({status}) => status === 'paused');
   return !hasBreak && counted.every(week => week.length >= minCount)
     ? counted
@@ -63,7 +67,7 @@ function raiseTarget({metric, target}: Goal, limits: GoalLimits): number {
 }
 
 function easeTarget(
-  {metric, target}: Goal,
+  {metric, period, target}: Goal,
   periods: readonly GoalPeriod[],
   {step, floor}: GoalLimits,
 ): number {
@@ -72,8 +76,8 @@ function easeTarget(
     .filter(isDefined)
     .filter(value => isRecordedValue(metric, value));
   const typical = median(values);
-  // With nothing recorded, a lower target would be met no more often.
-  return typical === undefined
+  // With next to nothing recorded, a lower target would be met no more often.
+  return typical === undefined || values.length < getMinCount(period)
     ? target
     : Math.max(floor, Math.min(target - step, roundTo(typical, step)));
 }

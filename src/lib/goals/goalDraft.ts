@@ -1,6 +1,11 @@
 import {METRICS} from '../../models/catalogue';
 import type {Effort} from '../../models/focus';
-import type {DatedTarget, Goal} from '../../models/goal';
+import {
+  GOAL_METRICS,
+  type DatedTarget,
+  type Goal,
+  type GoalKey,
+} from '../../models/goal';
 import type {LocalDate} from '../../models/time';
 import type {Formatter} from '../format/formatter';
 import {amountAsTyped} from '../input/parseAmount';
@@ -11,6 +16,7 @@ import {
   suggestSetting,
   type GoalFit,
 } from './goalFit';
+import {USUAL_PERIODS} from './goalLimits';
 import {getLatestTarget, isActive} from './targets';
 
 export interface GoalFormData {
@@ -60,6 +66,9 @@ export function draftGoal(
   const {text = runningText ?? fittedText ?? '', effort = initialEffort} =
     edits;
   const parsed = parseSetting(text, fit, format);
+  const isOverdue = (running?.weightStage?.dueOn ?? today) < today;
+  const keepsTarget =
+    text === runningText && effort === initialEffort && !isOverdue;
   return {
     text,
     effort,
@@ -68,6 +77,14 @@ export function draftGoal(
       ? createTarget(fit, parsed.value, effort, today)
       : undefined,
     error: parsed.ok ? undefined : parsed.error,
-    keepsTarget: text === runningText && effort === initialEffort,
+    keepsTarget,
   };
+}
+
+/** The first metric that has no goal yet, with its usual period. */
+export function suggestNewGoal(goals: readonly GoalKey[]): GoalKey {
+  const metric =
+    GOAL_METRICS.find(id => !goals.some(goal => goal.metric === id)) ??
+    GOAL_METRICS[0];
+  return {metric, period: USUAL_PERIODS[metric]};
 }

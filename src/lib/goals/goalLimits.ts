@@ -80,6 +80,10 @@ export function roundDownTo(value: number, step: number): number {
   return Math.floor(value / step + 1e-9) * step;
 }
 
+export function roundUpTo(value: number, step: number): number {
+  return -roundDownTo(-value, step);
+}
+
 export function getGoalLimits(
   {metric, period}: AmountKey,
   context: LimitContext,
@@ -97,7 +101,7 @@ export function getGoalLimits(
   const aim = getBaseAim(metric, context);
   return {
     step: scaleLimit(baseStep),
-    floor: scaleLimit(base.floor),
+    floor: roundUpTo(base.floor * scale, baseStep),
     startingPoint: scaleLimit(base.startingPoint),
     aim: aim && scaleLimit(aim),
     ceiling: roundDownTo(base.ceiling * scale, baseStep),

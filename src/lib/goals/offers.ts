@@ -85,7 +85,8 @@ function offerGentleTarget(
   };
 }
 
-function offerFirstFit(
+/** Offered once a starting point can be fitted, or when a sleep tracker comes or goes. */
+function offerFit(
   goal: Goal,
   fit: AmountFit,
   {today, effort, maternityStart, format}: OfferContext,
@@ -96,15 +97,19 @@ function offerFirstFit(
     measuresTimeInBed = false,
   } = getLatestTarget(goal);
   const value = fitTarget(fit, maternityStart ? 'gentle' : effort);
-  const isUnchanged =
-    value === goal.target && measuresTimeInBed === fit.measuresTimeInBed;
-  if (!isStartingPoint || !canFit(fit) || isUnchanged) {
+  const hasNewSource =
+    fit.hasSource && measuresTimeInBed !== fit.measuresTimeInBed;
+  const isNewlyFitted = isStartingPoint && canFit(fit) && value !== goal.target;
+  if (!hasNewSource && !isNewlyFitted) {
     return undefined;
   }
+  const sourceKey = fit.measuresTimeInBed
+    ? 'offer.timeInBed'
+    : 'offer.timeAsleep';
   return {
     ...identifyOffer('fit', goal, from),
     target: createAmountTarget(fit, value, today),
-    text: t('offer.fit', {
+    text: t(hasNewSource ? sourceKey : 'offer.fit', {
       ...formatChange(goal, value, format),
       usual: describeUsual(fit, format),
     }),
@@ -173,7 +178,7 @@ export function findOffers(
     fit.metric === 'weight'
       ? [offerWeightChange(card.goal, fit, context)]
       : [
-          offerFirstFit(card.goal, fit, context),
+          offerFit(card.goal, fit, context),
           offerGentleTarget(card.goal, fit, context),
           offerAdjustment(card, fit, context),
         ];

@@ -7,7 +7,7 @@ import {advanceTrend, computeBmi} from '../body/weightTrend';
 import {addDays, daysBetween, endOfMonth} from '../calendar/dates';
 import {shownUnit} from '../format/units';
 import {roundTo} from '../stats';
-import {roundDownTo} from './goalLimits';
+import {roundDownTo, roundUpTo} from './goalLimits';
 
 const MIN_TARGET_BMI = 18.5;
 const MIN_LOSS_BMI = 20;
@@ -95,10 +95,6 @@ export function getWeightStepKg(units: Units): number {
 
 function getWeightAtBmi(bmi: number, heightCm: number): number {
   return bmi * (heightCm / 100) ** 2;
-}
-
-function roundUpTo(value: number, step: number): number {
-  return -roundDownTo(-value, step);
 }
 
 export function getLowestTargetKg(heightCm: number, stepKg: number): number {

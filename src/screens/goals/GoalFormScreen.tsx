@@ -17,19 +17,18 @@ import {GoalKeyFields} from './components/GoalKeyFields';
 import {LiveActivityField} from './components/LiveActivityField';
 import {TargetFields} from './components/TargetFields';
 
-const INITIAL_KEY: GoalKey = {metric: 'steps', period: 'day'};
+/** For a new goal, `metric` and `period` are only the initial choice. */
+type Props = StaticScreenProps<
+  Pick<Goal, 'metric' | 'period'> & {isNew?: boolean}
+>;
 
-/** With a goal's metric and period as params it edits that goal; without, it adds one. */
-export function GoalFormScreen({
-  route: {params: editedKey},
-}: StaticScreenProps<
-  Pick<Goal, 'metric' | 'period'> | undefined
->): ReactElement {
+export function GoalFormScreen({route}: Props): ReactElement {
+  const {isNew, ...initialKey} = route.params;
   const {t} = useTranslation('goals');
   const format = useFormat();
   const today = useToday();
   const leave = useLeave();
-  const [key, setKey] = useState(editedKey ?? INITIAL_KEY);
+  const [key, setKey] = useState(initialKey);
   const [edits, setEdits] = useState<GoalEdits>();
   const [chosenHour, setChosenHour] = useState<number>();
   const [showsError, setShowsError] = useState(false);
@@ -70,11 +69,11 @@ export function GoalFormScreen({
 
   const hint =
     stored && isActive(stored)
-      ? t(editedKey ? 'form.fromToday' : 'form.exists')
+      ? t(isNew ? 'form.exists' : 'form.fromToday')
       : undefined;
   return (
     <Screen
-      title={t(editedKey ? 'detail.edit' : 'list.add')}
+      title={t(isNew ? 'list.add' : 'detail.edit')}
       footer={
         <Button
           label={t('form.save')}
@@ -84,11 +83,11 @@ export function GoalFormScreen({
         />
       }>
       <UnsavedGuard when={edits !== undefined || chosenHour !== undefined} />
-      {!editedKey && <GoalKeyFields value={key} onChange={changeKey} />}
+      {isNew && <GoalKeyFields value={key} onChange={changeKey} />}
       <Loaded load={load} skeleton={[260]}>
         {data => (
           <Card>
-            {editedKey && <FitHeader fit={data.fit} />}
+            {!isNew && <FitHeader fit={data.fit} />}
             <TargetFields
               fit={data.fit}
               draft={draftGoal(data, edits ?? {}, today, format)}

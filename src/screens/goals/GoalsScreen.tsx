@@ -9,6 +9,7 @@ import {Loaded} from '../../components/Loaded';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {useGoalCards} from '../../hooks/goals';
+import {suggestNewGoal} from '../../lib/goals/goalDraft';
 import {BreakBanner} from './components/BreakBanner';
 import {GoalArchive} from './components/GoalArchive';
 import {GoalListCard} from './components/GoalListCard';
@@ -18,7 +19,9 @@ export function GoalsScreen(): ReactElement {
   const {t} = useTranslation(['goals', 'common']);
   const navigation = useNavigation();
   const cardsLoad = useGoalCards();
-  const addGoal = (): void => navigation.navigate('GoalForm');
+  const goals = (cardsLoad.data ?? []).map(({goal}) => goal);
+  const addGoal = (): void =>
+    navigation.navigate('GoalForm', {...suggestNewGoal(goals), isNew: true});
   const actions = (
     <>
       <IconButton

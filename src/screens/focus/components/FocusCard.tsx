@@ -38,10 +38,9 @@ export function FocusCard(): ReactElement {
             <View className="min-w-32 flex-1">
               <Text variant="cardTitle">{focus && getFocusName(focus)}</Text>
               <Text variant="small">
-                {t('status.line', {
-                  week,
-                  status: describePlanStatus(cards, offerCount),
-                })}
+                {offerCount > 0
+                  ? t('status.offer')
+                  : t('status.line', {week, status: describePlanStatus(cards)})}
               </Text>
             </View>
           </View>

@@ -1,8 +1,10 @@
+import {useNavigation} from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Note} from '../../../components/AccessNote';
+import {AccessNote, Note} from '../../../components/AccessNote';
+import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Chart} from '../../../components/charts/Chart';
 import {Badge} from '../../../components/Chip';
@@ -21,8 +23,10 @@ function MeasureCard({
   text,
   chart,
   progress,
+  screen,
 }: MainMeasure): ReactElement {
   const {t} = useTranslation('focus');
+  const navigation = useNavigation();
   const week = usePlanWeek().data;
   return (
     <Card>
@@ -44,6 +48,14 @@ function MeasureCard({
         />
       )}
       <Text variant="small">{text}</Text>
+      {screen && (
+        <Button
+          compact
+          look="tinted"
+          label={t(`measure.open.${screen}`)}
+          onPress={() => navigation.navigate(screen)}
+        />
+      )}
     </Card>
   );
 }
@@ -56,7 +68,7 @@ export function HeadlineCard({
   if (headline.measure) {
     return <MeasureCard {...headline.measure} />;
   }
-  const {leadGoal, hint} = headline;
+  const {leadGoal, hint, source} = headline;
   return (
     <Card>
       {leadGoal && <GoalHeader card={leadGoal.card} />}
@@ -64,6 +76,7 @@ export function HeadlineCard({
         <Chart chart={leadGoal.chart} height={120} />
       )}
       <Note icon={Info} text={hint} />
+      {source && <AccessNote {...source} isEmpty />}
     </Card>
   );
 }

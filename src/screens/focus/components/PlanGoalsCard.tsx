@@ -5,6 +5,7 @@ import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Touchable} from '../../../components/Touchable';
 import type {GoalCard} from '../../../lib/goals/goalCard';
+import {suggestNewGoal} from '../../../lib/goals/goalDraft';
 import {GoalHeader} from '../../goals/components/GoalHeader';
 
 export function PlanGoalsCard({
@@ -28,7 +29,12 @@ export function PlanGoalsCard({
           compact
           look="tinted"
           label={t('goals:list.emptyAction')}
-          onPress={() => navigation.navigate('GoalForm')}
+          onPress={() =>
+            navigation.navigate('GoalForm', {
+              ...suggestNewGoal([]),
+              isNew: true,
+            })
+          }
         />
       )}
     </Card>

@@ -1,8 +1,6 @@
-import Flame from 'lucide-react-native/icons/flame';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Stepper} from '../../../components/forms/Stepper';
 import {Icon} from '../../../components/Icon';
@@ -83,7 +81,6 @@ export function PlannedGoalCard({
   onDrop,
 }: Props): ReactElement | null {
   const {t} = useTranslation(['focus', 'goals']);
-  const format = useFormat();
   if (!target) {
     return fit.metric === 'weight' ? <UnsetWeightCard fit={fit} /> : null;
   }

@@ -22,14 +22,34 @@ import type {LocalDate} from '../../../models/time';
 const MET_ALPHA = '33';
 const OPEN_ALPHA = '12';
 
-/** The days of one week or month join into a band, which carries one mark at its end. */
-function DayCell({
-  card,
-  date,
-}: {
+interface DayProps {
   card: GoalCard;
   date: LocalDate;
-}): ReactElement {
+}
+
+function DayMark({
+  card,
+  date,
+  status,
+}: DayProps & {status?: PeriodStatus}): ReactElement | null {
+  const {colors} = useLook();
+  if (status === 'met') {
+    return <Icon icon={Check} color={card.color} size={14} />;
+  }
+  if (status === 'paused') {
+    return <Icon icon={Pause} color="accent" size={12} />;
+  }
+  const {timeInBed, days} = card.series;
+  return card.goal.period !== 'day' && (timeInBed ?? days).has(date) ? (
+    <View
+      className="mt-1 h-1.5 w-1.5 rounded-full"
+      style={{backgroundColor: colors[card.color]}}
+    />
+  ) : null;
+}
+
+/** The days of one week or month join into a band, which carries one mark at its end. */
+function DayCell({card, date}: DayProps): ReactElement {
   const {t} = useTranslation('goals');
   const {colors} = useLook();
   const format = useFormat();
@@ -60,25 +80,22 @@ function DayCell({
       <Text
         variant={date === today ? 'smallLabel' : 'small'}
         color={backgrounds[status] || date === today ? 'ink' : 'muted'}
+        className={date === today ? 'underline' : ''}
         maxFontSizeMultiplier={1.5}>
         {dayOfMonth(date)}
       </Text>
-      {hasMark && status === 'met' && (
-        <Icon icon={Check} color={card.color} size={14} />
-      )}
-      {hasMark && status === 'paused' && (
-        <Icon icon={Pause} color="accent" size={12} />
-      )}
-      {date === today && status === 'open' && (
-        <View className="mt-1 h-1.5 w-1.5 rounded-full bg-accent" />
-      )}
+      <DayMark card={card} date={date} status={hasMark ? status : undefined} />
     </View>
   );
 }
 
 export function GoalCalendar({card}: {card: GoalCard}): ReactElement {
   const today = useToday();
+  const {t} = useTranslation('goals');
   const [month, setMonth] = useState(today);
+  const renderDay = (date: LocalDate): ReactElement => (
+    <DayCell card={card} date={date} />
+  );
   return (
     <Card>
       <MonthCalendar
@@ -86,8 +103,11 @@ export function GoalCalendar({card}: {card: GoalCard}): ReactElement {
         onMonthChange={setMonth}
         first={getStartDate(card.goal)}
         last={today}
-        drawDay={date => <DayCell card={card} date={date} />}
+        drawDay={renderDay}
       />
+      {card.goal.period !== 'day' && (
+        <Text variant="caption">{t('detail.dotLegend')}</Text>
+      )}
     </Card>
   );
 }

@@ -34,7 +34,10 @@ export function GoalRing({
   return (
     <Ring share={share} color={color} size={size} label={label}>
       {hasValue && !isPaused && size >= MIN_SIZE_FOR_PERCENT ? (
-        <Text variant="smallLabel" maxFontSizeMultiplier={1.2}>
+        <Text
+          variant="smallLabel"
+          allowFontScaling={false}
+          style={{fontSize: Math.round(size * 0.23)}}>
           {percent}
         </Text>
       ) : (

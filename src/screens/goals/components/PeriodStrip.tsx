@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Pause from 'lucide-react-native/icons/pause';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View, type ViewStyle} from 'react-native';
+import {StyleSheet, View, type ViewStyle} from 'react-native';
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import {useFormat} from '../../../contexts/CoreContext';
@@ -15,6 +15,9 @@ import {
   type PeriodStatus,
 } from '../../../lib/goals/periods';
 import type {Colors, Tone} from '../../../models/tone';
+
+// The cells have a fixed size, so their labels do too.
+const styles = StyleSheet.create({label: {fontSize: 11, lineHeight: 14}});
 
 function getCellStyle(
   status: PeriodStatus,
@@ -53,8 +56,8 @@ function CellContent({
       variant="caption"
       color={status === 'open' ? 'ink' : 'muted'}
       numberOfLines={1}
-      adjustsFontSizeToFit
-      maxFontSizeMultiplier={1}>
+      allowFontScaling={false}
+      style={styles.label}>
       {label}
     </Text>
   );
@@ -75,11 +78,15 @@ export function PeriodStrip({card}: {card: GoalCard}): ReactElement {
     },
   );
   return (
-    <View accessible role="img" aria-label={summary} className="flex-row gap-1">
+    <View
+      accessible
+      role="img"
+      aria-label={summary}
+      className="flex-row gap-[3px]">
       {recentPeriods.map(({range, status}) => (
         <View
           key={range.from}
-          className="h-6 flex-1 items-center justify-center overflow-hidden rounded-md border"
+          className="h-6 flex-1 items-center justify-center overflow-hidden rounded-[7px] border"
           style={getCellStyle(status, color, colors)}>
           <CellContent
             status={status}

@@ -37,6 +37,8 @@ export function TargetFields({
   if (fit.metric === 'weight' && !isCompleteProfile(fit.body)) {
     return <BodyDetailsForm body={fit.body} />;
   }
+  // The evidence projects from today, so it would misstate a stage that began earlier.
+  const continuesWeightStage = fit.metric === 'weight' && draft.keepsTarget;
   return (
     <>
       <AmountField
@@ -66,7 +68,9 @@ export function TargetFields({
           />
         </Field>
       )}
-      {target && <EvidenceView fit={fit} target={target} />}
+      {target && !continuesWeightStage && (
+        <EvidenceView fit={fit} target={target} />
+      )}
     </>
   );
 }
