@@ -1,6 +1,6 @@
 import type {DataKind} from './catalogue';
-import type {PersonDetails} from './document';
-import type {DetailedReport, PeriodId, ReportId} from './report';
+import type {DocumentBlock, PersonDetails} from './document';
+import type {DetailedReport, PeriodId, RecordTable, ReportId} from './report';
 import type {DateRange, Instant} from './time';
 
 export const DOCUMENT_FORMATS = ['pdf', 'xlsx', 'json'] as const;
@@ -40,3 +40,16 @@ export interface SourceList {
 }
 
 export type ExportedReport = DetailedReport & SourceList;
+
+/** An export of one list: the day tags or the diagnoses. */
+export interface ExportList {
+  title: string;
+  /** Shown in each PDF page's header. */
+  period: string;
+  emptyText: string;
+  limitations: string[];
+  pdfBlocks: DocumentBlock[];
+  table: RecordTable;
+  /** The subject's own fields of the JSON export. */
+  jsonBody: object;
+}

@@ -1,6 +1,7 @@
-import type {ReactElement} from 'react';
+import {useMemo, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {SvgXml} from 'react-native-svg';
+import {parse, SvgAst, type XmlAST} from 'react-native-svg';
+import {unescapeXml} from '../../lib/documents/unescapeXml';
 import type {Size} from '../../models/chart';
 
 interface Props {
@@ -10,12 +11,23 @@ interface Props {
   maxHeight?: number;
 }
 
+const FULL_SIZE = {width: '100%', height: '100%'};
+
+/** react-native-svg's parser leaves entities in text as they are. */
+function unescapeTextNodes(node: XmlAST): XmlAST {
+  const children = node.children.map(child =>
+    typeof child === 'string' ? unescapeXml(child) : unescapeTextNodes(child),
+  );
+  return {...node, children};
+}
+
 /** Shows an image or a PDF page as it will be exported, scaled to fit. */
 export function SvgPreview({
   image: {svg, width, height},
   label,
   maxHeight = 420,
 }: Props): ReactElement {
+  const ast = useMemo(() => parse(svg, unescapeTextNodes), [svg]);
   const aspectRatio = width / height;
   return (
     <View
@@ -27,7 +39,7 @@ export function SvgPreview({
       <View
         className="overflow-hidden rounded-lg border border-line"
         style={{aspectRatio}}>
-        <SvgXml xml={svg} width="100%" height="100%" />
+        <SvgAst ast={ast} override={FULL_SIZE} />
       </View>
     </View>
   );

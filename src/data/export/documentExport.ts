@@ -1,18 +1,16 @@
 import {textOf} from '../../i18n';
 import {earlierOf} from '../../lib/calendar/dates';
 import {buildReportsJson, serialiseExport} from '../../lib/export/json';
-import {
-  buildDiagnosisList,
-  buildTagList,
-  type ExportList,
-} from '../../lib/export/lists';
+import {buildDiagnosisList} from '../../lib/export/diagnosisList';
 import {buildListPdf} from '../../lib/export/pdf/listPdf';
 import {
   buildReportsPdf,
   getReportsTitle,
 } from '../../lib/export/pdf/reportsPdf';
+import {getReportSummary} from '../../lib/export/provenance';
 import {buildReportSheets} from '../../lib/export/reportSheets';
 import {buildListSheets} from '../../lib/export/sheets';
+import {buildTagList} from '../../lib/export/tagList';
 import {getPeriodRange} from '../../lib/reports/periods';
 import type {Sheet} from '../../lib/xlsx/sheet';
 import {writeWorkbook} from '../../lib/xlsx/workbook';
@@ -22,6 +20,7 @@ import type {
   DocumentExportOptions,
   DocumentFormat,
   ExportedReport,
+  ExportList,
   ExportMetadata,
 } from '../../models/reportExport';
 import type {DateRange, LocalDate} from '../../models/time';
@@ -88,7 +87,12 @@ async function loadExportedReports(
   for (const [index, id] of ids.entries()) {
     await breathe(task.signal);
     const report = await loadDetailedReport(core, id, range, subtasks[index]);
-    reports.push({...report, ...(await loadSources(core, report, task))});
+    const sourceList = await loadSources(core, report, task);
+    reports.push({
+      ...report,
+      ...sourceList,
+      summary: getReportSummary(report, core.format),
+    });
     subtasks[index].onProgress?.(1);
   }
   return reports;

@@ -1,6 +1,6 @@
 import {oneDay} from '../../lib/calendar/ranges';
 import {compareText, groupBy, unique} from '../../lib/collections';
-import type {DataKind, MetricId} from '../../models/catalogue';
+import {METRIC_IDS, type DataKind, type MetricId} from '../../models/catalogue';
 import type {Report} from '../../models/report';
 import type {DataSource, SourceList} from '../../models/reportExport';
 import type {Sample, SourceKind} from '../../models/sample';
@@ -91,11 +91,15 @@ async function loadKindSources(
 /** Lists the devices and apps behind `report`, and whether their values were typed or measured. */
 export async function loadSources(
   core: Core,
-  {states, range}: Pick<Report, 'states' | 'range'>,
+  {states, series, range}: Report,
   {signal}: TaskOptions = {},
 ): Promise<SourceList> {
   const lists: SourceList[] = [];
-  for (const {kind} of states.filter(({isEmpty}) => !isEmpty)) {
+  const recordedKinds = unique([
+    ...states.filter(({isEmpty}) => !isEmpty).map(({kind}) => kind),
+    ...METRIC_IDS.filter(metric => series.some(({id}) => id === metric)),
+  ]);
+  for (const kind of recordedKinds) {
     await breathe(signal);
     lists.push(await loadKindSources(core, kind, range, signal));
   }

@@ -9,7 +9,7 @@ import {
 import {layoutBars, layoutFigures, layoutStats} from './figureBlocks';
 import {keepTogether, stackFragments, type Fragment} from './paginate';
 import {layoutTable} from './table';
-import {fitTextStyle, measureText, wrapText, type TextStyle} from './text';
+import {measureText, wrapText, type TextStyle} from './text';
 import {
   BODY_STYLE,
   drawLines,
@@ -22,7 +22,7 @@ import {
 } from './textStyles';
 
 const DEFAULT_CHART_HEIGHT = 150;
-const FACT_LABEL_WIDTH = 150;
+const MAX_FACT_LABEL_WIDTH = 150;
 const FOOTNOTE_SIZE = 10;
 const PANEL_SIDE_WIDTH = 216;
 const PANEL_GAP = 26;
@@ -47,15 +47,15 @@ function layoutHeading(
   {text, aside = ''}: BlockOf<'heading'>,
   width: number,
 ): Fragment {
-  const y = HEADING_STYLE.size;
   const textWidth = aside
     ? width - measureText(aside, SMALL_STYLE) - 12
     : width;
+  const lines = wrapText(text, HEADING_STYLE, textWidth);
   return {
-    height: getLineHeight(HEADING_STYLE),
+    height: lines.length * getLineHeight(HEADING_STYLE),
     markup:
-      drawText(text, {x: 0, y}, fitTextStyle(text, HEADING_STYLE, textWidth)) +
-      drawText(aside, {x: width, y}, SMALL_STYLE, 'end'),
+      drawLines(lines, {x: 0, y: 0}, HEADING_STYLE) +
+      drawText(aside, {x: width, y: HEADING_STYLE.size}, SMALL_STYLE, 'end'),
     marginTop: 22,
     keepWithNext: true,
   };
@@ -81,16 +81,17 @@ function layoutFacts(
   size: number,
 ): Fragment[] {
   const labelStyle: TextStyle = {size, color: 'muted'};
+  const labelWidth = Math.min(MAX_FACT_LABEL_WIDTH, width / 4);
   const lines = items.flatMap(({label, value}) => {
-    const labels = wrapText(label, labelStyle, FACT_LABEL_WIDTH - 10);
-    const values = wrapText(value, {size}, width - FACT_LABEL_WIDTH);
+    const labels = wrapText(label, labelStyle, labelWidth - 10);
+    const values = wrapText(value, {size}, width - labelWidth);
     return Array.from(
       {length: Math.max(labels.length, values.length)},
       (_, index) => ({
         height: getLineHeight(labelStyle),
         markup:
           drawText(labels[index] ?? '', {x: 0, y: size}, labelStyle) +
-          drawText(values[index] ?? '', {x: FACT_LABEL_WIDTH, y: size}, {size}),
+          drawText(values[index] ?? '', {x: labelWidth, y: size}, {size}),
         marginTop: index === 0 ? 4 : 0,
       }),
     );

@@ -9,7 +9,7 @@ const HEADER_STYLE: TextStyle = {size: 11, weight: 'medium', color: 'muted'};
 const LINE_HEIGHT = 15;
 const ROW_PADDING = 4;
 const MIN_COLUMN_GAP = 14;
-const MAX_COLUMN_GAP = 120;
+const MAX_COLUMN_GAP = 170;
 const MIN_ROWS_PER_PAGE = 7;
 /** A row with more lines than a page can hold continues in a further fragment. */
 const MAX_FRAGMENT_LINES = 48;

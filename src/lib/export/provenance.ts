@@ -1,7 +1,7 @@
 import {textOf} from '../../i18n';
 import type {DataKind} from '../../models/catalogue';
 import type {Fact} from '../../models/document';
-import type {KindState} from '../../models/report';
+import type {KindState, Report} from '../../models/report';
 import type {ExportedReport, ExportMetadata} from '../../models/reportExport';
 import type {DateRange} from '../../models/time';
 import type {Calendar} from '../calendar/calendar';
@@ -80,10 +80,14 @@ export function describeLimitations(
   );
 }
 
-export function describeEmptyReport(
-  {states, range}: ExportedReport,
+/** The report's one-line summary, which never calls an unread period unrecorded. */
+export function getReportSummary(
+  {sections, summary, states, range}: Report,
   format: Formatter,
 ): string {
+  if (sections.length > 0) {
+    return summary;
+  }
   const isLimited = describeLimitations(states, range, format).length > 0;
   return t(isLimited ? 'report.unavailable' : 'report.empty');
 }

@@ -5,11 +5,7 @@ import type {ExportedReport, ExportMetadata} from '../../models/reportExport';
 import type {LocalDate} from '../../models/time';
 import type {Formatter} from '../format/formatter';
 import type {Cell, Sheet, SheetColumn} from '../xlsx/sheet';
-import {
-  describeEmptyReport,
-  describeLimitations,
-  describeSources,
-} from './provenance';
+import {describeLimitations, describeSources} from './provenance';
 import {
   getRecordedDates,
   isNumericSeries,
@@ -95,7 +91,7 @@ function buildSheetsOfReport(
       ? recordSheets
       : [buildDailySheet(report, format), ...recordSheets];
   return [{...first, name: report.title}, ...rest].map(sheet =>
-    compactSheet(sheet, describeEmptyReport(report, format)),
+    compactSheet(sheet, report.summary),
   );
 }
 

@@ -1,7 +1,7 @@
 import {textOf} from '../../i18n';
 import type {Fact} from '../../models/document';
 import type {RecordColumn, RecordTable} from '../../models/report';
-import type {ExportMetadata} from '../../models/reportExport';
+import type {ExportList, ExportMetadata} from '../../models/reportExport';
 import {DAY_MIN} from '../../models/time';
 import type {Formatter} from '../format/formatter';
 import {unitLabel} from '../format/numbers';
@@ -14,7 +14,6 @@ import {
   type Sheet,
   type SheetColumn,
 } from '../xlsx/sheet';
-import type {ExportList} from './lists';
 import {describeTimeZones} from './provenance';
 import {appendUnit, dropEmptyColumns, roundValue} from './values';
 

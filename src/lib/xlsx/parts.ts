@@ -8,7 +8,7 @@ export const XML_DECLARATION =
 export const SPREADSHEET_NAMESPACE =
   'http://schemas.openxmlformats.org/spreadsheetml/2006/main';
 
-/** Indexes into `cellXfs`. The style of number format `i` is `firstNumber + i`. */
+/** Indexes into `cellXfs`. Number format `i` has the styles `firstNumber + 2i` (aligned right) and the next (aligned left). */
 export const STYLE_INDEXES = {
   header: 1,
   numberHeader: 2,
@@ -47,10 +47,12 @@ function buildStyles(numberFormats: readonly string[]): string {
         `<xf numFmtId="0" fontId="1" fillId="2" borderId="0" xfId="0" applyFont="1" applyFill="1" applyAlignment="1"><alignment horizontal="${side}" vertical="center" wrapText="1"/></xf>`,
     ),
     // Format 49 is Text: editing a cell that starts with "=" does not turn it into a formula.
-    '<xf numFmtId="49" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1" applyAlignment="1"><alignment vertical="top" wrapText="1"/></xf>',
-    ...numberFormats.map(
-      (_, index) =>
-        `<xf numFmtId="${FIRST_CUSTOM_FORMAT_ID + index}" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1" applyAlignment="1"><alignment vertical="top"/></xf>`,
+    '<xf numFmtId="49" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1" applyAlignment="1"><alignment horizontal="left" vertical="top" wrapText="1"/></xf>',
+    ...numberFormats.flatMap((_, index) =>
+      ['right', 'left'].map(
+        side =>
+          `<xf numFmtId="${FIRST_CUSTOM_FORMAT_ID + index}" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1" applyAlignment="1"><alignment horizontal="${side}" vertical="top"/></xf>`,
+      ),
     ),
   ];
   const font = '<sz val="11"/><name val="Calibri"/><family val="2"/>';

@@ -17,7 +17,9 @@ import type {Sheet} from './sheet';
 import {writeWorksheet, type WorkbookContext} from './worksheet';
 import {createZip} from './zip';
 
+/** Excel refuses a file that exceeds either limit. */
 const MAX_SHEET_NAME_LENGTH = 31;
+const MAX_CELL_LENGTH = 32_767;
 
 /** Characters that XML drops or normalises, and an underscore that would start an escape sequence. */
 // eslint-disable-next-line no-control-regex -- these are the characters to escape
@@ -26,7 +28,7 @@ const ESCAPED_CHARACTER =
 
 function escapeCellText(text: string): string {
   return escapeXml(
-    text.replace(ESCAPED_CHARACTER, character => {
+    text.slice(0, MAX_CELL_LENGTH).replace(ESCAPED_CHARACTER, character => {
       const code = character.charCodeAt(0).toString(16).toUpperCase();
       return `_x${code.padStart(4, '0')}_`;
     }),
@@ -79,7 +81,7 @@ export async function writeWorkbook(
   const context: WorkbookContext = {
     getStringIndex: memoize(text => strings.push(text) - 1),
     getNumberStyleIndex: memoize(
-      code => STYLE_INDEXES.firstNumber + numberFormats.push(code) - 1,
+      code => STYLE_INDEXES.firstNumber + 2 * (numberFormats.push(code) - 1),
     ),
     async onRowsWritten(rowCount) {
       writtenRowCount += rowCount;

@@ -25,6 +25,10 @@ const MIN_COLUMN_WIDTH = 10;
 const MAX_COLUMN_WIDTH = 60;
 const MAX_HEADER_WIDTH = 22;
 const COLUMN_PADDING = 3;
+const MAX_NARROW_COLUMN_COUNT = 4;
+const FROZEN_ROW = 'ySplit="1" topLeftCell="A2" activePane="bottomLeft"';
+const FROZEN_ROW_AND_COLUMN =
+  'xSplit="1" ySplit="1" topLeftCell="B2" activePane="bottomRight"';
 const HEADER_ROW_ATTRIBUTES = ' ht="33" customHeight="1"';
 
 /** 0 is `A`, 26 is `AA`. */
@@ -56,8 +60,12 @@ function buildPrologue(sheet: Sheet): string {
     (_, index) =>
       `<col min="${index + 1}" max="${index + 1}" width="${getColumnWidth(sheet, index)}" customWidth="1"/>`,
   );
+  const frozenPane =
+    sheet.columns.length > MAX_NARROW_COLUMN_COUNT
+      ? FROZEN_ROW_AND_COLUMN
+      : FROZEN_ROW;
   const lastCell = `${getColumnName(sheet.columns.length - 1)}${sheet.rows.length + 1}`;
-  return `${XML_DECLARATION}<worksheet xmlns="${SPREADSHEET_NAMESPACE}"><dimension ref="A1:${lastCell}"/><sheetViews><sheetView workbookViewId="0"><pane xSplit="1" ySplit="1" topLeftCell="B2" activePane="bottomRight" state="frozen"/></sheetView></sheetViews><cols>${widths.join('')}</cols><sheetData>`;
+  return `${XML_DECLARATION}<worksheet xmlns="${SPREADSHEET_NAMESPACE}"><dimension ref="A1:${lastCell}"/><sheetViews><sheetView workbookViewId="0"><pane ${frozenPane} state="frozen"/></sheetView></sheetViews><cols>${widths.join('')}</cols><sheetData>`;
 }
 
 export async function writeWorksheet(
@@ -76,11 +84,17 @@ export async function writeWorksheet(
     createPhrase(CELL_END + opening),
   );
   const textAttributes = createPhrase(`" s="${STYLE_INDEXES.text}" t="s"><v>`);
-  const getNumberAttributes = memoize((numberFormat: string) =>
-    createPhrase(`" s="${getNumberStyleIndex(numberFormat)}"><v>`),
+  // A number in a text column is aligned left, like the text.
+  const attributeGetters = columns.map(column =>
+    memoize((numberFormat: string) => {
+      const styleIndex =
+        getNumberStyleIndex(numberFormat) + (column.numberFormat ? 0 : 1);
+      return createPhrase(`" s="${styleIndex}"><v>`);
+    }),
   );
-  const columnAttributes = columns.map(({numberFormat = GENERAL_FORMAT}) =>
-    getNumberAttributes(numberFormat),
+  const columnAttributes = columns.map(
+    ({numberFormat = GENERAL_FORMAT}, index) =>
+      attributeGetters[index](numberFormat),
   );
 
   function writeRow(cells: readonly Cell[], rowNumber: number): void {
@@ -93,7 +107,7 @@ export async function writeWorksheet(
       let value = cells[index];
       let attributes = columnAttributes[index];
       if (typeof value === 'object') {
-        attributes = getNumberAttributes(value.numberFormat);
+        attributes = attributeGetters[index](value.numberFormat);
         value = value.value;
       } else if (typeof value === 'string' && value !== '') {
         attributes = textAttributes;

@@ -1,31 +1,36 @@
 import {
   errorCodes,
   isErrorWithCode,
+  keepLocalCopy,
   pick,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
-import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import type {FilePicker, PickResult} from '../../services/documents';
 
 const {fs} = BlobUtil;
+const COPY_NAME = 'picked.txt';
 
 async function readPickedFile(
   {uri, size}: DocumentPickerResponse,
   maxBytes: number,
 ): Promise<PickResult> {
-  // In import mode iOS returns the file URL of a temporary copy, and Android a content URI of the original.
-  const isCopy = Platform.OS === 'ios';
-  const path = isCopy ? decodeURIComponent(uri.replace('file://', '')) : uri;
+  if (size !== null && size > maxBytes) {
+    return {status: 'tooLarge'};
+  }
+  // A content URI on Android is not readable as a path.
+  const [copy] = await keepLocalCopy({
+    files: [{uri, fileName: COPY_NAME}],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new Error(`Copying the picked file failed: ${copy.copyError}`);
+  }
+  const path = decodeURIComponent(copy.localUri.replace('file://', ''));
   try {
-    if (size !== null && size > maxBytes) {
-      return {status: 'tooLarge'};
-    }
     return {status: 'picked', text: String(await fs.readFile(path, 'utf8'))};
   } finally {
-    if (isCopy) {
-      await fs.unlink(path);
-    }
+    await fs.unlink(path);
   }
 }
 

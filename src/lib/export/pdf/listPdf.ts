@@ -1,16 +1,14 @@
 import type {DocumentBlock} from '../../../models/document';
 import type {PdfContent} from '../../../models/export';
-import type {ExportMetadata} from '../../../models/reportExport';
+import type {ExportList, ExportMetadata} from '../../../models/reportExport';
 import {layoutDocument} from '../../documents/layout';
 import type {Formatter} from '../../format/formatter';
-import type {ExportList} from '../lists';
 import {describeCreation} from '../provenance';
 import {buildNoteBlocks} from './reportBlocks';
 import {getPageSetup} from './reportsPdf';
-import {buildRecordBlocks} from './recordBlocks';
 
 export function buildListPdf(
-  {title, period, emptyText, limitations, overviewBlocks, table}: ExportList,
+  {title, period, emptyText, limitations, pdfBlocks, table}: ExportList,
   metadata: ExportMetadata,
   format: Formatter,
 ): PdfContent {
@@ -22,8 +20,7 @@ export function buildListPdf(
     },
     ...limitations.map((text): DocumentBlock => ({kind: 'paragraph', text})),
     ...buildNoteBlocks(metadata.person.note),
-    ...overviewBlocks,
-    ...buildRecordBlocks(table, 'withYear', format),
+    ...pdfBlocks,
     {kind: 'footnotes', items: describeCreation(metadata, format)},
   ];
   return layoutDocument({

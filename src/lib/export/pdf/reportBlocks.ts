@@ -7,7 +7,6 @@ import type {
 import type {Formatter} from '../../format/formatter';
 import {
   describeCreation,
-  describeEmptyReport,
   describeLimitations,
   describeSources,
 } from '../provenance';
@@ -96,7 +95,7 @@ export function buildReportBlocks(
     {
       kind: 'title',
       text: report.title,
-      subtitle: isEmpty ? describeEmptyReport(report, format) : undefined,
+      subtitle: isEmpty ? report.summary : undefined,
     },
     ...limitations.map((text): DocumentBlock => ({kind: 'paragraph', text})),
     ...buildNoteBlocks(note),

@@ -93,6 +93,7 @@ export function ReportSelectionCard({
           </View>
         ))}
       </View>
+      <Text variant="small">{t('screen.selectionHint')}</Text>
     </Card>
   );
 }
