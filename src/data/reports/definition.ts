@@ -8,6 +8,8 @@ import type {ReportScope, SectionResult} from '../../lib/reports/scope';
 import type {DataKind, MetricId} from '../../models/catalogue';
 import type {FocusId} from '../../models/focus';
 import type {RecordTable, ReportStat} from '../../models/report';
+import type {LocalDate} from '../../models/time';
+import type {Core} from '../core';
 import type {ReportReader} from './reader';
 
 /**
@@ -21,6 +23,8 @@ export type SectionDefinition = (
 export interface ReportDefinition {
   /** What the report is about, most important first. Their first record starts "all time". */
   kinds: readonly DataKind[];
+  /** The first dates of what the report shows from the app's own records. */
+  loadRecordDates?(core: Core): Promise<LocalDate[]>;
   /** In display order. The first one with data leads. */
   sections: readonly SectionDefinition[];
   /** The sections that a focus moves to the top. */

@@ -98,11 +98,20 @@ export async function loadDetailedReport(
 }
 
 /** The first day with a record that any of the reports shows. */
-export function loadFirstDate(
+export async function loadFirstDate(
   core: Core,
   ids: readonly ReportId[],
 ): Promise<LocalDate | undefined> {
-  return core.health.firstDate(ids.flatMap(id => REPORT_DEFINITIONS[id].kinds));
+  const dates = await Promise.all(
+    ids.map(async id => {
+      const {kinds, loadRecordDates} = REPORT_DEFINITIONS[id];
+      return [
+        await core.health.firstDate(kinds),
+        ...((await loadRecordDates?.(core)) ?? []),
+      ];
+    }),
+  );
+  return dates.flat().filter(isDefined).sort().at(0);
 }
 
 /** The days of `period` up to today. `all` starts with the reports' first record. */

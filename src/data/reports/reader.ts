@@ -7,7 +7,8 @@ import {
   createMetricFigure,
   type DailyFigure,
 } from '../../lib/reports/dailyFigure';
-import {getLastDate, type ReportScope} from '../../lib/reports/scope';
+import {describeRead} from '../../lib/reports/kindStates';
+import type {ReportScope} from '../../lib/reports/scope';
 import {sum} from '../../lib/stats';
 import {tagLabel} from '../../lib/tags/tags';
 import type {DataKind, MetricId} from '../../models/catalogue';
@@ -20,6 +21,9 @@ import {GOALS} from '../goals/goals';
 import {tagsByDay} from '../tags/dayTags';
 import {breathe, createQueue, loadOnce, type TaskOptions} from '../tasks';
 
+/** Concurrent reads hide the bridge's latency, but their work adds up within one frame. */
+const MAX_CONCURRENT_RANGE_DAYS = 31;
+
 /** The reads behind the sections of one range. */
 export interface ReportReader {
   core: Core;
@@ -27,7 +31,7 @@ export interface ReportReader {
   signal?: AbortSignal;
   /** The scope's range, with the previous period and the usual range's days before it. */
   historyRange: DateRange;
-  /** Runs `read` as a part of the load's progress, and notes its outcome under `kind`. */
+  /** As `runRead`, and notes the outcome under `kind`. */
   readDays<T>(
     kind: DataKind,
     read: (task: TaskOptions) => Promise<DaySeries<T>>,
@@ -38,8 +42,8 @@ export interface ReportReader {
     reducer: DayReducer<T>,
     range?: DateRange,
   ): Promise<DaySeries<T>>;
-  /** Options for another part of the load's progress. */
-  createSubtask(): TaskOptions;
+  /** Runs `read` as a part of the load's progress. Reads of a long range run one at a time. */
+  runRead<Value>(read: (task: TaskOptions) => Promise<Value>): Promise<Value>;
   /** Runs `load` once, however many sections ask for it. */
   loadShared<Value>(
     load: (reader: ReportReader) => Promise<Value>,
@@ -94,6 +98,7 @@ export async function createReportReader(
   const states = new Map<DataKind, KindState>();
   const sharedLoads = new Map<unknown, Promise<unknown>>();
   const figureLoads = new Map<string, Promise<DailyFigure>>();
+  const createSubtask = createSubtaskFactory(task);
   const enqueue = createQueue();
   const historyRange = {
     from: addDays(range.from, -Math.max(USUAL_DAYS, dayCount(range))),
@@ -104,20 +109,17 @@ export async function createReportReader(
     scope: await loadScope(core, range),
     signal: task.signal,
     historyRange,
-    createSubtask: createSubtaskFactory(task),
+    async runRead(read) {
+      const subtask = createSubtask();
+      const value = await (dayCount(range) > MAX_CONCURRENT_RANGE_DAYS
+        ? enqueue(() => read(subtask))
+        : read(subtask));
+      subtask.onProgress?.(1);
+      return value;
+    },
     async readDays(kind, read) {
-      const series = await read(reader.createSubtask());
-      const {days, access, fault, cachedAt, readableFrom = range.from} = series;
-      states.set(kind, {
-        kind,
-        state: {
-          access,
-          fault,
-          cachedAt,
-          readableFrom: readableFrom > range.from ? readableFrom : undefined,
-        },
-        isEmpty: (getLastDate(days) ?? '') < range.from,
-      });
+      const series = await reader.runRead(read);
+      states.set(kind, describeRead(kind, series, range));
       return series;
     },
     readFigure: (metric, days = historyRange) =>

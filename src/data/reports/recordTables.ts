@@ -12,7 +12,7 @@ import type {SymptomId} from '../../models/catalogue/symptoms';
 import type {RecordColumn, RecordTable} from '../../models/report';
 import type {Sample} from '../../models/sample';
 import {MINUTE_MS} from '../../models/time';
-import {loadCycle} from '../cycle/cycle';
+import {loadCycleAround} from '../cycle/cycle';
 import type {ReportReader} from './reader';
 
 type ColumnId = keyof typeof COLUMN_TYPES;
@@ -102,12 +102,10 @@ export async function loadPressureTable(
 export async function loadGlucoseTable({
   core,
   scope,
-  createSubtask,
+  runRead,
 }: ReportReader): Promise<RecordTable> {
-  const {days} = await core.health.reduce(
-    SPOT_GLUCOSE_DAYS,
-    scope.range,
-    createSubtask(),
+  const {days} = await runRead(task =>
+    core.health.reduce(SPOT_GLUCOSE_DAYS, scope.range, task),
   );
   return createTable(
     'glucose',
@@ -190,7 +188,10 @@ export async function loadCycleTable({
   core,
   scope,
 }: ReportReader): Promise<RecordTable> {
-  const cycles = selectCycles(await loadCycle(core), scope.range);
+  const cycles = selectCycles(
+    await loadCycleAround(core, scope.range.from),
+    scope.range,
+  );
   return createTable(
     'cycles',
     cycles.map(({start, lengthDays, periodDays}) => ({

@@ -1,7 +1,8 @@
-import type {SymptomOccurrence} from '../../lib/reports/sections/symptoms';
+import {compareText} from '../../lib/collections';
 import {getLifeStageOn} from '../../lib/cycle/lifeStage';
+import type {SymptomOccurrence} from '../../lib/reports/sections/symptoms';
 import {SLEEP_DAYS} from '../../lib/sleep/sleepDays';
-import type {SymptomId} from '../../models/catalogue/symptoms';
+import {SYMPTOM_IDS, type SymptomId} from '../../models/catalogue/symptoms';
 import {INTENSITY} from '../../models/categories';
 import type {DaySeries} from '../../models/days';
 import type {StageInterval} from '../../models/lifeStage';
@@ -26,13 +27,18 @@ export async function readIsPregnant(reader: ReportReader): Promise<boolean> {
   return getLifeStageOn(intervals, reader.scope.range.to).stage === 'pregnancy';
 }
 
-/** Of `symptoms`, or of all types. */
+/** The days on which each of `symptoms` was present, in date order. */
 export async function readSymptoms(
-  {core, scope}: ReportReader,
-  symptoms?: readonly SymptomId[],
+  {core, scope, runRead}: ReportReader,
+  symptoms: readonly SymptomId[] = SYMPTOM_IDS,
 ): Promise<SymptomOccurrence[]> {
-  const days = await loadSymptomDays(core, scope.range, symptoms);
-  return [...days.values()]
-    .flat()
-    .filter(({intensity}) => intensity > INTENSITY.notPresent);
+  const reads = await Promise.all(
+    symptoms.map(symptom =>
+      runRead(() => loadSymptomDays(core, scope.range, [symptom])),
+    ),
+  );
+  return reads
+    .flatMap(days => [...days.values()].flat())
+    .filter(({intensity}) => intensity > INTENSITY.notPresent)
+    .sort((a, b) => compareText(a.date, b.date));
 }

@@ -41,7 +41,7 @@ interface DateChartContent {
 }
 
 export const BREAK_PAINT = {color: 'muted', opacity: 0.14} as const;
-export const TAG_PAINT = {color: 'ink'} as const;
+export const TAG_PAINT = {color: 'muted'} as const;
 
 const t = textOf('common');
 

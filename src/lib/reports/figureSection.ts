@@ -4,12 +4,7 @@ import type {ValueRange} from '../../models/measure';
 import type {Headline, ReportBlock, ReportStat} from '../../models/report';
 import {dayCount} from '../calendar/ranges';
 import {columnUnit} from '../charts/columns';
-import {
-  dailyChart,
-  formatValueRange,
-  type DailyChartOptions,
-} from '../charts/dailyChart';
-import {isDefined} from '../collections';
+import {dailyChart, type DailyChartOptions} from '../charts/dailyChart';
 import {figureText} from '../format/numbers';
 import {FEWEST_USUAL_DAYS, usualRange} from '../health/series';
 import {mean} from '../stats';
@@ -17,6 +12,7 @@ import {compareWithUsual, explainChange, joinSentences} from './comparison';
 import {createSeries, listCompleteDays, type DailyFigure} from './dailyFigure';
 import {STATS, type StatId, type StatInput} from './figureStats';
 import {createMeanHeadline, createTotalHeadline} from './headline';
+import {createLegend} from './legend';
 import {
   createGoalLookup,
   getChartOptions,
@@ -33,6 +29,8 @@ export interface FigureOptions extends Pick<
   stats?: readonly StatId[];
   extraStats?: readonly (ReportStat | undefined)[];
   extraLegend?: readonly LegendItem[];
+  /** Follows the sentence on the change from the previous period. */
+  changeDetail?: string;
   /** Small print that says what the figure is. */
   note?: string;
 }
@@ -44,29 +42,6 @@ const t = textOf('reports');
 
 export function createNoteBlocks(text: string | undefined): ReportBlock[] {
   return text === undefined ? [] : [{kind: 'note', text}];
-}
-
-function createLegend(
-  {measure, tone}: DailyFigure,
-  usual: ValueRange | undefined,
-  target: number | undefined,
-  {style}: FigureOptions,
-  {format}: ReportScope,
-): LegendItem[] {
-  const usualItem: LegendItem | undefined = usual && {
-    label: t(style === 'ranges' ? 'legend.usualMean' : 'legend.usual', {
-      range: formatValueRange(usual, measure, format),
-    }),
-    color: tone,
-    opacity: 0.25,
-    role: 'usualRange',
-  };
-  const goalItem: LegendItem = {
-    label: t('legend.goal', {amount: format.amount(measure, target)}),
-    color: 'ink',
-    dashed: true,
-  };
-  return [usualItem, target ? goalItem : undefined].filter(isDefined);
 }
 
 function explainUsualRange(
@@ -120,6 +95,7 @@ export function createFigureSection(
     extraStats = [],
     extraLegend = [],
     note,
+    changeDetail,
     ...look
   } = options;
   const series = createSeries(figure, range);
@@ -140,26 +116,18 @@ export function createFigureSection(
   const headline = isSummed
     ? createTotalHeadline(figure, scope)
     : createMeanHeadline(figure, completeDays, scope);
-  const chart = dailyChart(
-    {
-      ...getChartOptions(name, scope),
-      ...look,
-      days: series.days,
-      measure,
-      color: tone,
-      runningDay: isTotal ? today : undefined,
-      goalOn,
-      usual,
-    },
-    format,
-  );
-  const legend = createLegend(
-    figure,
+  const chartOptions: DailyChartOptions = {
+    ...getChartOptions(name, scope),
+    ...look,
+    days: series.days,
+    measure,
+    color: tone,
+    runningDay: isTotal ? today : undefined,
+    goalOn,
     usual,
-    goalOn?.(range.to),
-    options,
-    scope,
-  );
+  };
+  const chart = dailyChart(chartOptions, format);
+  const legend = createLegend(chartOptions, format);
   return {
     id,
     title: name,
@@ -175,6 +143,7 @@ export function createFigureSection(
         : undefined,
     leadSentence: joinSentences(
       explainChange(headline.change, range),
+      headline.change && changeDetail,
       isSummed ? undefined : explainUsualRange(usual, input),
     ),
     blocks: [

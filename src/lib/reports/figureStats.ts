@@ -3,10 +3,15 @@ import type {DayMap} from '../../models/days';
 import type {ReportStat} from '../../models/report';
 import {dayCount, includesDate} from '../calendar/ranges';
 import {maxBy} from '../collections';
+import type {Figure} from '../format/numbers';
 import type {DayValue} from '../health/series';
-import {sum} from '../stats';
 import type {DailyFigure} from './dailyFigure';
-import {createGoalLookup, getLastDate, type ReportScope} from './scope';
+import {
+  createGoalLookup,
+  getLastDate,
+  sumDays,
+  type ReportScope,
+} from './scope';
 import {createRatioFigure, formatRangeDate} from './statBlocks';
 
 export interface StatInput {
@@ -24,16 +29,22 @@ const MIN_WEEKLY_RATE_DAYS = 14;
 
 const t = textOf('reports');
 
+/** Without the unit where the section's title already is that unit. */
+function createStatFigure(value: number, {figure, scope}: StatInput): Figure {
+  const shown = scope.format.figure(figure.measure, value);
+  return figure.measure === 'steps' ? {...shown, unit: ''} : shown;
+}
+
 function createDayStat(
   label: string,
   day: DayValue | undefined,
-  {figure, scope}: StatInput,
+  input: StatInput,
 ): ReportStat | undefined {
   return (
     day && {
       label,
-      figure: scope.format.figure(figure.measure, day.value),
-      note: formatRangeDate(day.date, scope),
+      figure: createStatFigure(day.value, input),
+      note: formatRangeDate(day.date, input.scope),
     }
   );
 }
@@ -73,14 +84,13 @@ export const STATS = {
     const day = input.days.size > 1 ? input.days.get(date) : undefined;
     return createDayStat(t('stat.latest'), day && {date, ...day}, input);
   },
-  total: ({figure, days, scope}) => ({
-    label: t('stat.total'),
-    figure: scope.format.figure(
-      figure.measure,
-      sum([...days.values()].map(({value}) => value)),
-    ),
-    note: textOf('common')('count.day', {count: days.size}),
-  }),
+  total: input =>
+    input.days.size < 2
+      ? undefined
+      : {
+          label: t('stat.total'),
+          figure: createStatFigure(sumDays(input.days), input),
+        },
   daysWithAny: ({days, scope}) => ({
     label: t('stat.daysWithAny'),
     figure: createRatioFigure(
@@ -96,7 +106,7 @@ export const STATS = {
       dayCount(scope.range),
       dayCount({from: firstDate, to: scope.range.to}),
     );
-    const total = sum([...days.values()].map(({value}) => value));
+    const total = sumDays(days);
     return coveredDays < MIN_WEEKLY_RATE_DAYS
       ? undefined
       : {

@@ -1,13 +1,14 @@
 import {textOf} from '../../i18n';
 import type {Change, Headline} from '../../models/report';
+import type {DateRange} from '../../models/time';
 import {daysBetween} from '../calendar/dates';
 import {dayCount} from '../calendar/ranges';
 import {averageIn, latestOf, type DayValue} from '../health/series';
-import {mean, sum} from '../stats';
+import {mean} from '../stats';
 import {describeChange, formatRangeLength, isComparable} from './comparison';
 import type {DailyFigure} from './dailyFigure';
 import {getPreviousRange} from './periods';
-import {selectDays, type ReportScope} from './scope';
+import {selectDays, sumDays, type ReportScope} from './scope';
 
 /** Records must begin within this share of the previous period for its total to be compared. */
 const MAX_UNCOVERED_SHARE = 0.1;
@@ -59,8 +60,8 @@ export function createMeanHeadline(
   };
 }
 
-function sumRange({days}: DailyFigure, range: ReportScope['range']): number {
-  return sum([...selectDays(days, range).values()].map(({value}) => value));
+function sumRange({days}: DailyFigure, range: DateRange): number {
+  return sumDays(selectDays(days, range));
 }
 
 function compareTotals(

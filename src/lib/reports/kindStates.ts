@@ -1,5 +1,28 @@
+import type {DataKind} from '../../models/catalogue';
+import type {DaySeries} from '../../models/days';
 import type {KindState} from '../../models/report';
+import type {DateRange} from '../../models/time';
 import {isLogged} from '../health/accessRequest';
+
+/** `series` may start before `range`. Hidden history is noted only if it cuts into the range or leaves nothing before it. */
+export function describeRead(
+  kind: DataKind,
+  {days, access, fault, cachedAt, readableFrom}: DaySeries<unknown>,
+  range: DateRange,
+): KindState {
+  const dates = [...days.keys()];
+  const hasEarlierDays = dates.some(date => date < range.from);
+  return {
+    kind,
+    state: {
+      access,
+      fault,
+      cachedAt,
+      readableFrom: hasEarlierDays ? undefined : readableFrom,
+    },
+    isEmpty: dates.every(date => date < range.from),
+  };
+}
 
 export function isDenied({state}: KindState): boolean {
   return state.access === 'denied' || state.fault === 'denied';

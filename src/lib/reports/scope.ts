@@ -13,6 +13,7 @@ import type {DateChartOptions} from '../charts/dateChart';
 import {mapValues} from '../collections';
 import type {Formatter} from '../format/formatter';
 import {getDatedTargetOn} from '../goals/targets';
+import {sum} from '../stats';
 
 /** What every section of a report is built for. */
 export interface ReportScope {
@@ -47,6 +48,10 @@ export function pluckDays<T>(
     const value = getValue(day);
     return value === undefined ? undefined : {value};
   });
+}
+
+export function sumDays(days: DayMap): number {
+  return sum([...days.values()].map(({value}) => value));
 }
 
 export function getLastDate(days: DayMap<unknown>): LocalDate | undefined {

@@ -17,7 +17,10 @@ import {
 } from '../../../lib/reports/sections/lifeStages';
 import type {DayMap} from '../../../models/days';
 import type {Feed} from '../../../models/feed';
-import {loadCycle, type CycleOverview} from '../../cycle/cycle';
+import type {LocalDate} from '../../../models/time';
+import type {Core} from '../../core';
+import {loadCycleAround, type CycleOverview} from '../../cycle/cycle';
+import {loadStageIntervals} from '../../cycle/lifeStage';
 import {FEEDS} from '../../lactation/lactation';
 import {loadHelpContext} from '../../menopause/menopause';
 import {loadPregnancyWeight} from '../../pregnancy/weight';
@@ -31,8 +34,12 @@ import type {ReportReader} from '../reader';
 import {loadCycleTable} from '../recordTables';
 import {readStageIntervals, readSymptoms} from '../sharedReads';
 
-function readCycles({core}: ReportReader): Promise<CycleOverview> {
-  return loadCycle(core);
+function readCycles({
+  core,
+  historyRange,
+  runRead,
+}: ReportReader): Promise<CycleOverview> {
+  return runRead(() => loadCycleAround(core, historyRange.from));
 }
 
 export async function readBleeding(
@@ -76,7 +83,9 @@ async function readPregnancy(
   );
 }
 
-async function readFeeds({core}: ReportReader): Promise<DayMap<Feed[]>> {
+async function readFeeds({
+  core,
+}: Pick<ReportReader, 'core'>): Promise<DayMap<Feed[]>> {
   const feeds = await core.records.list(FEEDS);
   return sortIntoDays(
     feeds.sort((a, b) => a.start - b.start),
@@ -84,15 +93,17 @@ async function readFeeds({core}: ReportReader): Promise<DayMap<Feed[]>> {
   );
 }
 
+async function loadRecordDates(core: Core): Promise<LocalDate[]> {
+  const [intervals, feedDays] = await Promise.all([
+    loadStageIntervals(core),
+    readFeeds({core}),
+  ]);
+  return [...intervals.map(({start}) => start), ...feedDays.keys()];
+}
+
 export const CYCLE_REPORT: ReportDefinition = {
-  kinds: [
-    'menstrualFlow',
-    'menstrualPeriod',
-    'spotting',
-    'basalTemperature',
-    'pregnancy',
-    'lactation',
-  ],
+  kinds: ['menstrualFlow', 'menstrualPeriod', 'spotting', 'basalTemperature'],
+  loadRecordDates,
   sections: [
     defineSection(readPregnancy, createPregnancySection),
     defineSection(readCycles, createCyclesSection),

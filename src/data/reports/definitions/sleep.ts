@@ -2,6 +2,7 @@ import {oneDay, widen} from '../../../lib/calendar/ranges';
 import {selectDays} from '../../../lib/reports/scope';
 import {
   createDurationSection,
+  createInBedSection,
   createNapSection,
   createSleepFigure,
 } from '../../../lib/reports/sections/sleepDuration';
@@ -44,6 +45,7 @@ export const SLEEP_REPORT: ReportDefinition = {
   kinds: ['sleep'],
   sections: [
     SLEEP_DURATION,
+    defineSection(readNights, createInBedSection),
     defineSection(readNights, createQualitySection),
     defineSection(readLastNight, createLastNightSection),
     defineSection(readNights, createTimingSection),

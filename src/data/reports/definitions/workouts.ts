@@ -33,15 +33,17 @@ function readWorkouts({
 function readTraining({
   core,
   historyRange,
-  createSubtask,
+  runRead,
 }: ReportReader): Promise<WorkoutSummaryRead> {
-  return loadWorkoutSummaries(core, historyRange, createSubtask());
+  return runRead(task => loadWorkoutSummaries(core, historyRange, task));
 }
 
 /** Waits for `readTraining`, whose cache it shares, so that no heart rate is read twice. */
 async function readFitness(reader: ReportReader): Promise<FitnessRead> {
   await reader.loadShared(readTraining);
-  return loadFitness(reader.core, reader.scope.range, {signal: reader.signal});
+  return reader.runRead(task =>
+    loadFitness(reader.core, reader.scope.range, task),
+  );
 }
 
 export const WORKOUTS_REPORT: ReportDefinition = {

@@ -1,19 +1,18 @@
 import {textOf} from '../../../i18n';
 import type {ChartModel, Layer, LegendItem} from '../../../models/chart';
-import type {Cycle, Prediction} from '../../../models/cycle';
+import type {Cycle} from '../../../models/cycle';
 import type {StageInterval} from '../../../models/lifeStage';
 import type {Headline, ReportBlock, ReportStat} from '../../../models/report';
 import type {DateRange} from '../../../models/time';
 import {addDays} from '../../calendar/dates';
 import {createCellBlock, createRowAxis, getGridHeight} from '../../charts/grid';
 import {getCycleDay} from '../../cycle/cycles';
-import {describePrediction} from '../../cycle/cycleText';
 import {
   computeCycleStatistics,
   type CycleStatistics,
 } from '../../cycle/statistics';
 import {figureText, type Figure} from '../../format/numbers';
-import {explainChange, joinSentences} from '../comparison';
+import {explainChange} from '../comparison';
 import {createStatBlocks, formatRangeDate} from '../statBlocks';
 import {getPreviousRange} from '../periods';
 import type {ReportScope, SectionResult} from '../scope';
@@ -21,8 +20,6 @@ import type {ReportScope, SectionResult} from '../scope';
 export interface CycleHistory {
   cycles: readonly Cycle[];
   intervals: readonly StageInterval[];
-  /** As of today. */
-  prediction: Prediction;
 }
 
 const MAX_CHARTED_CYCLES = 13;
@@ -196,7 +193,6 @@ export function createCyclesSection(
   const headline = hasMedian
     ? createMedianHeadline(statistics, history, scope)
     : latestHeadline;
-  const outlook = describePrediction(history.prediction, scope.format);
   const latestSummary =
     cycleDay === undefined
       ? t('bleeding.lastOn', {date})
@@ -211,12 +207,7 @@ export function createCyclesSection(
           amount: figureText(headline.figure),
         })
       : latestSummary,
-    leadSentence: joinSentences(
-      explainChange(headline.change, range),
-      range.to === scope.today
-        ? `${outlook.title}. ${outlook.body}`
-        : undefined,
-    ),
+    leadSentence: explainChange(headline.change, range),
     blocks: [
       createCycleRowsBlock(cycles, cycleDay, scope),
       ...createStatBlocks(

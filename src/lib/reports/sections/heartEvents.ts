@@ -1,8 +1,12 @@
 import {textOf} from '../../../i18n';
-import {sum} from '../../stats';
 import {createSeries, type DailyFigure} from '../dailyFigure';
 import {formatRangeDate} from '../statBlocks';
-import {getLastDate, type ReportScope, type SectionResult} from '../scope';
+import {
+  getLastDate,
+  sumDays,
+  type ReportScope,
+  type SectionResult,
+} from '../scope';
 
 const t = textOf('reports');
 
@@ -17,7 +21,7 @@ export function createHeartEventsSection(
   }));
   const rows = series.flatMap(({name, days}) => {
     const lastDate = getLastDate(days);
-    const count = sum([...days.values()].map(({value}) => value));
+    const count = sumDays(days);
     return lastDate
       ? [[name, scope.format.number(count), formatRangeDate(lastDate, scope)]]
       : [];

@@ -10,7 +10,6 @@ import {
   subtractClockMinutes,
 } from '../../sleep/timing';
 import {mean, sum} from '../../stats';
-import {joinSentences} from '../comparison';
 import {
   createMetricFigure,
   createSeries,
@@ -32,6 +31,11 @@ const MIN_EXPLAINED_CHANGE_MIN = 10;
 
 const t = textOf('reports');
 
+function createAsleepFigure({days, unreadable}: Nights): DailyFigure {
+  const minutes = {days: sleepMinutes(days, 'asleep'), unreadable};
+  return {...createMetricFigure('sleep', minutes), name: t('sleep.asleep')};
+}
+
 function createInBedFigure({days, unreadable}: Nights): DailyFigure {
   const minutes = {days: sleepMinutes(days, 'inBed'), unreadable};
   return {...createMetricFigure('timeInBed', minutes), kind: 'sleep'};
@@ -42,12 +46,9 @@ export function createSleepFigure(
   nights: Nights,
   range: DateRange,
 ): DailyFigure {
-  const days = sleepMinutes(nights.days, 'asleep');
-  return [...days.keys()].some(date => date >= range.from)
-    ? {
-        ...createMetricFigure('sleep', {...nights, days}),
-        name: t('sleep.asleep'),
-      }
+  const asleep = createAsleepFigure(nights);
+  return selectDays(asleep.days, range).size > 0
+    ? asleep
     : createInBedFigure(nights);
 }
 
@@ -105,6 +106,7 @@ export function createDurationSection(
     {
       style: 'bars',
       stats: ['lowestDay', 'highestDay', 'goalMet'],
+      changeDetail: explainShift(nights, figure, scope),
       note: figure.id === 'timeInBed' ? t('sleep.onlyInBed') : partialNote,
     },
     scope,
@@ -112,13 +114,30 @@ export function createDurationSection(
   return (
     section && {
       ...section,
-      leadSentence: joinSentences(
-        section.leadSentence,
-        section.headline?.change && explainShift(nights, figure, scope),
-      ),
-      series: [...(section.series ?? []), inBed],
+      series: [createSeries(createAsleepFigure(nights), scope.range), inBed],
     }
   );
+}
+
+/** For a range that leads with time asleep although most of its nights have only time in bed. */
+export function createInBedSection(
+  nights: Nights,
+  scope: ReportScope,
+): SectionResult | undefined {
+  const days = [...selectDays(nights.days, scope.range).values()];
+  const asleepCount = days.filter(
+    ({asleepMin}) => asleepMin !== undefined,
+  ).length;
+  if (asleepCount === 0 || asleepCount >= days.length / 2) {
+    return undefined;
+  }
+  const section = createFigureSection(
+    createInBedFigure(nights),
+    {style: 'bars', stats: ['lowestDay', 'highestDay']},
+    scope,
+  );
+  // The duration section already provides this series.
+  return section && {...section, series: []};
 }
 
 export function createNapSection(

@@ -16,6 +16,7 @@ import {
   getChartOptions,
   pluckDays,
   selectDays,
+  sumDays,
   type ReportScope,
   type SectionResult,
 } from '../scope';
@@ -52,7 +53,7 @@ export function createStagesSection(
   const stages = (Object.keys(SERIES_IDS) as SleepStage[])
     .map(stage => {
       const stageDays = pluckDays(nights, minutes => minutes[stage] ?? 0);
-      const totalMin = sum([...stageDays.values()].map(({value}) => value));
+      const totalMin = sumDays(stageDays);
       return {
         ...describeStage(stage),
         id: SERIES_IDS[stage],

@@ -40,7 +40,9 @@ export function LimitedDataNote({
 }: Omit<KindState, 'isEmpty'>): ReactElement {
   return (
     <Card padding="rows">
-      <AccessNote kind={kind} state={state} isEmpty={false} />
+      <View className="py-1.5">
+        <AccessNote kind={kind} state={state} isEmpty={false} />
+      </View>
     </Card>
   );
 }

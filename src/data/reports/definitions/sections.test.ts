@@ -1,0 +1,308 @@
+import {describe, expect, test} from 'vitest';
+import {at, phoneWith, sample, workout} from '../../../../test/support/phone';
+import {createDailySamples, readReport} from '../../../../test/support/reports';
+import {addDays} from '../../../lib/calendar/dates';
+import {DOSE, FLOW, INTENSITY} from '../../../models/categories';
+import {STAGE_INTERVALS} from '../../cycle/lifeStage';
+import {FEEDS} from '../../lactation/lactation';
+
+const PREGNANCY = {id: 'stage', kind: 'pregnancy', start: '2026-10-01'};
+
+async function readSections(
+  id,
+  {period = '7d', interval = undefined, ...options},
+) {
+  const {core} = await phoneWith(options);
+  await core.choose({units: {distance: 'km', mass: 'kg'}});
+  await core.records.put(STAGE_INTERVALS, ...(interval ? [interval] : []));
+  return (await readReport(core, id, period)).byId;
+}
+
+describe('heart', () => {
+  test('the mean covers every page of Health Connect’s records', async () => {
+    const samples = Array.from({length: 1440}, (_, minute) => {
+      const start = at('2027-01-06T00:00') + minute * 60_000;
+      return {
+        ...sample('hrv', minute < 1000 ? 70 : 106, '2027-01-06T00:00'),
+        start,
+        end: start,
+      };
+    });
+    expect(
+      (
+        await readSections('heart', {
+          samples,
+          conditions: {platform: 'android'},
+        })
+      ).hrv.figure,
+    ).toBe('81 ms');
+  });
+
+  test('notifications are counted by type', async () => {
+    const {events} = await readSections('heart', {
+      samples: createDailySamples('highHeartRateEvent', [0, 0], '2027-01-05'),
+    });
+    expect(events.rows).toEqual([
+      ['High heart rate notifications', '2', 'Tue 5 Jan'],
+    ]);
+  });
+});
+
+describe('nutrition', () => {
+  const coffees = ['08:00', '15:00'].map(time =>
+    sample('caffeine', 100, `2027-01-06T${time}`),
+  );
+
+  test('without recorded sleep, remaining caffeine is given for 23:00', async () => {
+    expect(
+      (await readSections('nutrition', {samples: coffees})).caffeine.stats[
+        'Left at bedtime'
+      ],
+    ).toBe('45 mg');
+  });
+
+  test('remaining caffeine is hidden in pregnancy', async () => {
+    const {caffeine} = await readSections('nutrition', {
+      samples: coffees,
+      interval: PREGNANCY,
+    });
+    expect(caffeine.stats).not.toHaveProperty('Left at bedtime');
+  });
+
+  test('alcohol is summed, not averaged over the days with a drink', async () => {
+    const {alcohol} = await readSections('nutrition', {
+      samples: createDailySamples('alcohol', [2, undefined, 3]),
+    });
+    expect(alcohol.summary).toBe('5 drinks in 7 days');
+  });
+
+  test('macronutrient shares are of energy', async () => {
+    const samples = [
+      ['carbohydrates', 225],
+      ['protein', 90],
+      ['fat', 60],
+    ].map(([metric, grams]) => sample(metric, grams, '2027-01-06T12:00'));
+    expect(
+      (await readSections('nutrition', {samples})).macronutrients.breakdown.Fat,
+    ).toBe('60 g · 30% of energy');
+  });
+});
+
+describe('workouts', () => {
+  const workouts = [
+    workout('run', '2027-01-04T07:00', 30, {distanceM: 6000}),
+    workout('run', '2027-01-04T07:02', 28, {distanceM: 5900, source: 'Phone'}),
+    workout('run', '2027-01-06T07:00', 60, {distanceM: 10000}),
+    workout('yoga', '2027-01-07T07:00', 20),
+  ];
+
+  test('two recordings of a workout count once in its sport', async () => {
+    expect((await readSections('workouts', {workouts})).sports.rows).toEqual([
+      ['Run', '2', '1 h 30 min', '16.0 km'],
+      ['Yoga', '1', '20 min', '—'],
+    ]);
+  });
+
+  test('the fastest run is the one with the best pace', async () => {
+    expect(
+      (await readSections('workouts', {workouts})).bests.rows,
+    ).toContainEqual(['Fastest run', '5:00/km', 'Mon 4 Jan']);
+  });
+
+  test('a first week is not compared with the empty week before it', async () => {
+    expect(
+      (await readSections('workouts', {workouts})).workoutTime.change,
+    ).toBeUndefined();
+  });
+});
+
+describe('body', () => {
+  const samples = [
+    sample('height', 180, '2020-01-01T09:00'),
+    ...createDailySamples('weight', [80, 81, ...Array(6).fill(undefined), 79]),
+  ];
+
+  test('the headline and BMI follow the trend', async () => {
+    expect((await readSections('body', {samples})).weight).toMatchObject({
+      figure: '79.5 kg',
+      change: '0.6 kg lower',
+      stats: {BMI: '24.5'},
+    });
+  });
+
+  test('BMI is hidden in pregnancy', async () => {
+    expect(
+      (await readSections('body', {samples, interval: PREGNANCY})).weight.stats,
+    ).not.toHaveProperty('BMI');
+  });
+
+  test('two weigh-ins are drawn without a trend', async () => {
+    const {weight} = await readSections('body', {
+      samples: createDailySamples('weight', [80, 81]),
+    });
+    expect(weight.chart.layers.map(({kind}) => kind)).not.toContain('line');
+  });
+});
+
+test('mobility: 1.4 m/s in steps of 70 cm is 120 steps a minute', async () => {
+  const samples = [
+    ...createDailySamples('walkingSpeed', [1.4]),
+    ...createDailySamples('stepLength', [70]),
+  ];
+  expect(
+    (await readSections('mobility', {samples})).walkingSpeed.stats.Cadence,
+  ).toBe('120');
+});
+
+test('respiration: peak flow is compared between days with and without the inhaler', async () => {
+  const samples = [
+    ...createDailySamples('peakFlow', [440, 460, 380]),
+    ...createDailySamples('inhalerUse', [2]),
+  ];
+  expect(
+    (await readSections('respiration', {samples})).inhalerUse.stats,
+  ).toMatchObject({
+    'Peak flow on inhaler days': '380 L/min',
+    'On other days': '450 L/min',
+  });
+});
+
+describe('medication', () => {
+  const samples = [
+    ['Metformin', DOSE.taken, '05T08:00'],
+    ['metformin ', DOSE.skipped, '05T20:00'],
+    ['Metformin', DOSE.taken, '06T08:00'],
+    ['Iron', DOSE.skipped, '07T08:00'],
+  ].map(([name, value, time]) =>
+    sample('medicationDose', value, `2027-01-${time}`, undefined, {
+      detail: {name},
+    }),
+  );
+
+  test('doses are counted per medicine, whatever the spelling’s case', async () => {
+    expect(
+      (await readSections('medication', {samples})).medicines.breakdown,
+    ).toEqual({Metformin: '2 of 3 doses taken', Iron: '0 of 1 dose taken'});
+  });
+
+  test('the calendar tells full, partial and skipped days apart', async () => {
+    const [{days}] = (await readSections('medication', {samples})).calendar
+      .blocks;
+    expect([...days.values()].map(({level}) => level)).toEqual([
+      'partial',
+      'full',
+      'none',
+    ]);
+  });
+});
+
+describe('cycle', () => {
+  const starts = ['2026-10-02', '2026-10-30', '2026-11-29', '2026-12-26'];
+  const periods = starts.flatMap(start =>
+    createDailySamples(
+      'menstrualFlow',
+      Array(4).fill(FLOW.medium),
+      addDays(start, 3),
+    ),
+  );
+
+  test('a week without a period leads with the cycle day', async () => {
+    expect(
+      (await readSections('cycle', {samples: periods})).cycles.figure,
+    ).toBe('Day 13');
+  });
+
+  test('lengths of 28, 30 and 27 days have a median of 28 and vary by 3', async () => {
+    const {cycles} = await readSections('cycle', {
+      samples: periods,
+      period: '6m',
+    });
+    expect(cycles).toMatchObject({
+      figure: '28 days',
+      stats: {Variation: '3 days', 'Period length': '4 days'},
+    });
+  });
+
+  test('symptoms are counted by cycle day', async () => {
+    const cramps = starts
+      .slice(0, 3)
+      .map(start =>
+        sample('abdominalCramps', INTENSITY.mild, `${addDays(start, 1)}T10:00`),
+      );
+    const {cycleSymptoms} = await readSections('cycle', {
+      samples: [...periods, ...cramps],
+      period: '6m',
+    });
+    expect(cycleSymptoms.chart.readoutAt(2).text).toBe(
+      'Abdominal cramps: 3 cycles',
+    );
+  });
+
+  test('a pregnancy leads the report', async () => {
+    const [lead] = Object.values(
+      await readSections('cycle', {interval: PREGNANCY}),
+    );
+    expect(lead.summary).toBe('Pregnancy 14 weeks');
+  });
+
+  test('feeds are counted by day', async () => {
+    const {core} = await phoneWith();
+    const feeds = ['06T06:00', '06T09:00'].map(time => ({
+      id: time,
+      kind: 'breast',
+      side: 'left',
+      durationMin: 15,
+      start: at(`2027-01-${time}`),
+    }));
+    await core.records.put(FEEDS, ...feeds);
+    expect((await readReport(core, 'cycle')).byId.feeds).toMatchObject({
+      figure: '2',
+      stats: {'Nursing in all': '30 min'},
+    });
+  });
+
+  test('all time reaches back to a life stage that only the app holds', async () => {
+    const interval = {
+      id: 'stage',
+      kind: 'lactation',
+      start: '2026-03-01',
+      end: '2026-09-01',
+    };
+    expect(
+      (await readSections('cycle', {interval, period: 'all'})).intervals
+        .summary,
+    ).toBe('Lactation');
+  });
+});
+
+describe('menopause', () => {
+  test('headaches and periods alone leave the report empty', async () => {
+    const samples = [
+      ...createDailySamples('headache', [INTENSITY.mild]),
+      ...createDailySamples('menstrualFlow', [FLOW.light]),
+    ];
+    expect(await readSections('menopause', {samples})).toEqual({});
+  });
+
+  test('each hot flash of a day counts, unless logged as not present', async () => {
+    const samples = [
+      INTENSITY.mild,
+      INTENSITY.severe,
+      INTENSITY.notPresent,
+    ].map((value, hour) =>
+      sample('hotFlashes', value, `2027-01-06T1${hour}:00`),
+    );
+    expect((await readSections('menopause', {samples})).hotFlashes.figure).toBe(
+      '2',
+    );
+  });
+
+  test('spotting after menopause says to have it checked', async () => {
+    const interval = {id: 'stage', kind: 'menopause', start: '2025-01-01'};
+    const {bleeding} = await readSections('menopause', {
+      samples: createDailySamples('spotting', [0]),
+      interval,
+    });
+    expect(bleeding.text).toContain('Have this checked by a clinician');
+  });
+});
