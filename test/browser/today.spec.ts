@@ -66,6 +66,19 @@ test('a workout on the timeline opens its screen', async ({page}) => {
   await expect(page.getByRole('heading', {name: /run$/i})).toBeVisible();
 });
 
+test('an entry logged from a band can be opened for editing', async ({
+  page,
+}) => {
+  await open(page, '/today');
+  await getBand(page, 'Water').click();
+  await tap(page, 'Log water');
+  await page.getByRole('textbox', {name: 'Amount'}).fill('330');
+  await tap(page, 'Save');
+  await getBand(page, 'Water').click();
+  await tap(page, 'Edit this entry');
+  await expect(page.getByRole('textbox', {name: 'Amount'})).toHaveValue('330');
+});
+
 test('tagging sick leave offers a break', async ({page}) => {
   await open(page, '/today');
   await tap(page, 'Add tag');

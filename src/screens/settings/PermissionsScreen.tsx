@@ -52,7 +52,7 @@ function HealthAccessCard({
             icon={getMetricIcon(kind)}
             color={kind === 'workouts' ? 'workout' : METRICS[kind].tone}
             title={metricName(kind)}
-            trailing={t(`permissions.health.status.${status}`)}
+            subtitle={t(`permissions.health.status.${status}`)}
             onPress={
               status === 'notAsked' ? () => requestAccess(kind) : undefined
             }
@@ -80,8 +80,9 @@ export function PermissionsScreen(): ReactElement {
                   key={kind}
                   icon={icon}
                   title={t(`permissions.${kind}.title`)}
-                  subtitle={t(`permissions.${kind}.purpose`)}
-                  trailing={t(`permissions.state.${device[kind]}`)}
+                  subtitle={t(`permissions.${kind}.subtitle`, {
+                    state: t(`permissions.state.${device[kind]}`),
+                  })}
                   onPress={() => changePermission(kind)}
                 />
               ))}

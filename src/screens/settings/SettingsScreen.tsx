@@ -30,22 +30,25 @@ function PlanSection(): ReactElement {
       <Row
         icon={Compass}
         title={t('focus')}
-        trailing={focus && getFocusName(focus)}
+        subtitle={focus && getFocusName(focus)}
         onPress={() => navigate('ChangeFocus')}
       />
       <Row
         icon={PersonStanding}
-        title={t('aboutYou')}
+        title={t('aboutYou.title')}
+        subtitle={t('aboutYou.subtitle')}
         onPress={() => navigate('AboutYou')}
       />
       <Row
         icon={ArrowUpDown}
-        title={t('reportOrder')}
+        title={t('reportOrder.title')}
+        subtitle={t('reportOrder.subtitle')}
         onPress={() => navigate('ReportOrder')}
       />
       <Row
         icon={Tag}
         title={t('tags.title')}
+        subtitle={t('tags.subtitle')}
         onPress={() => navigate('TagList')}
       />
     </Card>
@@ -62,13 +65,13 @@ function PreferencesSection(): ReactElement {
       <Row
         icon={Palette}
         title={t('appearance.title')}
-        trailing={t(`appearance.accent.${accent}`)}
+        subtitle={t(`appearance.accent.${accent}`)}
         onPress={() => navigate('Appearance')}
       />
       <Row
         icon={Ruler}
         title={t('units.title')}
-        trailing={[units.mass, units.distance, units.temperature]
+        subtitle={[units.mass, units.distance, units.temperature]
           .map(unit => unitLabel(unit))
           .join(', ')}
         onPress={() => navigate('Units')}
@@ -76,7 +79,7 @@ function PreferencesSection(): ReactElement {
       <Row
         icon={CalendarDays}
         title={t('units.weekStart')}
-        trailing={format.weekday(weekStart, 'long')}
+        subtitle={format.weekday(weekStart, 'long')}
         onPress={() => navigate('Units')}
       />
     </Card>

@@ -8,7 +8,7 @@ import {REPORT_ICONS} from '../../../components/metricIcons';
 import {Row} from '../../../components/Row';
 import {SPORT_ICONS} from '../../../components/sportIcons';
 import {useFormat, useToday} from '../../../contexts/CoreContext';
-import {useOpenEntry} from '../../../hooks/log';
+import type {EntryReference} from '../../../data/log/ownEntries';
 import {getReportName} from '../../../lib/reports/names';
 import type {LocalDate} from '../../../models/time';
 import {BANDS, type BandId, type TimelineItem} from '../../../models/timeline';
@@ -23,6 +23,7 @@ interface Props {
   bandId: BandId;
   date: LocalDate;
   item?: TimelineItem;
+  onEditEntry(reference: EntryReference): void;
   /** Called before each navigation, so that the sheet closes. */
   onNavigate(): void;
 }
@@ -31,13 +32,13 @@ export function BandLinks({
   bandId,
   date,
   item,
+  onEditEntry,
   onNavigate,
 }: Props): ReactElement {
   const {t} = useTranslation('today');
   const navigation = useNavigation();
   const {calendar} = useFormat();
   const today = useToday();
-  const openEntry = useOpenEntry();
   const {kind, report} = BANDS[bandId];
   const logKind = date === today ? LOG_KINDS[bandId] : undefined;
   const entryId = item?.type === 'sample' ? item.entryId : undefined;
@@ -51,7 +52,9 @@ export function BandLinks({
         <Row
           icon={Pencil}
           title={t('item.edit')}
-          onPress={createHandler(() => openEntry({entryId, start: item.start}))}
+          onPress={createHandler(() =>
+            onEditEntry({entryId, start: item.start}),
+          )}
         />
       )}
       {item?.type === 'workout' && (

@@ -4,6 +4,7 @@ import {AccessNote} from '../../../components/AccessNote';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {useFormat, useToday} from '../../../contexts/CoreContext';
+import type {EntryReference} from '../../../data/log/ownEntries';
 import {
   formatBandSummary,
   getBandName,
@@ -29,6 +30,7 @@ interface Props {
   timeline: Timeline;
   band: TimelineBand;
   initialIndex?: number;
+  onEditEntry(reference: EntryReference): void;
   onClose(): void;
 }
 
@@ -37,6 +39,7 @@ export function BandSheet({
   timeline,
   band,
   initialIndex,
+  onEditEntry,
   onClose,
 }: Props): ReactElement {
   const format = useFormat();
@@ -87,6 +90,7 @@ export function BandSheet({
           bandId={band.id}
           date={timeline.date}
           item={item}
+          onEditEntry={onEditEntry}
           onNavigate={onClose}
         />
       </View>

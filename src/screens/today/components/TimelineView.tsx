@@ -8,6 +8,7 @@ import {TONE_ICONS} from '../../../components/metricIcons';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {useFormat} from '../../../contexts/CoreContext';
+import {useOpenEntry} from '../../../hooks/log';
 import {NO_VALUE} from '../../../lib/format/numbers';
 import {
   formatBandSummary,
@@ -84,6 +85,8 @@ export function TimelineView({timeline}: {timeline: Timeline}): ReactElement {
   const {t} = useTranslation('today');
   const navigation = useNavigation();
   const {calendar} = useFormat();
+  // The entry loads after the sheet has unmounted, so the hook cannot live in the sheet.
+  const openEntry = useOpenEntry();
   const [selection, setSelection] = useState<{
     bandIndex: number;
     itemIndex?: number;
@@ -140,6 +143,7 @@ export function TimelineView({timeline}: {timeline: Timeline}): ReactElement {
         <BandSheet
           timeline={timeline}
           band={timeline.bands[selection.bandIndex]}
+          onEditEntry={openEntry}
           initialIndex={selection.itemIndex}
           onClose={() => setSelection(undefined)}
         />
