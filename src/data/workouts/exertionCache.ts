@@ -2,12 +2,18 @@ import {startOfMonth} from '../../lib/calendar/dates';
 import {chunk, groupBy} from '../../lib/collections';
 import {buildHeartRateHistogram} from '../../lib/workouts/heartRate';
 import type {DaySeries, StoreFault} from '../../models/days';
-import type {DateRange} from '../../models/time';
+import type {DateRange, LocalDate} from '../../models/time';
 import type {Workout} from '../../models/workout';
 import type {HeartRateHistogram} from '../../models/workoutSummary';
 import type {Core} from '../core';
 import {faultOf} from '../health/faults';
-import {breathe, type TaskOptions} from '../tasks';
+import {
+  breathe,
+  createQueue,
+  loadOnce,
+  type Queue,
+  type TaskOptions,
+} from '../tasks';
 
 const CACHE_NAMESPACE = 'workouts/exertion1';
 const READ_BATCH_SIZE = 8;
@@ -24,6 +30,17 @@ interface CacheEntry extends Exertion {
 }
 
 type MonthEntries = Partial<Record<string, CacheEntry>>;
+
+interface CachedMonth {
+  entries: MonthEntries;
+  /** True while `entries` holds changes that are not stored yet. */
+  isDirty: boolean;
+  /** Serialises refreshes, so that concurrent callers do not read the same series twice. */
+  enqueue: Queue;
+}
+
+/** Decrypting is slow, so each month is read from storage once per core. */
+const monthsByCore = new WeakMap<Core, Map<LocalDate, Promise<CachedMonth>>>();
 
 export interface ExertionRead {
   exertionById: Map<string, Exertion | undefined>;
@@ -56,6 +73,41 @@ async function refreshEntry(
   };
 }
 
+function loadCachedMonth(core: Core, month: LocalDate): Promise<CachedMonth> {
+  const months =
+    monthsByCore.get(core) ?? new Map<LocalDate, Promise<CachedMonth>>();
+  monthsByCore.set(core, months);
+  return loadOnce(months, month, async () => {
+    const [entries = {}] = await core.cache.read<MonthEntries>(
+      CACHE_NAMESPACE,
+      [month],
+    );
+    return {entries, isDirty: false, enqueue: createQueue()};
+  });
+}
+
+async function refreshMonth(
+  core: Core,
+  cached: CachedMonth,
+  workouts: readonly Workout[],
+  dailySensors: readonly DaySeries[],
+  signal?: AbortSignal,
+): Promise<void> {
+  const {entries} = cached;
+  for (const batch of chunk(workouts, READ_BATCH_SIZE)) {
+    await breathe(signal);
+    const refreshed = await Promise.all(
+      batch.map(workout =>
+        refreshEntry(core, workout, dailySensors, entries[workout.id]),
+      ),
+    );
+    batch.forEach(({id}, index) => {
+      cached.isDirty ||= entries[id] !== refreshed[index];
+      entries[id] = refreshed[index];
+    });
+  }
+}
+
 /** Reads through a cache with one value per month. After a store fault, only cached entries are returned. */
 export async function loadExertions(
   core: Core,
@@ -76,28 +128,21 @@ export async function loadExertions(
   let fault = dailySensors[0].fault;
 
   for (const [monthIndex, [month, monthWorkouts]] of months.entries()) {
-    const [entries = {}] = await core.cache.read<MonthEntries>(
-      CACHE_NAMESPACE,
-      [month],
-    );
-    const cachedEntries = {...entries};
-    try {
-      for (const batch of fault ? [] : chunk(monthWorkouts, READ_BATCH_SIZE)) {
-        await breathe(signal);
-        const refreshed = await Promise.all(
-          batch.map(workout =>
-            refreshEntry(core, workout, dailySensors, entries[workout.id]),
-          ),
+    const cached = await loadCachedMonth(core, month);
+    if (!fault) {
+      try {
+        await cached.enqueue(() =>
+          refreshMonth(core, cached, monthWorkouts, dailySensors, signal),
         );
-        batch.forEach(({id}, index) => (entries[id] = refreshed[index]));
+      } catch (error) {
+        fault = faultOf(error);
       }
-    } catch (error) {
-      fault = faultOf(error);
     }
-    monthWorkouts.forEach(({id}) => exertionById.set(id, entries[id]));
-    if (monthWorkouts.some(({id}) => entries[id] !== cachedEntries[id])) {
+    monthWorkouts.forEach(({id}) => exertionById.set(id, cached.entries[id]));
+    if (cached.isDirty) {
+      cached.isDirty = false;
       await core.cache.write([
-        {folder: CACHE_NAMESPACE, name: month, value: entries},
+        {folder: CACHE_NAMESPACE, name: month, value: cached.entries},
       ]);
     }
     onProgress?.((monthIndex + 1) / months.length);

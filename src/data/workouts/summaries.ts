@@ -9,7 +9,7 @@ import type {MaxHeartRate, WorkoutSummary} from '../../models/workoutSummary';
 import type {Core} from '../core';
 import {loadAboutYou} from '../focus/aboutYou';
 import type {WorkoutRead} from '../health/readWorkouts';
-import type {TaskOptions} from '../tasks';
+import {breathe, type TaskOptions} from '../tasks';
 import {loadExertions} from './exertionCache';
 
 const RESTING_WINDOW_DAYS = 28;
@@ -50,14 +50,13 @@ export async function loadWorkoutSummaries(
       {signal},
     ),
   ]);
-  return {
-    ...state,
-    fault: state.fault ?? fault,
-    maxHeartRate,
-    workouts: workouts.map(workout => {
-      const date = calendar.dateOf(workout.start);
-      const {histogram = [], effort} = exertionById.get(workout.id) ?? {};
-      return summariseWorkout(workout, date, {
+  const summaries: WorkoutSummary[] = [];
+  for (const workout of workouts) {
+    await breathe(signal);
+    const date = calendar.dateOf(workout.start);
+    const {histogram = [], effort} = exertionById.get(workout.id) ?? {};
+    summaries.push(
+      summariseWorkout(workout, date, {
         histogram,
         effort,
         sex: aboutYou.sex,
@@ -65,7 +64,13 @@ export async function loadWorkoutSummaries(
         restingBpm: median(
           valuesIn(restingDays, daysEnding(date, RESTING_WINDOW_DAYS)),
         ),
-      });
-    }),
+      }),
+    );
+  }
+  return {
+    ...state,
+    fault: state.fault ?? fault,
+    maxHeartRate,
+    workouts: summaries,
   };
 }

@@ -71,7 +71,7 @@ function ExportForm({context}: {context: ExportContext}): ReactElement {
     <Screen title={t('export.title')} footer={footer}>
       <FormatPicker
         options={options}
-        hasRoute={detail.recording.points.length > 0}
+        recording={detail.recording}
         onChange={changeOptions}
       />
       <ExportPreview

@@ -15,6 +15,23 @@ interface Props {
   analysis: WorkoutAnalysis;
 }
 
+function FigureRows({figures}: {figures: readonly Stat[]}): ReactElement[] {
+  return figures.map(({label, figure, note}, index) => (
+    <View
+      key={label}
+      accessible
+      className={`flex-row flex-wrap items-center justify-end gap-x-3 border-line py-2.5 ${index > 0 ? 'border-t' : ''}`}>
+      <View className="shrink grow">
+        <Text>{label}</Text>
+        {note !== undefined && <Text variant="small">{note}</Text>}
+      </View>
+      <View className="shrink">
+        <FigureText figure={figure} size="cardTitle" />
+      </View>
+    </View>
+  ));
+}
+
 export function FiguresCard({
   title,
   figures,
@@ -24,20 +41,7 @@ export function FiguresCard({
 }): ReactElement | null {
   return figures.length === 0 ? null : (
     <Card title={title} padding="rows">
-      {figures.map(({label, figure, note}, index) => (
-        <View
-          key={label}
-          accessible
-          className={`flex-row flex-wrap items-baseline justify-end gap-x-3 border-line py-2.5 ${index > 0 ? 'border-t' : ''}`}>
-          <Text color="muted" className="shrink grow">
-            {label}
-          </Text>
-          {note !== undefined && <Text variant="small">{note}</Text>}
-          <Text variant="cardTitle" className="min-w-16 shrink text-right">
-            <FigureText figure={figure} size="cardTitle" />
-          </Text>
-        </View>
-      ))}
+      <FigureRows figures={figures} />
     </Card>
   );
 }
@@ -47,13 +51,13 @@ export function LoadCard({analysis}: Props): ReactElement {
   const format = useFormat();
   const recoveryHours = useRecoveryHours(analysis.workout);
   return (
-    <Card title={t('load.title')}>
+    <Card title={t('load.title')} padding="rows">
       <View aria-busy={recoveryHours.state === 'loading'}>
-        <StatGrid
-          stats={listLoadFigures(analysis, format, recoveryHours.data)}
+        <FigureRows
+          figures={listLoadFigures(analysis, format, recoveryHours.data)}
         />
       </View>
-      <Text variant="small">
+      <Text variant="small" className="pb-2.5">
         {t(
           analysis.workout.load.isEstimated
             ? 'load.estimatedExplanation'

@@ -10,16 +10,18 @@ import {
   WORKOUT_FORMATS,
   type WorkoutExportOptions,
 } from '../../../models/workoutExport';
+import type {WorkoutRecording} from '../../../models/workoutRecording';
+import {RouteConsentNote} from './RouteConsentNote';
 
 interface Props {
   options: WorkoutExportOptions;
-  hasRoute: boolean;
+  recording: WorkoutRecording;
   onChange(change: Partial<WorkoutExportOptions>): void;
 }
 
 export function FormatPicker({
   options,
-  hasRoute,
+  recording,
   onChange,
 }: Props): ReactElement {
   const {t} = useTranslation('workouts');
@@ -29,17 +31,17 @@ export function FormatPicker({
         role="radiogroup"
         aria-label={t('export.formatLabel')}
         className="-my-1.5 flex-row flex-wrap gap-x-2">
-        {WORKOUT_FORMATS.filter(format => hasRoute || format !== 'gpx').map(
-          format => (
-            <Chip
-              key={format}
-              role="radio"
-              label={t(`export.format.${format}`)}
-              selected={format === options.format}
-              onPress={() => onChange({format})}
-            />
-          ),
-        )}
+        {WORKOUT_FORMATS.filter(
+          format => recording.points.length > 0 || format !== 'gpx',
+        ).map(format => (
+          <Chip
+            key={format}
+            role="radio"
+            label={t(`export.format.${format}`)}
+            selected={format === options.format}
+            onPress={() => onChange({format})}
+          />
+        ))}
       </View>
       {options.format === 'memory' ? (
         <Segmented
@@ -54,6 +56,7 @@ export function FormatPicker({
       ) : (
         <Text variant="small">{t(`export.description.${options.format}`)}</Text>
       )}
+      <RouteConsentNote recording={recording} />
     </Card>
   );
 }

@@ -1,5 +1,4 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import MapIcon from 'lucide-react-native/icons/map';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -11,7 +10,6 @@ import {SPORT_ICONS} from '../../../components/sportIcons';
 import {Text} from '../../../components/Text';
 import {useFormat, useToday} from '../../../contexts/CoreContext';
 import type {LoadedWorkout} from '../../../data/workouts/detail';
-import {useRequestRouteConsent} from '../../../hooks/workouts';
 import {yearOf} from '../../../lib/calendar/dates';
 import {nearest} from '../../../lib/collections';
 import {
@@ -23,6 +21,7 @@ import {describeWorkoutTime} from '../../../lib/workouts/names';
 import {formatTrim} from '../../../lib/workouts/units';
 import type {WorkoutMedia} from '../../../models/workoutRecording';
 import {ChartsCard} from './ChartsCard';
+import {RouteConsentNote} from './RouteConsentNote';
 import {RouteMap} from './RouteMap';
 
 interface Props {
@@ -42,7 +41,6 @@ export function MapAndCharts({
   const {t} = useTranslation('workouts');
   const format = useFormat();
   const today = useToday();
-  const {mutate: requestRoute} = useRequestRouteConsent();
   const [cursorX, setCursorX] = useState<number>();
   const {analysis, recording, movement, mapRoute, comparison} = detail;
   const {workout} = analysis;
@@ -86,14 +84,7 @@ export function MapAndCharts({
             )}
           </View>
         </View>
-        {workout.route === 'needsConsent' && recording.points.length === 0 && (
-          <Note
-            icon={MapIcon}
-            text={t('detail.routeConsent')}
-            link={t('detail.showRoute')}
-            onPress={() => requestRoute(workout)}
-          />
-        )}
+        <RouteConsentNote recording={recording} />
         {mapRoute.trimM > 0 && recording.points.length > 0 && (
           <Note
             icon={EyeOff}

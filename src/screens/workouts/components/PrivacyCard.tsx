@@ -33,7 +33,7 @@ export function PrivacyCard({
     <Card
       title={t('privacy.title')}
       aside={
-        <Text variant="cardTitle" aria-live="polite">
+        <Text variant="smallLabel" color="accent" aria-live="polite">
           {trimText}
         </Text>
       }>

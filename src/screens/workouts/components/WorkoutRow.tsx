@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -41,10 +40,7 @@ export const WorkoutRow = memo(function WorkoutListRow({
   const figure = distanceM
     ? formatDistance(distanceM, workout, format)
     : duration;
-  const subtitle =
-    distanceM && !isLocked
-      ? `${startText} · ${figureText(duration)}`
-      : startText;
+  const showsDuration = figure !== duration && !isLocked;
 
   function openWorkout(): void {
     if (isLocked) {
@@ -74,9 +70,14 @@ export const WorkoutRow = memo(function WorkoutListRow({
             </Text>
             {!isLocked && <FigureText figure={figure} size="cardTitle" />}
           </View>
-          <Text variant="small">{subtitle}</Text>
+          <View className="flex-row flex-wrap justify-between gap-x-2">
+            <Text variant="small">{startText}</Text>
+            {showsDuration && (
+              <Text variant="small">{figureText(duration)}</Text>
+            )}
+          </View>
         </View>
-        <Icon icon={isLocked ? Lock : ChevronRight} color="muted" size={18} />
+        {isLocked && <Icon icon={Lock} color="muted" size={18} />}
       </Touchable>
     </View>
   );
