@@ -3,15 +3,17 @@ import {weekdayOf} from '../../lib/calendar/dates';
 import {daysEnding, oneDay} from '../../lib/calendar/ranges';
 import {sortIntoDays} from '../../lib/calendar/sortIntoDays';
 import {mapValues} from '../../lib/collections';
+import {getLifeStageOn} from '../../lib/cycle/lifeStage';
 import type {DayReducer} from '../../lib/health/dayReducer';
 import {latestOf, type DayValue} from '../../lib/health/series';
-import {orderTiles, type TileId} from '../../lib/log/tiles';
+import {expectsPeriods, orderTiles, type TileId} from '../../lib/log/tiles';
 import {getMoodName} from '../../lib/mood/mood';
 import {METRICS, type MetricId} from '../../models/catalogue';
 import {SYMPTOM_IDS} from '../../models/catalogue/symptoms';
 import {INTENSITY} from '../../models/categories';
 import type {Core} from '../core';
 import {loadCycleAround} from '../cycle/cycle';
+import {loadLifeStage} from '../cycle/lifeStage';
 import {loadFocus} from '../focus/focusPlan';
 import {loadReportOrder} from '../focus/reportOrder';
 import {loadSymptomDays} from '../symptoms/symptoms';
@@ -85,6 +87,17 @@ async function loadSymptomStatus(core: Core): Promise<string> {
     : t('tile.symptomTypes', {count: SYMPTOM_IDS.length});
 }
 
+async function loadPeriodStatus(core: Core): Promise<string> {
+  const today = core.today();
+  const {cycleDay, intervals} = await loadCycleAround(core, today);
+  if (!expectsPeriods(getLifeStageOn(intervals, today).stage)) {
+    return t('tile.anyBleeding');
+  }
+  return cycleDay === undefined
+    ? t('tile.add')
+    : t('tile.cycleDay', {day: cycleDay});
+}
+
 /** The line under a tile's name: today's total, or the latest reading. */
 export async function loadTileStatus(core: Core, id: TileId): Promise<string> {
   const {format} = core;
@@ -110,12 +123,8 @@ export async function loadTileStatus(core: Core, id: TileId): Promise<string> {
       return loadLatestStatus(core, id, getMoodName);
     case 'symptom':
       return loadSymptomStatus(core);
-    case 'period': {
-      const {cycleDay} = await loadCycleAround(core, core.today());
-      return cycleDay === undefined
-        ? t('tile.add')
-        : t('tile.cycleDay', {day: cycleDay});
-    }
+    case 'period':
+      return loadPeriodStatus(core);
     case 'dose':
       return loadTotalStatus(core, 'medicationDose');
     default:
@@ -125,5 +134,9 @@ export async function loadTileStatus(core: Core, id: TileId): Promise<string> {
 
 export async function loadTileOrder(core: Core): Promise<TileId[]> {
   const focus = await loadFocus(core);
-  return orderTiles(focus, await loadReportOrder(core, focus));
+  const [reportOrder, {stage}] = await Promise.all([
+    loadReportOrder(core, focus),
+    loadLifeStage(core),
+  ]);
+  return orderTiles(focus, reportOrder, stage);
 }

@@ -25,3 +25,15 @@ test('a custom report order moves the tiles', () => {
     'weight',
   ]);
 });
+
+test.each(['pregnancy', 'menopause'] as const)(
+  'the period tile is last in %s',
+  stage => {
+    expect(orderTiles('womensHealth', ['cycle', 'body'], stage)).toEqual([
+      'symptom',
+      'mood',
+      'weight',
+      'period',
+    ]);
+  },
+);

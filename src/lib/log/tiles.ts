@@ -1,5 +1,6 @@
 import type {EntryKind} from '../../models/entryKind';
 import type {FocusId} from '../../models/focus';
+import type {LifeStageId} from '../../models/lifeStage';
 import type {ReportId} from '../../models/report';
 import {unique} from '../collections';
 
@@ -35,14 +36,22 @@ const LEAD_TILES: Record<FocusId, TileId[]> = {
   fitness: ['exercise'],
 };
 
+export function expectsPeriods(stage: LifeStageId): boolean {
+  return stage !== 'pregnancy' && stage !== 'menopause';
+}
+
 export function orderTiles(
   focus: FocusId,
   reportOrder: readonly ReportId[],
+  stage: LifeStageId = 'cycling',
 ): TileId[] {
-  return unique([
+  const ids = unique([
     ...LEAD_TILES[focus],
     ...reportOrder.flatMap(report =>
       TILE_IDS.filter(id => TILE_REPORTS[id] === report),
     ),
   ]);
+  return expectsPeriods(stage)
+    ? ids
+    : [...ids.filter(id => id !== 'period'), 'period'];
 }
