@@ -1,5 +1,6 @@
 import {byStart} from '../../lib/calendar/spans';
 import {groupBy} from '../../lib/collections';
+import {metricName} from '../../lib/health/names';
 import {averageIn, type Average} from '../../lib/health/series';
 import {ASSESSMENT_IDS, type Assessment} from '../../lib/mood/assessments';
 import {decodeMood} from '../../lib/mood/mood';
@@ -64,7 +65,11 @@ export async function loadMoodHistory(
     range,
     readState: series,
     average: averageIn(series, range),
-    chart: createMoodChart(series.days, range, core.format),
+    chart: createMoodChart(
+      series.days,
+      {name: metricName('mood'), range},
+      core.format,
+    ),
     checkIns,
     frequentLabels: listMostFrequent(decoded.flatMap(({labels}) => labels)),
     frequentAssociations: listMostFrequent(

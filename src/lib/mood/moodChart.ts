@@ -1,16 +1,16 @@
 import {textOf} from '../../i18n';
+import {METRICS} from '../../models/catalogue';
 import type {ChartModel} from '../../models/chart';
 import type {DayMap} from '../../models/days';
-import type {DateRange} from '../../models/time';
-import {findColumn, getRangeCentre} from '../charts/columns';
+import {findColumn} from '../charts/columns';
+import {createLineLayer} from '../charts/dailyLayers';
 import {
   computeChartColumns,
   createDateChart,
   qualifyAmount,
+  type DateChartOptions,
 } from '../charts/dateChart';
-import {dayCount} from '../calendar/ranges';
 import type {Formatter} from '../format/formatter';
-import {metricName} from '../health/names';
 import {getMoodName} from './mood';
 
 const t = textOf('log');
@@ -18,19 +18,10 @@ const t = textOf('log');
 /** Daily mean valence on a fixed axis that is labelled in words. */
 export function createMoodChart(
   days: DayMap,
-  range: DateRange,
+  options: DateChartOptions,
   format: Formatter,
 ): ChartModel {
-  const options = {name: metricName('mood'), range};
   const columns = computeChartColumns(days, options, format);
-  const points = columns.map(column => ({
-    x: getRangeCentre(column.range),
-    y: column.value,
-  }));
-  const columnDays = Math.max(
-    1,
-    ...columns.map(column => dayCount(column.range)),
-  );
   return createDateChart(
     options,
     {
@@ -43,22 +34,14 @@ export function createMoodChart(
           {at: 1, label: t('mood.axis.high')},
         ],
       },
-      layers: [
-        {
-          kind: 'line',
-          color: 'workout',
-          opacity: 0.4,
-          points,
-          maxGap: 1.5 * columnDays,
-        },
-        {kind: 'dots', color: 'workout', points},
-      ],
+      layers: [createLineLayer(columns, METRICS.mood.tone)],
       values: columns.map(({value}) => value),
       formatValue: getMoodName,
       describeColumn(date) {
         const column = findColumn(columns, date);
         return (
           column && {
+            date: column.lastRecordedDate,
             y: column.value,
             text: qualifyAmount(getMoodName(column.value), column, options),
           }

@@ -99,7 +99,7 @@ export function defineAmountForm(
         return amount;
       }
       const {value, name} = amount;
-      // Exercise covers the minutes before `time`, so that the day's timeline can draw it.
+      // Exercise spans the minutes before `time`; every other amount is an instant.
       const durationMs =
         kind === 'exercise' ? Math.round(value * MINUTE_MS) : 0;
       const reading = {
