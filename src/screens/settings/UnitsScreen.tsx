@@ -54,7 +54,8 @@ export function UnitsScreen(): ReactElement {
           label={t('units.weekStart')}
           segments={WEEK_START_OPTIONS.map(weekday => ({
             value: weekday,
-            label: format.weekday(weekday, 'long'),
+            label: format.weekday(weekday),
+            name: format.weekday(weekday, 'long'),
           }))}
           value={preferences.weekStart}
           onChange={weekStart => savePreferences({weekStart})}
