@@ -3,7 +3,7 @@ import {breakSchema} from './break';
 import {dayTagSchema} from './dayTag';
 import {focusPlanSchema} from './focus';
 import {goalSchema} from './goal';
-import {planWeekSchema} from './plan';
+import {planWeekSchema, trainingPlanSchema, weekEditsSchema} from './plan';
 import type {Instant} from './time';
 
 export const SYNC_AREAS = ['goals', 'plan'] as const;
@@ -12,7 +12,12 @@ export type SyncArea = (typeof SYNC_AREAS)[number];
 /** Everything that syncs: the value schema of each collection under `/goals` and `/plan`. */
 export const SYNCED_SCHEMAS: Record<SyncArea, Record<string, ZodType>> = {
   goals: {goals: goalSchema, breaks: breakSchema, dayTags: dayTagSchema},
-  plan: {focusPlan: focusPlanSchema, planWeeks: planWeekSchema},
+  plan: {
+    focusPlan: focusPlanSchema,
+    planWeeks: planWeekSchema,
+    planEdits: weekEditsSchema,
+    trainingPlan: trainingPlanSchema,
+  },
 };
 
 /** The most records in one page, and of one collection in one upload. */

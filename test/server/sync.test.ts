@@ -5,7 +5,11 @@ import {deleteAccount, signOut} from '../../src/data/account/session';
 import {FOCUS_PLAN, startProposedPlan} from '../../src/data/focus/focusPlan';
 import {BREAKS} from '../../src/data/goals/breaks';
 import {GOALS} from '../../src/data/goals/goals';
-import {PLAN_WEEKS} from '../../src/data/plan/planWeeks';
+import {
+  PLAN_EDITS,
+  PLAN_WEEKS,
+  TRAINING_PLAN,
+} from '../../src/data/plan/collections';
 import {CHOICES} from '../../src/data/settings/choices';
 import {startAutoSync} from '../../src/data/sync/autoSync';
 import {
@@ -14,6 +18,8 @@ import {
 } from '../../src/data/sync/collections';
 import {syncAccount} from '../../src/data/sync/sync';
 import {DAY_TAGS} from '../../src/data/tags/dayTags';
+import {toPlanWeek} from '../../src/lib/plan/schedule';
+import {buildWeeks, createPlan} from '../support/trainingPlan';
 import {connectPhone, signInPhone} from './support/phones';
 import {createEmail, setUpServer} from './support/server';
 
@@ -50,7 +56,7 @@ async function revokeSessions(phone) {
   });
 }
 
-test('a second phone receives the focus, goals, breaks, tags and plan weeks', async () => {
+test('a second phone receives the focus, goals, breaks, tags and training plan', async () => {
   const [first, second] = await connectTwoPhones();
   await startProposedPlan(first.core, 'sleep');
   await first.core.records.put(BREAKS, {
@@ -59,10 +65,14 @@ test('a second phone receives the focus, goals, breaks, tags and plan weeks', as
     end: DATE,
     reason: 'ill',
   });
-  await first.core.records.put(PLAN_WEEKS, {
-    id: 'w',
-    weekStart: '2027-01-04',
-    sessions: [],
+  const plan = createPlan();
+  const [week] = buildWeeks({plan});
+  await first.core.records.put(TRAINING_PLAN, plan);
+  await first.core.records.put(PLAN_WEEKS, toPlanWeek(plan.id, week));
+  await first.core.records.put(PLAN_EDITS, {
+    planId: plan.id,
+    weekStart: week.range.from,
+    edits: [{sessionId: week.sessions[0].id, isEasier: true}],
   });
   await addTag(first, 'travel');
   await syncInOrder(first, second);

@@ -1,6 +1,7 @@
 import {QueryClientProvider} from '@tanstack/react-query';
 import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
 import {useCore} from '../../contexts/CoreContext';
+import {startPlanUpdates} from '../../data/plan/updatePlan';
 import {createQueryClient, reloadOnChange} from './client';
 import {startForegroundRefresh} from './foreground';
 import {persistServerQueries} from './persistence';
@@ -11,5 +12,6 @@ export function QueryScope({children}: {children: ReactNode}): ReactElement {
   useEffect(() => reloadOnChange(client, core), [client, core]);
   useEffect(() => persistServerQueries(client, core), [client, core]);
   useEffect(() => startForegroundRefresh(core), [core]);
+  useEffect(() => startPlanUpdates(core), [core]);
   return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
 }

@@ -1,1 +1,7 @@
-export const planRoutes = {};
+import {NewPlanScreen} from './NewPlanScreen';
+import {PlanScreen} from './PlanScreen';
+
+export const planRoutes = {
+  Plan: {screen: PlanScreen, linking: 'plan'},
+  NewTrainingPlan: {screen: NewPlanScreen},
+};

@@ -1,0 +1,85 @@
+import {useTranslation} from 'react-i18next';
+import {showToast} from '../contexts/toast';
+import {
+  changeTrainingDays,
+  endTrainingPlan,
+  saveWeekEdits,
+  startTrainingPlan,
+} from '../data/plan/editPlan';
+import {loadTrainingPlan, type PlanOverview} from '../data/plan/loadPlan';
+import {loadTrainingProfile} from '../data/plan/trainingProfile';
+import {
+  loadWatchDelivery,
+  sendToWatch,
+  type SendResult,
+  type WatchDelivery,
+} from '../data/plan/watch';
+import {loadReadiness} from '../data/readiness/readiness';
+import type {NewTrainingPlan, TrainingProfile} from '../lib/plan/planProposal';
+import type {Readiness} from '../lib/readiness/readiness';
+import type {SessionEdit, TrainingDays} from '../models/plan';
+import type {ScheduledWeek} from '../models/planSchedule';
+import {
+  useCoreAction,
+  useCoreQuery,
+  type Action,
+  type Load,
+} from './useCoreQuery';
+
+export function useTrainingPlan(): Load<PlanOverview> {
+  return useCoreQuery(['trainingPlan'], loadTrainingPlan);
+}
+
+export function useTrainingProfile(): Load<TrainingProfile> {
+  return useCoreQuery(['trainingProfile'], loadTrainingProfile);
+}
+
+export function useReadiness(): Load<Readiness> {
+  return useCoreQuery(['readiness'], loadReadiness);
+}
+
+export function useWatchDelivery(): Load<WatchDelivery | undefined> {
+  return useCoreQuery(['watchDelivery'], loadWatchDelivery);
+}
+
+export function useStartTrainingPlan(): Action<NewTrainingPlan> {
+  return useCoreAction(startTrainingPlan);
+}
+
+export function useEndTrainingPlan(): Action {
+  return useCoreAction(endTrainingPlan);
+}
+
+export function useChangeTrainingDays(): Action<TrainingDays> {
+  return useCoreAction(changeTrainingDays);
+}
+
+interface WeekChange {
+  week: ScheduledWeek;
+  edits: SessionEdit[];
+  toastText: string;
+}
+
+/** Saves a week's edits, and confirms with a toast that offers Undo. */
+export function useEditWeek(planId: string): Action<WeekChange> {
+  const {t} = useTranslation();
+  const {mutate: restoreEdits} = useCoreAction(saveWeekEdits);
+  return useCoreAction(async (core, {week, edits, toastText}: WeekChange) => {
+    const key = {planId, weekStart: week.range.from};
+    await saveWeekEdits(core, {...key, edits});
+    showToast({
+      text: toastText,
+      action: {
+        label: t('action.undo'),
+        onPress: () => restoreEdits({...key, edits: week.edits}),
+      },
+    });
+  });
+}
+
+export function useSendToWatch(): Action<void, SendResult> {
+  const {t} = useTranslation('plan');
+  return useCoreAction(sendToWatch, () =>
+    showToast({text: t('watch.failed'), failed: true}),
+  );
+}

@@ -1,0 +1,52 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../../components/Button';
+import {Loaded} from '../../../components/Loaded';
+import {PremiumLock} from '../../../components/PremiumLock';
+import {Screen} from '../../../components/Screen';
+import {useTrainingProfile} from '../../../hooks/plan';
+import {proposePlan} from '../../../lib/plan/planProposal';
+import {PregnancyNote} from './PlanNotes';
+import {ProposalCard, SampleWeekCard} from './ProposalCards';
+import {ReadinessCard} from './ReadinessCard';
+
+function PlanPreview(): ReactElement {
+  return (
+    <Loaded load={useTrainingProfile()} skeleton={[220, 300]}>
+      {profile => {
+        const proposal = proposePlan(profile);
+        return (
+          <>
+            <ProposalCard profile={profile} proposal={proposal} />
+            <SampleWeekCard proposal={proposal} />
+            <PregnancyNote pregnancies={profile.pregnancies} />
+          </>
+        );
+      }}
+    </Loaded>
+  );
+}
+
+export function LockedPlanView({hasPlan}: {hasPlan: boolean}): ReactElement {
+  const {t} = useTranslation(['plan', 'premium']);
+  const navigation = useNavigation();
+  const footer = (
+    <Button
+      label={t('premium:seePremium')}
+      onPress={() => navigation.navigate('Paywall', {feature: 'plan'})}
+    />
+  );
+  return (
+    <Screen title={t('title')} footer={footer}>
+      <PremiumLock
+        compact
+        feature="plan"
+        title={hasPlan ? t('locked.suspendedTitle') : undefined}
+        body={t(hasPlan ? 'locked.suspendedBody' : 'locked.body')}
+      />
+      {!hasPlan && <PlanPreview />}
+      <ReadinessCard placement="plan" />
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {FigureText} from '../../../components/Figures';
+import {getMetricIcon} from '../../../components/metricIcons';
+import {Row} from '../../../components/Row';
+import {Sheet} from '../../../components/Sheet';
+import {Text} from '../../../components/Text';
+import {useFormat} from '../../../contexts/CoreContext';
+import {
+  getFactorDirection,
+  READINESS_MEASURES,
+} from '../../../lib/plan/readinessText';
+import {
+  READINESS_INPUTS,
+  type Readiness,
+  type ReadinessFactor,
+  type ReadinessInput,
+} from '../../../lib/readiness/readiness';
+import {METRICS} from '../../../models/catalogue';
+import {ReadinessSummary} from './ReadinessSummary';
+
+interface FactorRowProps {
+  input: ReadinessInput;
+  factor: ReadinessFactor | undefined;
+}
+
+function FactorRow({input, factor}: FactorRowProps): ReactElement {
+  const {t} = useTranslation('plan');
+  const format = useFormat();
+  const measure = READINESS_MEASURES[input];
+  const comparison =
+    factor &&
+    t(`readiness.comparison.${getFactorDirection(factor)}`, {
+      usual: format.amount(measure, factor.usual),
+    });
+  return (
+    <Row
+      icon={getMetricIcon(input)}
+      color={METRICS[input].tone}
+      title={t(`readiness.input.${input}`)}
+      subtitle={comparison ?? t('readiness.missingInput')}
+      trailing={
+        <FigureText
+          size="cardTitle"
+          figure={format.figure(measure, factor?.value)}
+        />
+      }
+    />
+  );
+}
+
+interface Props {
+  readiness: Readiness;
+  onClose(): void;
+}
+
+export function ReadinessSheet({readiness, onClose}: Props): ReactElement {
+  const {t} = useTranslation('plan');
+  return (
+    <Sheet title={t('readiness.title')} onClose={onClose}>
+      <ReadinessSummary readiness={readiness} />
+      <View>
+        {READINESS_INPUTS.map(input => (
+          <FactorRow
+            key={input}
+            input={input}
+            factor={readiness.factors.find(factor => factor.input === input)}
+          />
+        ))}
+      </View>
+      <Text variant="small">{t('readiness.method')}</Text>
+    </Sheet>
+  );
+}
