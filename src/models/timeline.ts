@@ -43,7 +43,7 @@ export interface TimelineBand {
   id: BandId;
   /** In order of start. */
   items: TimelineItem[];
-  /** The day's figure, identical to the one in its report. */
+  /** Absent if nothing counts towards this day. */
   summary?: DaySummary;
   /** Set on the sleep band of a day that has time in bed but no time asleep. */
   inBedMin?: number;

@@ -139,6 +139,35 @@ test('an entry moves when only its time is edited', async () => {
   ]);
 });
 
+test('an entry logged while the store fails joins the cached items', async () => {
+  const {core, store} = await phoneWith({
+    samples: [sample('water', 100, '2027-01-07T08:00')],
+  });
+  await loadTimeline(core, TODAY);
+  store.set({failing: true});
+  await core.refresh();
+  await core.health.save(createWaterEntry(250, '2027-01-07T10:00'));
+  const {items} = await loadBand(core, 'water');
+  expect(items.map(({value}) => value)).toEqual([100, 250]);
+});
+
+test('manually logged exercise counts in the workouts band', async () => {
+  const {core} = await phoneWith({
+    workouts: [workout('run', '2027-01-07T12:00', 45)],
+  });
+  const reading = {
+    metric: 'exercise',
+    value: 30,
+    start: at('2027-01-07T07:00'),
+    end: at('2027-01-07T07:30'),
+  };
+  await core.health.save({id: 'yoga', readings: [reading]});
+  expect(await loadBand(core, 'workouts')).toMatchObject({
+    items: [{entryId: 'yoga'}, {sport: 'run'}],
+    summary: {value: 75},
+  });
+});
+
 describe('the cache', () => {
   const getItems = ({bands}) => bands.map(({items}) => items);
 

@@ -1,5 +1,5 @@
 import {daysEnding, oneDay} from '../../lib/calendar/ranges';
-import {touchesSpan} from '../../lib/calendar/spans';
+import {byStart, touchesSpan} from '../../lib/calendar/spans';
 import {sum} from '../../lib/stats';
 import {
   createSampleReducer,
@@ -7,16 +7,19 @@ import {
   type BucketMetric,
   type ItemReducer,
 } from '../../lib/today/timelineItems';
+import type {MetricId} from '../../models/catalogue';
 import type {ReadState} from '../../models/days';
-import type {LocalDate} from '../../models/time';
+import type {DateRange, LocalDate} from '../../models/time';
 import {
   BAND_IDS,
   BANDS,
   type BandId,
   type Timeline,
   type TimelineBand,
+  type TimelineItem,
 } from '../../models/timeline';
 import type {Core} from '../core';
+import {loadOwnSamples} from '../log/ownEntries';
 import {loadBucketItems} from './buckets';
 
 type BandContent = Omit<TimelineBand, 'id'>;
@@ -32,6 +35,15 @@ function mergeStates(
     fault: itemState.fault ?? fault,
     cachedAt: itemState.cachedAt ?? cachedAt,
   };
+}
+
+async function loadOwnItems(
+  core: Core,
+  metric: MetricId,
+  range: DateRange,
+): Promise<Extract<TimelineItem, {type: 'sample'}>[]> {
+  const {samples} = await loadOwnSamples(core, metric, range);
+  return samples.map(sample => ({type: 'sample', ...sample}));
 }
 
 async function loadReducedBand(
@@ -81,19 +93,46 @@ async function loadBucketBand(
   };
 }
 
-/** A workout that crosses midnight is drawn on both days, and counted on the first. */
+/** During a store fault the cached items lack later journal changes, so own entries are read separately. */
+async function loadSampleBand(
+  core: Core,
+  metric: MetricId,
+  date: LocalDate,
+): Promise<BandContent> {
+  const band = await loadReducedBand(core, createSampleReducer(metric), date);
+  if (!band.state.fault) {
+    return band;
+  }
+  const otherItems = band.items.filter(
+    item => item.type === 'sample' && item.entryId === undefined,
+  );
+  const ownItems = await loadOwnItems(core, metric, oneDay(date));
+  return {...band, items: [...otherItems, ...ownItems].sort(byStart)};
+}
+
+/** Workouts and manually logged exercise. One that crosses midnight is drawn on both days, and counted on the first. */
 async function loadWorkoutBand(
   core: Core,
   date: LocalDate,
 ): Promise<BandContent> {
   const span = core.calendar.spanOf(oneDay(date));
-  const read = await core.health.workouts(daysEnding(date, 2));
-  const workouts = read.workouts.filter(workout => touchesSpan(workout, span));
-  const durationsMin = workouts
+  const range = daysEnding(date, 2);
+  const [read, loggedItems] = await Promise.all([
+    core.health.workouts(range),
+    loadOwnItems(core, 'exercise', range),
+  ]);
+  const workoutItems = read.workouts.map(workout => ({
+    type: 'workout' as const,
+    ...workout,
+  }));
+  const items = [...workoutItems, ...loggedItems]
+    .filter(item => touchesSpan(item, span))
+    .sort(byStart);
+  const durationsMin = items
     .filter(({start}) => start >= span.start)
-    .map(({activeS}) => activeS / 60);
+    .map(item => (item.type === 'workout' ? item.activeS / 60 : item.value));
   return {
-    items: workouts.map(workout => ({type: 'workout', ...workout})),
+    items,
     summary: durationsMin.length > 0 ? {value: sum(durationsMin)} : undefined,
     state: mergeStates(read),
   };
@@ -113,7 +152,7 @@ function loadBand(
     case 'workouts':
       return loadWorkoutBand(core, date);
     default:
-      return loadReducedBand(core, createSampleReducer(BANDS[id].kind), date);
+      return loadSampleBand(core, BANDS[id].kind, date);
   }
 }
 

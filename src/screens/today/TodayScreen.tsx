@@ -6,6 +6,7 @@ import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {FocusCard} from '../focus/components/FocusCard';
 import {BreakBanner} from '../goals/components/BreakBanner';
+import {ReadinessCard} from '../plan/components/ReadinessCard';
 import {ReportCards} from '../reports/components/ReportCards';
 import {DayCard} from './components/DayCard';
 import {ShortcutRow} from './components/ShortcutRow';
@@ -27,6 +28,7 @@ export function TodayScreen(): ReactElement {
       <BreakBanner />
       <ShortcutRow />
       <DayCard />
+      <ReadinessCard placement="today" />
       <WeeklyComparisonCard />
       <ReportCards />
     </Screen>

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Ear from 'lucide-react-native/icons/ear';
 import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
 import Flower from 'lucide-react-native/icons/flower-2';
@@ -14,6 +15,7 @@ import {Touchable} from '../../../components/Touchable';
 const SHORTCUTS = [
   {route: 'Reports', icon: FileChartColumn},
   {route: 'Workouts', icon: Route},
+  {route: 'Plan', icon: CalendarCheck},
   {route: 'Cycle', icon: Flower},
   {route: 'Hearing', icon: Ear},
 ] as const;
