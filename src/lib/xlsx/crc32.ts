@@ -1,21 +1,7 @@
 /* eslint-disable no-bitwise -- CRC-32 is defined on bits */
 import {memoize} from '../memoize';
 
-/* `crc` is the running register: it starts as `INITIAL_CRC` and ends in `finishCrc`. */
-
-export const INITIAL_CRC = -1;
-
-const BYTE_TABLE = Int32Array.from({length: 256}, (_, byte) => {
-  let remainder = byte;
-  for (let bit = 0; bit < 8; bit++) {
-    remainder = (remainder >>> 1) ^ (remainder & 1 ? 0xedb88320 : 0);
-  }
-  return remainder;
-});
-
-export function appendByte(crc: number, byte: number): number {
-  return BYTE_TABLE[(crc ^ byte) & 0xff] ^ (crc >>> 8);
-}
+/* Each character code of a `byteString` is one byte. */
 
 /**
  * A byte string prepared for appending in constant time. CRC-32 is linear, so
@@ -27,33 +13,57 @@ export interface CrcBlock {
   remainder: number;
 }
 
+export interface Crc32 {
+  appendBytes(byteString: string): void;
+  appendBlock(block: CrcBlock): void;
+  getChecksum(): number;
+}
+
+const BYTE_TABLE = Int32Array.from({length: 256}, (_, byte) => {
+  let remainder = byte;
+  for (let bit = 0; bit < 8; bit++) {
+    remainder = (remainder >>> 1) ^ (remainder & 1 ? 0xedb88320 : 0);
+  }
+  return remainder;
+});
+
+function advanceRegister(register: number, byteString: string): number {
+  for (let index = 0; index < byteString.length; index++) {
+    register =
+      BYTE_TABLE[(register ^ byteString.charCodeAt(index)) & 0xff] ^
+      (register >>> 8);
+  }
+  return register;
+}
+
 const getAdvanceTable = memoize((byteCount: number) => {
-  const zeros = new Uint8Array(byteCount);
+  const zeros = '\0'.repeat(byteCount);
   return Int32Array.from({length: 1024}, (_, index) =>
-    zeros.reduce(appendByte, (index & 0xff) << (8 * (index >> 8))),
+    advanceRegister((index & 0xff) << (8 * (index >> 8)), zeros),
   );
 });
 
-export function createCrcBlock(bytes: Uint8Array): CrcBlock {
+export function createCrcBlock(byteString: string): CrcBlock {
   return {
-    advanceTable: getAdvanceTable(bytes.length),
-    remainder: bytes.reduce(appendByte, 0),
+    advanceTable: getAdvanceTable(byteString.length),
+    remainder: advanceRegister(0, byteString),
   };
 }
 
-export function appendBlock(
-  crc: number,
-  {advanceTable, remainder}: CrcBlock,
-): number {
-  return (
-    remainder ^
-    advanceTable[crc & 0xff] ^
-    advanceTable[256 + ((crc >> 8) & 0xff)] ^
-    advanceTable[512 + ((crc >> 16) & 0xff)] ^
-    advanceTable[768 + (crc >>> 24)]
-  );
-}
-
-export function finishCrc(crc: number): number {
-  return ~crc >>> 0;
+export function createCrc32(): Crc32 {
+  let register = -1;
+  return {
+    appendBytes(byteString) {
+      register = advanceRegister(register, byteString);
+    },
+    appendBlock({advanceTable, remainder}) {
+      register =
+        remainder ^
+        advanceTable[register & 0xff] ^
+        advanceTable[256 + ((register >> 8) & 0xff)] ^
+        advanceTable[512 + ((register >> 16) & 0xff)] ^
+        advanceTable[768 + (register >>> 24)];
+    },
+    getChecksum: () => ~register >>> 0,
+  };
 }

@@ -1,39 +1,19 @@
-/* eslint-disable no-bitwise -- DEFLATE is defined on bits */
-import {strToU8} from 'fflate';
-import {
-  appendBlock,
-  appendByte,
-  createCrcBlock,
-  finishCrc,
-  INITIAL_CRC,
-  type CrcBlock,
-} from './crc32';
-import {
-  END_OF_BLOCK_CODE,
-  FINAL_FIXED_BLOCK_HEADER,
-  getDistanceCode,
-  getLengthCode,
-  LITERAL_CODES,
-  MAX_MATCH_DISTANCE,
-  MAX_MATCH_LENGTH,
-  MIN_MATCH_LENGTH,
-  type BitCode,
-} from './deflateCodes';
+import {strFromU8, strToU8} from 'fflate';
+import {createCrc32, createCrcBlock, type CrcBlock} from './crc32';
+import {createHuffmanBlock} from './huffmanBlock';
 
 /*
- * A DEFLATE encoder (RFC 1951) whose caller names the strings that repeat. A
- * general compressor spends most of a worksheet's time searching for them,
- * which is slow on an engine with no JIT.
+ * A DEFLATE encoder whose caller names the strings that repeat. A general
+ * compressor spends most of a worksheet's time searching for them, which is
+ * slow on an engine with no JIT.
  */
 
-/** A string that is written many times. Use each phrase with one writer only. */
+/** ASCII text that is written many times. Use each phrase with one writer only. */
 export interface Phrase {
-  bytes: Uint8Array;
+  text: string;
   crcBlock: CrcBlock;
-  /** `undefined` if `bytes` is too short or too long for a match. */
-  lengthCode: BitCode | undefined;
   /** The uncompressed offset of its latest occurrence. */
-  lastOffset: number;
+  lastOffset: number | undefined;
 }
 
 export interface DeflateResult {
@@ -44,6 +24,7 @@ export interface DeflateResult {
 }
 
 export interface DeflateWriter {
+  /** Encodes `text` as UTF-8. */
   writeText(text: string): void;
   /** Faster than `writeText`, for text known to be ASCII. */
   writeAscii(text: string): void;
@@ -51,79 +32,37 @@ export interface DeflateWriter {
   finish(): DeflateResult;
 }
 
-const BYTE_PADDING: BitCode = {bits: 0, bitCount: 7};
-
-export function createPhrase(asciiText: string): Phrase {
-  const bytes = strToU8(asciiText, true);
-  const canMatch =
-    bytes.length >= MIN_MATCH_LENGTH && bytes.length <= MAX_MATCH_LENGTH;
-  return {
-    bytes,
-    crcBlock: createCrcBlock(bytes),
-    lengthCode: canMatch ? getLengthCode(bytes.length) : undefined,
-    lastOffset: -MAX_MATCH_DISTANCE - 1,
-  };
+export function createPhrase(text: string): Phrase {
+  return {text, crcBlock: createCrcBlock(text), lastOffset: undefined};
 }
 
 export function createDeflateWriter(): DeflateWriter {
-  let capacity = 4096;
-  let output = new Uint8Array(capacity);
-  let outputLength = 0;
-  let pendingBits = 0;
-  let pendingBitCount = 0;
+  const {writeLiterals, writeMatch, finishBlock} = createHuffmanBlock();
+  const {appendBytes, appendBlock, getChecksum} = createCrc32();
   let size = 0;
-  let crc = INITIAL_CRC;
 
-  function writeCode({bits, bitCount}: BitCode): void {
-    pendingBits |= bits << pendingBitCount;
-    pendingBitCount += bitCount;
-    while (pendingBitCount >= 8) {
-      if (outputLength === capacity) {
-        capacity *= 2;
-        const grown = new Uint8Array(capacity);
-        grown.set(output);
-        output = grown;
-      }
-      output[outputLength++] = pendingBits;
-      pendingBits >>= 8;
-      pendingBitCount -= 8;
-    }
+  function writeBytes(byteString: string): void {
+    writeLiterals(byteString);
+    appendBytes(byteString);
+    size += byteString.length;
   }
 
-  function writeLiteral(byte: number): void {
-    writeCode(LITERAL_CODES[byte]);
-    crc = appendByte(crc, byte);
-    size++;
-  }
-
-  writeCode(FINAL_FIXED_BLOCK_HEADER);
   return {
-    writeText: text => strToU8(text).forEach(writeLiteral),
-    writeAscii(text) {
-      for (let index = 0; index < text.length; index++) {
-        writeLiteral(text.charCodeAt(index));
-      }
-    },
+    writeText: text => writeBytes(strFromU8(strToU8(text), true)),
+    writeAscii: writeBytes,
     writePhrase(phrase) {
-      const distance = size - phrase.lastOffset;
+      const {text, lastOffset} = phrase;
       phrase.lastOffset = size;
-      if (phrase.lengthCode && distance <= MAX_MATCH_DISTANCE) {
-        writeCode(phrase.lengthCode);
-        writeCode(getDistanceCode(distance));
-        crc = appendBlock(crc, phrase.crcBlock);
-        size += phrase.bytes.length;
+      if (
+        lastOffset !== undefined &&
+        writeMatch(text.length, size - lastOffset)
+      ) {
+        appendBlock(phrase.crcBlock);
+        size += text.length;
       } else {
-        phrase.bytes.forEach(writeLiteral);
+        writeBytes(text);
       }
     },
-    finish() {
-      writeCode(END_OF_BLOCK_CODE);
-      writeCode(BYTE_PADDING);
-      return {
-        data: output.subarray(0, outputLength),
-        size,
-        crc: finishCrc(crc),
-      };
-    },
+    finish: () => ({data: finishBlock(), size, crc: getChecksum()}),
   };
 }

@@ -22,8 +22,8 @@ const MAX_SHEET_NAME_LENGTH = 31;
 const MAX_CELL_LENGTH = 32_767;
 
 /** Characters that XML drops or normalises, and an underscore that would start an escape sequence. */
-// eslint-disable-next-line no-control-regex -- these are the characters to escape
 const ESCAPED_CHARACTER =
+  // eslint-disable-next-line no-control-regex -- these are the characters to escape
   /[\u0000-\u0008\u000B-\u001F\uFFFE\uFFFF]|_(?=x[\dA-Fa-f]{4})/g;
 
 function escapeCellText(text: string): string {
