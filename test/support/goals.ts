@@ -3,6 +3,7 @@ import {replaceBreak} from '../../src/data/goals/breaks';
 import {loadGoalCards} from '../../src/data/goals/goalCards';
 import {saveGoal} from '../../src/data/goals/goals';
 import {addDays} from '../../src/lib/calendar/dates';
+import {createWeightTarget} from '../../src/lib/goals/weightTarget';
 import type {MetricId} from '../../src/models/catalogue';
 import {SLEEP_STATE} from '../../src/models/categories';
 import type {GoalMetric} from '../../src/models/goal';
@@ -60,4 +61,19 @@ export function storeBreak({core}: Phone, start: string, end = start) {
 
 export async function loadFirstCard({core}: Phone) {
   return (await loadGoalCards(core))[0];
+}
+
+export function storeWeightGoal(
+  {core}: Phone,
+  startKg: number,
+  finalKg: number,
+  from: string,
+) {
+  const target = createWeightTarget(startKg, finalKg, 'steady', from);
+  return saveGoal(core, {
+    metric: 'weight',
+    period: 'month',
+    target,
+    liveActivityFromHour: 8,
+  });
 }

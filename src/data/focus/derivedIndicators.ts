@@ -31,11 +31,12 @@ import {describeMetric, type IndicatorLoader} from './metricIndicators';
 const t = textOf('focus');
 
 export const loadTrainingFitness: IndicatorLoader = async (core, range) => {
-  const {days} = await loadFitness(core, range);
+  const {days, isLearning} = await loadFitness(core, range);
   // Long after the last workout, fitness decays to a value that reads as 0.
   const trained = days.filter(({fitness}) => Math.round(fitness) > 0);
   return {
     name: t('indicator.fitness'),
+    caveat: isLearning ? t('indicator.stillLearning') : undefined,
     color: 'workout',
     measure: 'count',
     ...summariseByLatest(

@@ -6,17 +6,11 @@ import {
   repeatValue,
   storeBreak,
   storeGoal,
+  storeWeightGoal,
 } from '../../../test/support/goals';
 import {at, phoneWith, sample} from '../../../test/support/phone';
 import {describeRemaining} from '../../lib/goals/remaining';
-import {createWeightTarget} from '../../lib/goals/weightTarget';
-import {
-  loadGoals,
-  loadRetiredGoals,
-  restoreGoal,
-  retireGoals,
-  saveGoal,
-} from './goals';
+import {loadGoals, loadRetiredGoals, restoreGoal, retireGoals} from './goals';
 
 /** A Monday. */
 const START = '2026-06-01';
@@ -179,6 +173,17 @@ describe('streaks', () => {
     });
   });
 
+  it('counts a sleep streak of several months', async () => {
+    const phone = await openWithGoal(
+      'sleep',
+      'day',
+      420,
+      repeatValue(430, 122),
+      '2026-09-30',
+    );
+    expect((await loadFirstCard(phone)).streak.current).toBe(122);
+  });
+
   it('survives a restart', async () => {
     const phone = await openWithGoal(
       'steps',
@@ -328,13 +333,7 @@ describe('a weight goal', () => {
       samples: createDailySamples('weight', START, weights),
       now: `${today}T18:00`,
     });
-    const target = createWeightTarget(80, 70, 'steady', START);
-    await saveGoal(phone.core, {
-      metric: 'weight',
-      period: 'month',
-      target,
-      liveActivityFromHour: 8,
-    });
+    await storeWeightGoal(phone, 80, 70, START);
     return phone;
   }
 

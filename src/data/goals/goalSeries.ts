@@ -3,12 +3,35 @@ import {
   TREND_WARM_UP_DAYS,
 } from '../../lib/body/weightTrend';
 import {addDays} from '../../lib/calendar/dates';
-import {sortedByKey} from '../../lib/collections';
+import {dayCount} from '../../lib/calendar/ranges';
+import {mapValues} from '../../lib/collections';
 import type {GoalSeries} from '../../lib/goals/goalSeries';
+import type {DayReducer} from '../../lib/health/dayReducer';
+import {SLEEP_DAYS} from '../../lib/sleep/sleepDays';
+import type {DaySummary} from '../../models/days';
 import type {GoalMetric} from '../../models/goal';
+import type {SleepDay} from '../../models/sleep';
 import type {DateRange} from '../../models/time';
 import type {Core} from '../core';
 import type {TaskOptions} from '../tasks';
+
+/** Up to this length, a range is read from the full nights that other screens cache anyway. */
+const MAX_FULL_NIGHT_DAYS = 100;
+
+/** A fraction of the size of full nights, which matters for a streak of years. */
+const SLEEP_TOTALS: DayReducer<Pick<SleepDay, 'asleepMin' | 'inBedMin'>> = {
+  ...SLEEP_DAYS,
+  name: 'nightTotals',
+  reduce: (samples, calendar) =>
+    mapValues(
+      SLEEP_DAYS.reduce(samples, calendar),
+      ({asleepMin, inBedMin}) => ({asleepMin, inBedMin}),
+    ),
+};
+
+function toSummary(value: number | undefined): DaySummary | undefined {
+  return value === undefined ? undefined : {value};
+}
 
 export async function loadGoalSeries(
   {health}: Core,
@@ -22,12 +45,18 @@ export async function loadGoalSeries(
     const trend = computeWeightTrend(weights.days);
     return {...weights, days: trend, weighIns: weights.days};
   }
-  const series = await health.days(metric, range, options);
-  if (metric !== 'sleep') {
-    return series;
+  if (metric === 'sleep') {
+    const reducer =
+      dayCount(range) > MAX_FULL_NIGHT_DAYS ? SLEEP_TOTALS : SLEEP_DAYS;
+    const {days, ...state} = await health.reduce(reducer, range, options);
+    return {
+      ...state,
+      days: mapValues(days, night => toSummary(night.asleepMin)),
+      // A night logged by hand has no in-bed sample, but was spent in bed all the same.
+      timeInBed: mapValues(days, night =>
+        toSummary(night.inBedMin ?? night.asleepMin),
+      ),
+    };
   }
-  const inBed = await health.days('timeInBed', range);
-  // A night logged by hand has no in-bed sample, but was spent in bed all the same.
-  const timeInBed = sortedByKey(new Map([...series.days, ...inBed.days]));
-  return {...series, timeInBed};
+  return health.days(metric, range, options);
 }

@@ -1,5 +1,5 @@
 import {textOf} from '../../i18n';
-import type {ChartModel} from '../../models/chart';
+import type {Axis, ChartModel} from '../../models/chart';
 import type {DayMap} from '../../models/days';
 import type {Measure} from '../../models/measure';
 import type {DateRange, LocalDate} from '../../models/time';
@@ -23,6 +23,10 @@ export interface Indicator {
   /** Single days, drawn as dots under the smoothed line. */
   readings?: DayMap;
   isEstimate?: boolean;
+  /** A sentence on how far the figure can be trusted. */
+  caveat?: string;
+  /** Replaces the numeric value axis. */
+  axis?: Axis;
   summarise(range: DateRange): number | undefined;
   /** Replaces the plain figure of `measure`. */
   formatFigure?(value: number, range: DateRange): Figure;

@@ -12,6 +12,7 @@ import {
 } from '../calendar/dates';
 import {daysBefore, daysEnding} from '../calendar/ranges';
 import {dailyChart} from '../charts/dailyChart';
+import {isDefined} from '../collections';
 import type {Formatter} from '../format/formatter';
 import {figureText, type Figure} from '../format/numbers';
 import {USUAL_DAYS, usualRange} from '../health/series';
@@ -135,10 +136,11 @@ export function buildMainMeasure(
   const series = readings
     ? ({style: 'dots', days: readings, trend: line} as const)
     : ({style: 'line', days: line} as const);
-  const chart = dailyChart(
-    {...series, name, range, measure, color, usual},
+  const daily = dailyChart(
+    {...series, name, range, measure, color, usual, unit: 'day'},
     format,
   );
+  const chart = {...daily, y: indicator.axis ?? daily.y};
   const change = describeChange(
     current,
     readIndicator(baseline, baselineRange, format),
@@ -148,7 +150,9 @@ export function buildMainMeasure(
     figure: current.figure,
     caption: recent ? caption : t('measure.staleCaption', {name}),
     color,
-    text: usual ? `${change} ${t('measure.band')}` : change,
+    text: [indicator.caveat, change, usual && t('measure.band')]
+      .filter(isDefined)
+      .join(' '),
     chart: startedOn < range.from ? chart : markPlanStart(chart, startedOn),
   };
 }

@@ -6,7 +6,7 @@ import type {Tone} from '../../models/tone';
 import {addDays, dayNumber, laterOf} from '../calendar/dates';
 import {firstIndexFrom} from '../collections';
 import type {Formatter} from '../format/formatter';
-import {NOMINAL_DAYS} from './goalLimits';
+import {NOMINAL_DAYS, roundDownTo} from './goalLimits';
 import type {GoalSeries} from './goalSeries';
 import {
   describeRunningPeriod,
@@ -54,7 +54,7 @@ export interface GoalCard {
   upcoming: GoalPeriod[];
   /** A fixed-length window around the running period. */
   recentPeriods: GoalPeriod[];
-  /** Progress in the running period; 1 is the target. */
+  /** Progress in the running period, rounded down to a percent so that 1 always means reached. */
   share: number;
   streak: Streak;
   progressText: string;
@@ -166,7 +166,7 @@ export function buildGoalCard(
     current,
     upcoming,
     recentPeriods: selectRecentPeriods(goal.period, periods, upcoming),
-    share: computeShare(goal, current, series),
+    share: roundDownTo(100 * computeShare(goal, current, series), 1) / 100,
     streak,
     progressText: describeProgress(goal, current, series, format),
     periodText: format.range(current.range, 'withYear'),

@@ -7,7 +7,6 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {TONE_ICONS} from '../../components/metricIcons';
-import {Row} from '../../components/Row';
 import {Text} from '../../components/Text';
 import {
   useOpenHealthSettings,
@@ -15,6 +14,7 @@ import {
 } from '../../hooks/health';
 import {useStoreAvailability, useStorePlatform} from '../../hooks/onboarding';
 import {PermissionStep} from './components/PermissionStep';
+import {ReasonsCard} from './components/ReasonsCard';
 
 const EMBLEMS = (['water', 'sleep', 'heart', 'activity', 'body'] as const).map(
   color => ({color, icon: TONE_ICONS[color]}),
@@ -59,16 +59,12 @@ export function HealthAccessScreen(): ReactElement {
           <Text color="muted">{t(`health.${availability}.body`, {store})}</Text>
         </Card>
       ) : (
-        <Card padding="rows">
-          {REASONS.map(({id, icon}) => (
-            <Row
-              key={id}
-              icon={icon}
-              title={t(`health.${id}.title`)}
-              subtitle={t(`health.${id}.body`)}
-            />
-          ))}
-        </Card>
+        <ReasonsCard
+          reasons={REASONS.map(({id, icon}) => ({
+            icon,
+            ...t(`health.${id}`, {returnObjects: true}),
+          }))}
+        />
       )}
     </PermissionStep>
   );

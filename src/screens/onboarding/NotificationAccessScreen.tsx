@@ -6,11 +6,8 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import Target from 'lucide-react-native/icons/target';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../components/Card';
-import {Row} from '../../components/Row';
-import {useRequestPermission} from '../../hooks/onboarding';
 import type {Emblem} from './components/Illustration';
-import {PermissionStep} from './components/PermissionStep';
+import {SystemPermissionStep} from './components/SystemPermissionStep';
 
 const EMBLEMS: Emblem[] = [
   {icon: Flame, color: 'heart'},
@@ -29,29 +26,16 @@ const REASONS = [
 export function NotificationAccessScreen(): ReactElement {
   const {t} = useTranslation('onboarding');
   const navigation = useNavigation();
-  const permission = useRequestPermission('notifications');
-  const openNextStep = (): void => navigation.navigate('ChooseFocus');
+  const reasons = REASONS.map(({id, icon}) => ({
+    icon,
+    ...t(`notifications.${id}`, {returnObjects: true}),
+  }));
   return (
-    <PermissionStep
-      step="notifications"
-      subtitle={t('notifications.subtitle')}
+    <SystemPermissionStep
+      kind="notifications"
       emblems={EMBLEMS}
-      request={{
-        label: t('notifications.allow'),
-        busy: permission.isPending,
-        onPress: () => permission.mutate(undefined, {onSettled: openNextStep}),
-      }}
-      onSkip={openNextStep}>
-      <Card padding="rows">
-        {REASONS.map(({id, icon}) => (
-          <Row
-            key={id}
-            icon={icon}
-            title={t(`notifications.${id}.title`)}
-            subtitle={t(`notifications.${id}.body`)}
-          />
-        ))}
-      </Card>
-    </PermissionStep>
+      reasons={reasons}
+      onDone={() => navigation.navigate('ChooseFocus')}
+    />
   );
 }

@@ -9,11 +9,8 @@ import Route from 'lucide-react-native/icons/route';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../components/Card';
-import {Row} from '../../components/Row';
-import {useRequestPermission} from '../../hooks/onboarding';
 import type {Emblem} from './components/Illustration';
-import {PermissionStep} from './components/PermissionStep';
+import {SystemPermissionStep} from './components/SystemPermissionStep';
 
 const EMBLEMS: Emblem[] = [
   {icon: Bike, color: 'sleep'},
@@ -32,29 +29,16 @@ const REASONS = [
 export function PhotoAccessScreen(): ReactElement {
   const {t} = useTranslation('onboarding');
   const navigation = useNavigation();
-  const permission = useRequestPermission('photos');
-  const openNextStep = (): void => navigation.navigate('NotificationAccess');
+  const reasons = REASONS.map(({id, icon}) => ({
+    icon,
+    ...t(`photos.${id}`, {returnObjects: true}),
+  }));
   return (
-    <PermissionStep
-      step="photos"
-      subtitle={t('photos.subtitle')}
+    <SystemPermissionStep
+      kind="photos"
       emblems={EMBLEMS}
-      request={{
-        label: t('photos.allow'),
-        busy: permission.isPending,
-        onPress: () => permission.mutate(undefined, {onSettled: openNextStep}),
-      }}
-      onSkip={openNextStep}>
-      <Card padding="rows">
-        {REASONS.map(({id, icon}) => (
-          <Row
-            key={id}
-            icon={icon}
-            title={t(`photos.${id}.title`)}
-            subtitle={t(`photos.${id}.body`)}
-          />
-        ))}
-      </Card>
-    </PermissionStep>
+      reasons={reasons}
+      onDone={() => navigation.navigate('NotificationAccess')}
+    />
   );
 }

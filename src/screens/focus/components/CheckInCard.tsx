@@ -47,7 +47,7 @@ export function CheckInCard({
       ))}
       {adjustments.length === 0 && (
         <Text variant="small">
-          {t(hasBreak ? 'checkIn.hadBreak' : 'checkIn.noChange', {date})}
+          {t(hasBreak ? 'checkIn.hadBreak' : 'checkIn.next', {date})}
         </Text>
       )}
       <View className="-my-2.5">

@@ -49,15 +49,22 @@ function SettingStepper({fit, setting, onChange}: StepperProps): ReactElement {
   );
 }
 
-function UnsetWeightCard({fit}: {fit: WeightFit}): ReactElement {
+function UnsetWeightCard({
+  fit,
+  dropButton,
+}: {
+  fit: WeightFit;
+  dropButton: ReactElement;
+}): ReactElement {
   const {t} = useTranslation(['focus', 'goals']);
   const restriction = findLossRestriction(fit.body);
   return (
     <Card>
       <FitHeader
         fit={fit}
-        subtitle={t(restriction ? 'plan.noWeightGoal' : 'plan.weightPending')}
-      />
+        subtitle={t(restriction ? 'plan.noWeightGoal' : 'plan.weightPending')}>
+        {dropButton}
+      </FitHeader>
       {restriction ? (
         <Text variant="small">
           {t(`goals:weight.restriction.${restriction}`)}
@@ -81,9 +88,7 @@ export function PlannedGoalCard({
   onDrop,
 }: Props): ReactElement | null {
   const {t} = useTranslation(['focus', 'goals']);
-  if (!target) {
-    return fit.metric === 'weight' ? <UnsetWeightCard fit={fit} /> : null;
-  }
+
   const dropButton = (
     <Touchable
       aria-label={t('plan.dropNamed', {name: getFitName(fit)})}
@@ -92,6 +97,11 @@ export function PlannedGoalCard({
       <Icon icon={Trash2} color="muted" size={18} />
     </Touchable>
   );
+  if (!target) {
+    return fit.metric === 'weight' ? (
+      <UnsetWeightCard fit={fit} dropButton={dropButton} />
+    ) : null;
+  }
   return (
     <Card>
       <FitHeader

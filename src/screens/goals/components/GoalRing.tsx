@@ -23,11 +23,7 @@ export function GoalRing({
   const {goal, name, color, current, share} = card;
   const isPaused = current.status === 'paused';
   const hasValue = current.value !== undefined;
-  // Rounded down, so that 100% always means met.
-  const percent = format.amount(
-    'percent',
-    Math.floor(Math.min(1, share) * 100),
-  );
+  const percent = format.amount('percent', Math.min(1, share) * 100);
   const label = hasValue
     ? t('progress.ring', {name, percent})
     : t('progress.ringEmpty', {name});

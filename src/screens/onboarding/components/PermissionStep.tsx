@@ -13,7 +13,6 @@ interface Props {
   /** Absent if there is nothing to request. */
   request?: {label: string; busy: boolean; onPress(): void};
   onSkip(): void;
-  /** Why the permission is asked for. */
   children: ReactNode;
 }
 
