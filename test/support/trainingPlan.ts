@@ -1,9 +1,13 @@
+import type {Core} from '../../src/data/core';
+import {TRAINING_PLAN} from '../../src/data/plan/collections';
+import {loadTrainingPlan, type ActivePlan} from '../../src/data/plan/loadPlan';
 import {groupBy} from '../../src/lib/collections';
 import {buildSchedule, createEmptyInput} from '../../src/lib/plan/schedule';
 import type {Break} from '../../src/models/break';
 import type {TrainingPlan} from '../../src/models/plan';
 import type {ScheduleInput} from '../../src/models/planSchedule';
 import type {Weekday} from '../../src/models/time';
+import {phoneWith} from './phone';
 
 /** A Monday. */
 export const PLAN_START = '2027-01-04';
@@ -59,4 +63,19 @@ export function createInput({
 
 export function buildWeeks(options?: InputOptions) {
   return buildSchedule(createInput(options));
+}
+
+type PhoneOptions = Parameters<typeof phoneWith>[0] & {plan?: TrainingPlan};
+
+export async function openPhoneWithPlan({
+  plan = createPlan(),
+  ...options
+}: PhoneOptions = {}) {
+  const phone = await phoneWith({premium: true, ...options});
+  await phone.core.records.put(TRAINING_PLAN, plan);
+  return phone;
+}
+
+export async function loadWeeks(core: Core) {
+  return ((await loadTrainingPlan(core)) as ActivePlan).weeks;
 }
