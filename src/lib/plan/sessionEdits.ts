@@ -64,7 +64,7 @@ function createMove(
   {id, role}: ScheduledSession,
   date: LocalDate,
 ): SessionEdit {
-  return {sessionId: id, move: date === id ? undefined : {date, role}};
+  return {sessionId: id, move: {date, role}};
 }
 
 /** The week's edits after moving the session to `date`. A session already there takes its place. */
