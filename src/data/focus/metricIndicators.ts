@@ -8,6 +8,7 @@ import {
 import {metricName} from '../../lib/health/names';
 import {recordedIn, settledDays} from '../../lib/health/series';
 import {getMoodName} from '../../lib/mood/mood';
+import {createValenceAxis} from '../../lib/mood/moodChart';
 import {METRICS, type MetricId} from '../../models/catalogue';
 import type {DateRange} from '../../models/time';
 import type {Core} from '../core';
@@ -39,6 +40,7 @@ export function createMetricLoader(metric: MetricId): IndicatorLoader {
 
 export const loadMood: IndicatorLoader = async (core, range) => ({
   ...(await createMetricLoader('mood')(core, range)),
+  axis: createValenceAxis(),
   formatFigure: valence => ({value: getMoodName(valence), unit: ''}),
 });
 

@@ -1,6 +1,6 @@
 import {textOf} from '../../i18n';
 import {METRICS} from '../../models/catalogue';
-import type {ChartModel} from '../../models/chart';
+import type {Axis, ChartModel} from '../../models/chart';
 import type {DayMap} from '../../models/days';
 import {findColumn} from '../charts/columns';
 import {createLineLayer} from '../charts/dailyLayers';
@@ -15,6 +15,18 @@ import {getMoodName} from './mood';
 
 const t = textOf('log');
 
+export function createValenceAxis(): Axis {
+  return {
+    min: -1,
+    max: 1,
+    ticks: [
+      {at: -1, label: t('mood.axis.low')},
+      {at: 0, label: t('mood.axis.middle')},
+      {at: 1, label: t('mood.axis.high')},
+    ],
+  };
+}
+
 /** Daily mean valence on a fixed axis that is labelled in words. */
 export function createMoodChart(
   days: DayMap,
@@ -25,15 +37,7 @@ export function createMoodChart(
   return createDateChart(
     options,
     {
-      y: {
-        min: -1,
-        max: 1,
-        ticks: [
-          {at: -1, label: t('mood.axis.low')},
-          {at: 0, label: t('mood.axis.middle')},
-          {at: 1, label: t('mood.axis.high')},
-        ],
-      },
+      y: createValenceAxis(),
       layers: [createLineLayer(columns, METRICS.mood.tone)],
       values: columns.map(({value}) => value),
       formatValue: getMoodName,

@@ -10,6 +10,7 @@ import {getFocusName} from '../../lib/focus/focusText';
 import {BreakBanner} from '../goals/components/BreakBanner';
 import {GoalOffers} from '../goals/components/GoalOffers';
 import {InsightsCard} from '../insights/InsightsCard';
+import {TrainingPlanCard} from '../plan/components/PlanLinks';
 import {CheckInCard} from './components/CheckInCard';
 import {HeadlineCard} from './components/HeadlineCard';
 import {PlanGoalsCard} from './components/PlanGoalsCard';
@@ -35,6 +36,7 @@ export function FocusScreen(): ReactElement {
       <Loaded load={useFocusHeadline()} skeleton={[280]}>
         {headline => <HeadlineCard headline={headline} />}
       </Loaded>
+      {focus === 'sport' && <TrainingPlanCard />}
       <GoalOffers kind="gentle" />
       <GoalOffers kind="weight" />
       <GoalOffers kind="fit" />

@@ -98,7 +98,11 @@ export function GoalFormScreen({route}: Props): ReactElement {
           </Card>
         )}
       </Loaded>
-      <LiveActivityField hour={hour} onChange={setChosenHour} />
+      <LiveActivityField
+        metric={key.metric}
+        hour={hour}
+        onChange={setChosenHour}
+      />
     </Screen>
   );
 }

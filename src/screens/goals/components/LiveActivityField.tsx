@@ -4,15 +4,22 @@ import {Card} from '../../../components/Card';
 import {Stepper} from '../../../components/forms/Stepper';
 import {Text} from '../../../components/Text';
 import {useFormat} from '../../../contexts/CoreContext';
+import {isSummed} from '../../../lib/goals/periods';
+import type {GoalMetric} from '../../../models/goal';
 
 const HOURS_PER_DAY = 24;
 
 interface Props {
+  metric: GoalMetric;
   hour: number;
   onChange(hour: number): void;
 }
 
-export function LiveActivityField({hour, onChange}: Props): ReactElement {
+export function LiveActivityField({
+  metric,
+  hour,
+  onChange,
+}: Props): ReactElement {
   const {t} = useTranslation('goals');
   const format = useFormat();
   const shiftHour = (offset: number): void =>
@@ -26,8 +33,10 @@ export function LiveActivityField({hour, onChange}: Props): ReactElement {
     />
   );
   return (
-    <Card title={t('form.liveActivity')} aside={stepper}>
-      <Text variant="small">{t('form.liveActivityHint')}</Text>
+    <Card title={t('form.liveActivity')} aside={isSummed(metric) && stepper}>
+      <Text variant="small">
+        {t(isSummed(metric) ? 'form.liveActivityHint' : 'form.noLiveActivity')}
+      </Text>
     </Card>
   );
 }
