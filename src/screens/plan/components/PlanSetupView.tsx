@@ -73,7 +73,7 @@ function SetupForm({
   return (
     <Screen title={title} footer={footer}>
       <PregnancyNote pregnancies={profile.pregnancies} />
-      <ProposalCard profile={profile} proposal={proposal} />
+      <ProposalCard showsHistory profile={profile} proposal={proposal} />
       <ChoicesCard
         profile={profile}
         proposal={proposal}

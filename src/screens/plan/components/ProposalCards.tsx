@@ -64,12 +64,15 @@ function HistoryChart({weeks}: Pick<TrainingFit, 'weeks'>): ReactElement {
 interface ProposalCardProps {
   profile: TrainingProfile;
   proposal: PlanProposal;
+  /** Charts the weeks that the plan was fitted to, which lie outside the free history. */
+  showsHistory?: boolean;
 }
 
-/** The plan's size, with the weeks that it was fitted to. */
+/** The plan's size and the reason for it. */
 export function ProposalCard({
   profile,
   proposal,
+  showsHistory,
 }: ProposalCardProps): ReactElement {
   const {t} = useTranslation('plan');
   const format = useFormat();
@@ -81,7 +84,9 @@ export function ProposalCard({
         caption={t('setup.aWeek', {count: days.weekdays.length})}
         badge={t(fit.isStarter ? 'setup.starter' : 'setup.fitted')}
       />
-      {fit.activeWeekCount > 0 && <HistoryChart weeks={fit.weeks} />}
+      {showsHistory && fit.activeWeekCount > 0 && (
+        <HistoryChart weeks={fit.weeks} />
+      )}
       <Text variant="small">{explainProposal(proposal, format)}</Text>
       <AccessNote
         state={profile.readState}
