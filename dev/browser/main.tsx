@@ -5,6 +5,7 @@ import {showProblem} from '../preview/notice';
 import {openPreview} from '../preview/preview';
 import {signInFromFlag} from '../preview/server';
 import {skipOnboarding} from '../preview/skipOnboarding';
+import {startPlanFromFlag} from '../preview/trainingPlan';
 import {browserServices, browserViews} from './services';
 
 async function start(): Promise<void> {
@@ -12,6 +13,7 @@ async function start(): Promise<void> {
   const services = browserServices(preview.surroundings);
   mountPanel(preview, services);
   await skipOnboarding(preview, services);
+  await startPlanFromFlag(preview, services);
   await signInFromFlag(preview.address, services);
   AppRegistry.registerComponent('Daykeel', () => () => (
     <App services={services} views={browserViews} />
