@@ -12,6 +12,7 @@ import {devNetwork, type DevNetwork} from './network';
 import {devPermissions, type DevPermissions} from './permissions';
 import {createDevPhotoLibrary} from './photoLibrary';
 import {secretsIn} from './storage';
+import {createSurfaceServices, type DevSurfaceServices} from './surfaces';
 import {
   createDevWatchScheduler,
   type DevWatchScheduler,
@@ -34,6 +35,8 @@ export interface DevServices extends Services {
   api: DevApiTransport;
   billing: DevBilling;
   documentState: DocumentState;
+  links: DevSurfaceServices['links'];
+  surfaces: DevSurfaceServices['surfaces'];
   watchScheduler: DevWatchScheduler;
 }
 
@@ -60,6 +63,7 @@ export function devServices({
     api: createDevApiTransport(),
     billing: createDevBilling(clock, openStorage('billing')),
     ...createDocumentServices(),
+    ...createSurfaceServices(clock),
     photoLibrary: createDevPhotoLibrary(permissions, listCaptures),
     watchScheduler: createDevWatchScheduler(),
   };

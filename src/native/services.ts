@@ -11,6 +11,7 @@ import appSupport from './specs/NativeAppSupport';
 import healthStore from './specs/NativeHealthStoreBridge';
 import watchScheduler from './specs/NativeWatchScheduler';
 import {cacheStorage, recordStorage, secrets} from './storage';
+import {surfaceServices} from './surfaces';
 
 export const nativeServices: Services = {
   clock,
@@ -23,6 +24,7 @@ export const nativeServices: Services = {
   healthStore,
   api: createHttpTransport(appSupport.getConstants().apiUrl),
   ...documentServices,
+  ...surfaceServices,
   photoLibrary,
   mapSnapshots,
   watchScheduler,

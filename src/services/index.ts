@@ -7,10 +7,11 @@ import type {MapSnapshots} from './maps';
 import type {Permissions} from './permissions';
 import type {PhotoLibrary} from './photoLibrary';
 import type {KeyValueStorage, Secrets} from './storage';
+import type {SurfaceServices} from './surfaces';
 import type {WatchScheduler} from './watchScheduler';
 
 /** Everything outside the app's own code. Each entry hands its own set to `App`. */
-export interface Services extends DocumentServices {
+export interface Services extends DocumentServices, SurfaceServices {
   clock: Clock;
   device: Device;
   network: Network;
