@@ -1,9 +1,11 @@
 import {textOf} from '../../../i18n';
 import type {DocumentBlock, Fact} from '../../../models/document';
+import type {RecordTable} from '../../../models/report';
 import type {
   ExportedReport,
   ExportMetadata,
 } from '../../../models/reportExport';
+import type {DateRange} from '../../../models/time';
 import type {Formatter} from '../../format/formatter';
 import {
   describeCreation,
@@ -19,29 +21,34 @@ const MAX_LONG_PERIOD_RECORD_COUNT = 40;
 
 const t = textOf('documents');
 
+function isListed({id, rows}: RecordTable, range: DateRange): boolean {
+  return (
+    getRowUnit(range) === 'day' ||
+    id === 'cycles' ||
+    rows.length <= MAX_LONG_PERIOD_RECORD_COUNT
+  );
+}
+
 function buildRecordListBlocks(
   {records, range}: ExportedReport,
   format: Formatter,
 ): DocumentBlock[] {
-  const isShortPeriod = getRowUnit(range) === 'day';
-  return records.flatMap(table =>
-    isShortPeriod ||
-    table.id === 'cycles' ||
-    table.rows.length <= MAX_LONG_PERIOD_RECORD_COUNT
-      ? buildRecordBlocks(
-          table,
-          isShortPeriod ? 'withWeekday' : 'withYear',
-          format,
-        )
-      : {
-          kind: 'paragraph',
-          muted: true,
-          text: t('report.recordsOmitted', {
-            title: table.title,
-            total: format.number(table.rows.length),
-          }),
-        },
-  );
+  const dateStyle = getRowUnit(range) === 'day' ? 'withWeekday' : 'withYear';
+  return records
+    .filter(table => isListed(table, range))
+    .flatMap(table => buildRecordBlocks(table, dateStyle, format));
+}
+
+function describeUnlistedRecords(
+  {records, range}: ExportedReport,
+  format: Formatter,
+): Fact[] {
+  return records
+    .filter(table => !isListed(table, range))
+    .map(({title, rows}) => ({
+      label: title,
+      value: t('report.recordsOmitted', {total: format.number(rows.length)}),
+    }));
 }
 
 function hasUsualRange({sections}: ExportedReport): boolean {
@@ -110,6 +117,7 @@ export function buildReportBlocks(
         ...describeCreation(metadata, format),
         ...describeSources(report),
         ...describeMethod(report),
+        ...describeUnlistedRecords(report, format),
       ],
     },
   ];
