@@ -108,30 +108,24 @@ export function ReportOrderRow({
           <Icon icon={GripVertical} color="muted" size={18} />
           <IconDisc icon={REPORT_ICONS[report]} color={REPORT_TONES[report]} />
         </View>
-        <View className="flex-1 flex-row flex-wrap items-center justify-end">
-          <Text
-            variant="cardTitle"
-            selectable={false}
-            className="max-w-full grow">
-            {name}
-          </Text>
-          <View className="flex-row">
-            <IconButton
-              icon={ChevronUp}
-              ground="none"
-              label={t('order.up', {name})}
-              disabled={index === 0}
-              onPress={() => onMove(index - 1)}
-            />
-            <IconButton
-              icon={ChevronDown}
-              ground="none"
-              label={t('order.down', {name})}
-              disabled={index === LAST_INDEX}
-              onPress={() => onMove(index + 1)}
-            />
-          </View>
-        </View>
+
+        <Text variant="label" selectable={false} className="w-0 grow">
+          {name}
+        </Text>
+        <IconButton
+          icon={ChevronUp}
+          ground="none"
+          label={t('order.up', {name})}
+          disabled={index === 0}
+          onPress={() => onMove(index - 1)}
+        />
+        <IconButton
+          icon={ChevronDown}
+          ground="none"
+          label={t('order.down', {name})}
+          disabled={index === LAST_INDEX}
+          onPress={() => onMove(index + 1)}
+        />
       </View>
     </Animated.View>
   );
