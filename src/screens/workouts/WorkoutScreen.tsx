@@ -14,6 +14,7 @@ import {
 } from '../../lib/workouts/figures';
 import {getDeviceName, getWorkoutTitle} from '../../lib/workouts/names';
 import type {WorkoutMedia} from '../../models/workoutRecording';
+import {MatchedSessionCard} from '../plan/components/PlanLinks';
 import {
   BestEffortsCard,
   FiguresCard,
@@ -49,6 +50,7 @@ function WorkoutCards({detail, onChangeTrim}: CardsProps): ReactElement {
         onOpenMedia={setOpenedMedia}
         onChangeTrim={onChangeTrim}
       />
+      <MatchedSessionCard workoutId={workout.id} />
       <MediaCard detail={detail} onOpenMedia={setOpenedMedia} />
       <StrokesCard analysis={analysis} />
       <SplitsCard analysis={analysis} />

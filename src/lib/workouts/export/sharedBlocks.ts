@@ -23,7 +23,7 @@ export function createFiguresBlock(
     kind: 'figures',
     items: figures.map(({label, note, figure}) => ({
       ...figure,
-      label: note ? `${label}, ${note}` : label,
+      label: note ? `${label}\n${note}` : label,
     })),
   };
 }

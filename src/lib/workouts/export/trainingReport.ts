@@ -82,7 +82,7 @@ function createBestEffortSection(
 ): DocumentBlock[] {
   const items = bestEfforts.map(({id, distanceM, elapsedS}) => ({
     value: format.stopwatch(elapsedS),
-    label: `${t(`efforts.${id}`)}, ${figureText(formatSpeed(distanceM / elapsedS, workout, format))}`,
+    label: `${t(`efforts.${id}`)}\n${figureText(formatSpeed(distanceM / elapsedS, workout, format))}`,
   }));
   return items.length === 0
     ? []
@@ -90,6 +90,18 @@ function createBestEffortSection(
         {kind: 'heading', text: t('efforts.title')},
         {kind: 'figures', items},
       ];
+}
+
+function describeConditions(
+  {workout}: WorkoutAnalysis,
+  format: Formatter,
+): string {
+  return [
+    ...listConditionFigures(workout, format).map(
+      ({label, figure}) => `${label}: ${figureText(figure)}`,
+    ),
+    t('detail.recordedWith', {device: getDeviceName(workout)}),
+  ].join(' · ');
 }
 
 export function layoutTrainingReport(
@@ -142,14 +154,14 @@ export function layoutTrainingReport(
       t('detail.technique'),
       listTechniqueFigures(analysis, format),
     ),
-    ...createFigureSection(t('detail.overview'), [
-      ...figures.slice(HEADLINE_FIGURE_COUNT),
-      ...listConditionFigures(workout, format),
-    ]),
+    ...createFigureSection(
+      t('detail.overview'),
+      figures.slice(HEADLINE_FIGURE_COUNT),
+    ),
     {
       kind: 'paragraph',
       muted: true,
-      text: t('detail.recordedWith', {device: getDeviceName(workout)}),
+      text: describeConditions(analysis, format),
     },
   ];
   const title = t('export.format.pdf');

@@ -84,7 +84,7 @@ export function ExportPreview({
     };
     // As high as the preview that it replaces, so that the slider does not move while it is dragged.
     return (
-      <View className="min-h-[328px] justify-center rounded-card bg-card">
+      <View className="min-h-[330px] justify-center rounded-card bg-card">
         <Notice
           icon={MapPinOff}
           title={t('privacy.emptyTitle')}
