@@ -15,12 +15,28 @@ interface Words {
   color?: ColorName;
 }
 
-function Lead({title, subtitle, icon, color}: Words): ReactElement {
+/** `valueText` wraps below the title when both do not fit on one line. */
+function Lead({
+  title,
+  subtitle,
+  icon,
+  color,
+  valueText,
+}: Words & {valueText?: string}): ReactElement {
   return (
     <>
       {icon && <IconDisc icon={icon} color={color} />}
       <View className="flex-1">
-        <Text variant="cardTitle">{title}</Text>
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2.5">
+          <Text variant="cardTitle" className="shrink">
+            {title}
+          </Text>
+          {valueText !== undefined && (
+            <Text color="muted" className="shrink">
+              {valueText}
+            </Text>
+          )}
+        </View>
         {subtitle !== undefined && <Text variant="small">{subtitle}</Text>}
       </View>
     </>
@@ -35,18 +51,15 @@ interface RowProps extends Words {
 
 /** A line of a list, or the head of a card. With `onPress` it is a button with a chevron. */
 export function Row({trailing, onPress, ...words}: RowProps): ReactElement {
-  const content = (
-    <>
-      <Lead {...words} />
-      {typeof trailing === 'string' ? (
-        <Text color="muted" className="max-w-[50%] text-right">
-          {trailing}
-        </Text>
-      ) : (
-        trailing
-      )}
-    </>
-  );
+  const content =
+    typeof trailing === 'string' ? (
+      <Lead {...words} valueText={trailing} />
+    ) : (
+      <>
+        <Lead {...words} />
+        {trailing}
+      </>
+    );
   return onPress ? (
     <Touchable className={LAYOUT} onPress={() => onPress()}>
       {content}

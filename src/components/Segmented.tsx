@@ -49,7 +49,7 @@ export function Segmented<Value extends string | number>({
             onPress={() => onChange(segment.value)}
             className="min-h-11 min-w-11 grow py-1">
             <View
-              className={`grow flex-row items-center justify-center gap-0.5 rounded-full px-0.5 ${chosen ? 'bg-accent' : 'bg-accent/0'}`}>
+              className={`grow flex-row items-center justify-center gap-0.5 rounded-full px-1 ${chosen ? 'bg-accent' : 'bg-accent/0'}`}>
               {segment.locked && <Icon icon={Lock} color="muted" size={11} />}
               <Text
                 variant={chosen ? 'smallLabel' : 'small'}

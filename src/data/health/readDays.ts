@@ -1,6 +1,12 @@
-import {includesDate, sharedDays, widen} from '../../lib/calendar/ranges';
+import {
+  datesIn,
+  includesDate,
+  sharedDays,
+  widen,
+} from '../../lib/calendar/ranges';
 import {sortIntoDays} from '../../lib/calendar/sortIntoDays';
-import {mapValues, sortedByKey} from '../../lib/collections';
+import {clusterSpans} from '../../lib/calendar/spans';
+import {isDefined, mapValues, sortedByKey} from '../../lib/collections';
 import type {DayReducer} from '../../lib/health/dayReducer';
 import {
   addTotals,
@@ -12,7 +18,7 @@ import {SLEEP_DAYS} from '../../lib/sleep/sleepDays';
 import {extent, sum} from '../../lib/stats';
 import {METRICS, type MetricId} from '../../models/catalogue';
 import type {DayMap, DaySeries, DaySummary} from '../../models/days';
-import type {DateRange} from '../../models/time';
+import {DAY_MS, type DateRange} from '../../models/time';
 import type {TaskOptions} from '../tasks';
 import type {DayView} from './dayCache';
 import {faultOf} from './faults';
@@ -21,6 +27,9 @@ import type {HealthParts} from './parts';
 import {readSamples} from './readSamples';
 import {readWorkouts} from './readWorkouts';
 import {standingOf, storedDays} from './storedDays';
+
+/** Journal entries further apart than this are recomputed in separate store reads. */
+const MAX_JOURNAL_GAP_MS = 14 * DAY_MS;
 
 function reducerView<T>(
   {reader}: HealthParts,
@@ -83,54 +92,56 @@ function overlaid<T>(
   };
 }
 
-/** The cache knows only the store, so days with journal entries are reduced afresh from both. */
-async function withJournalDays<T>(
+/** The parts of `range` whose values depend on journal entries. */
+async function findJournalRanges<T>(
+  parts: HealthParts,
+  {metric, reachDays}: DayReducer<T>,
+  range: DateRange,
+): Promise<DateRange[]> {
+  const calendar = parts.calendar();
+  const span = calendar.spanOf(widen(range, reachDays));
+  const {samples, unsettled} = await readJournal(parts.records, metric, span);
+  return clusterSpans([...samples, ...unsettled], MAX_JOURNAL_GAP_MS)
+    .map(({start, end}) => ({
+      from: calendar.dateOf(start),
+      to: calendar.dateOf(Math.min(end, span.end)),
+    }))
+    .map(entryRange => sharedDays(range, widen(entryRange, reachDays)))
+    .filter(isDefined);
+}
+
+/** The cache holds only store data, so days with journal entries are recomputed from both sources. */
+async function mergeJournalDays<T>(
   parts: HealthParts,
   reducer: DayReducer<T>,
   stored: DaySeries<T>,
   range: DateRange,
 ): Promise<DaySeries<T>> {
-  const {metric, reachDays} = reducer;
-  const calendar = parts.calendar();
-  const {samples, unsettled} = await readJournal(
-    parts.records,
-    metric,
-    calendar.spanOf(widen(range, reachDays)),
-  );
-  const times = extent(
-    [...samples, ...unsettled].flatMap(({start, end}) => [
-      start,
-      Math.min(end, calendar.spanOf(range).end),
-    ]),
-  );
-  const touched =
-    times &&
-    sharedDays(
-      range,
-      widen(
-        {from: calendar.dateOf(times.min), to: calendar.dateOf(times.max)},
-        reachDays,
-      ),
-    );
-  if (!touched) {
+  const journalRanges = await findJournalRanges(parts, reducer, range);
+  if (journalRanges.length === 0) {
     return stored;
   }
-  const both = await readSamples(
-    parts,
-    metric,
-    calendar.spanOf(widen(touched, reachDays)),
-  );
-  const fresh = [...reducer.reduce(both.samples, calendar)].filter(([date]) =>
-    includesDate(touched, date),
-  );
-  const kept = [...stored.days].filter(
-    ([date]) => both.fault !== undefined || !includesDate(touched, date),
-  );
-  return overlaid(
-    {...stored, fault: stored.fault ?? both.fault},
-    sortedByKey(new Map([...fresh, ...kept])),
-    range,
-  );
+  const calendar = parts.calendar();
+  const days = new Map(stored.days);
+  let {fault} = stored;
+  for (const journalRange of journalRanges) {
+    const read = await readSamples(
+      parts,
+      reducer.metric,
+      calendar.spanOf(widen(journalRange, reducer.reachDays)),
+    );
+    fault ??= read.fault;
+    // After a store fault `read` lacks the store's samples, so cached days take precedence.
+    if (read.fault === undefined) {
+      datesIn(journalRange).forEach(date => days.delete(date));
+    }
+    for (const [date, day] of reducer.reduce(read.samples, calendar)) {
+      if (includesDate(journalRange, date) && !days.has(date)) {
+        days.set(date, day);
+      }
+    }
+  }
+  return overlaid({...stored, fault}, sortedByKey(days), range);
 }
 
 /** What the store still counts of entries for which the journal speaks. */
@@ -210,7 +221,7 @@ export async function reduceDays<T>(
   range: DateRange,
   options?: TaskOptions,
 ): Promise<DaySeries<T>> {
-  return withJournalDays(
+  return mergeJournalDays(
     parts,
     reducer,
     await storedDays(parts, reducerView(parts, reducer), range, options),
@@ -232,7 +243,7 @@ export async function readDays(
   if (summary === 'total') {
     return readTotals(parts, metric, range, options);
   }
-  return withJournalDays(
+  return mergeJournalDays(
     parts,
     summaryReducer(metric),
     await storedDays(parts, summaryView(parts, metric), range, options),
