@@ -1,5 +1,6 @@
 import {createServer} from 'vite';
 import {runCommand} from '../server/command';
+import {createModelClient} from '../server/model/modelClient';
 import {createBackendPlugin, startBackend} from './backend/backend';
 import {prepareDatabase, resolveDatabaseUrl} from './backend/postgres';
 
@@ -9,7 +10,10 @@ async function startDevelopment(): Promise<void> {
   await prepareDatabase(databaseUrl).catch((error: Error) =>
     console.warn(`${error.message} Until then the app runs without accounts.`),
   );
-  const backend = await startBackend(databaseUrl);
+  const modelUrl = process.env.MODEL_URL;
+  const backend = await startBackend(databaseUrl, {
+    model: modelUrl ? createModelClient(modelUrl) : undefined,
+  });
   const preview = await createServer({
     server: {port},
     plugins: [createBackendPlugin(backend)],

@@ -9,6 +9,7 @@ import type {ZodTypeProvider} from 'fastify-type-provider-zod';
 import type {Instant} from '../src/models/time';
 import type {DatabaseConnection} from './database/connection';
 import type {Mailer} from './mailer';
+import type {ModelClient} from './model/modelClient';
 import type {ReceiptVerifier} from './premium/receipts';
 
 /** The dependencies that an entry hands to the API. */
@@ -19,6 +20,8 @@ export interface ServerContext extends DatabaseConnection {
   now(): Instant;
   /** Without it, only the operator's command grants premium or credits. */
   verifyReceipt?: ReceiptVerifier;
+  /** Without it, open questions and plate photos are not read. */
+  model?: ModelClient;
 }
 
 /** A Fastify instance whose routes take zod schemas. */

@@ -3,6 +3,7 @@ import {runCommand} from './command';
 import {connectDatabase} from './database/connection';
 import {migrateDatabase} from './database/migrate';
 import {createMailer} from './mailer';
+import {createModelClient} from './model/modelClient';
 import {parseSettings, settingsSchema} from './settings';
 
 async function startServer(): Promise<void> {
@@ -14,6 +15,9 @@ async function startServer(): Promise<void> {
       mailer: createMailer(settings.SMTP_URL, settings.MAIL_FROM),
       secret: settings.SECRET,
       now: Date.now,
+      model: settings.MODEL_URL
+        ? createModelClient(settings.MODEL_URL)
+        : undefined,
     },
     {logLevel: 'info', trustProxy: settings.TRUST_PROXY},
   );

@@ -18,6 +18,11 @@ export const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   /** Comma-separated addresses or CIDR ranges of the proxies whose X-Forwarded-For is trusted. */
   TRUST_PROXY: z.string().optional(),
+  /** The chat-completions endpoint of a self-hosted model. */
+  MODEL_URL: z
+    .string()
+    .regex(/^https?:\/\/./, 'must start with http:// or https://')
+    .optional(),
 });
 
 /** Throws one line that names each invalid variable, and never its value. */
