@@ -1,26 +1,24 @@
 import {loadDayReadings, type DayReadings} from '../data/reports/dayReadings';
-import {loadReportPage, type ReportPage} from '../data/reports/loadReport';
+import {
+  loadReportPage,
+  type ReportPage,
+  type ReportRequest,
+} from '../data/reports/loadReport';
 import {loadReportPreviews, type ReportPreview} from '../data/reports/previews';
 import {loadTrends, type Trends} from '../data/trends/loadTrends';
 import type {DataKind} from '../models/catalogue';
-import type {PeriodId, ReportId} from '../models/report';
+import type {PeriodId} from '../models/report';
 import type {LocalDate} from '../models/time';
 import {useCoreQuery, type Load} from './useCoreQuery';
 
 /** These load quickly enough to replace the previous figures without a skeleton. */
 const SHORT_PERIODS: readonly PeriodId[] = ['7d', '30d'];
 
-export function useReportPage(
-  id: ReportId,
-  period: PeriodId,
-  offset: number,
-): Load<ReportPage> {
+export function useReportPage(request: ReportRequest): Load<ReportPage> {
   return useCoreQuery(
-    ['report', id, period, offset],
-    (core, task) => loadReportPage(core, id, period, offset, task),
-    {
-      keepsPrevious: SHORT_PERIODS.includes(period),
-    },
+    ['report', request],
+    (core, task) => loadReportPage(core, request, task),
+    {keepsPrevious: SHORT_PERIODS.includes(request.period)},
   );
 }
 

@@ -33,7 +33,7 @@ export async function readReport(
   period: PeriodId = '7d',
   offset = 0,
 ) {
-  const {report} = await loadReportPage(core, id, period, offset);
+  const {report} = await loadReportPage(core, {id, period, offset});
   return {
     ...report,
     byId: Object.fromEntries(

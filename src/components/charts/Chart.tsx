@@ -17,7 +17,7 @@ interface Props {
   still?: boolean;
   /** Shares one cursor, in the x axis's units, among charts. The owner then shows the readout. */
   cursor?: {x: number | undefined; onMove(x: number): void};
-  /** Called with the recorded day under the touch. */
+  /** Called with the recorded day on which a touch ends. A touch that scrolls selects nothing. */
   onSelectDate?: (date: LocalDate) => void;
 }
 
@@ -86,10 +86,6 @@ function SizedChart({
     );
     cursor?.onMove(at);
     setTouched({x: at, on: chart.summary});
-    const date = onSelectDate && chart.readoutAt?.(at)?.date;
-    if (date) {
-      onSelectDate(date);
-    }
   }
 
   return (
@@ -97,6 +93,7 @@ function SizedChart({
       onStartShouldSetResponder={() => !still && chart.readoutAt !== undefined}
       onResponderGrant={follow}
       onResponderMove={follow}
+      onResponderRelease={() => readout?.date && onSelectDate?.(readout.date)}
       onResponderTerminate={() => setTouched(undefined)}>
       <View accessible role="img" aria-label={chart.summary}>
         <Drawing scene={scene} />

@@ -2,10 +2,8 @@ import {oneDay, widen} from '../../lib/calendar/ranges';
 import {byStart, overlapMs} from '../../lib/calendar/spans';
 import {getFreeRange} from '../../lib/premium/freeRange';
 import type {ReadingRow} from '../../lib/reports/readingRows';
-import {
-  createEpisodeSections,
-  createMetricDaySection,
-} from '../../lib/reports/sections/day';
+import {createMetricDaySection} from '../../lib/reports/sections/day';
+import {createEpisodeSections} from '../../lib/reports/sections/sleepEpisodes';
 import {sleepEpisodes, staysInBed} from '../../lib/sleep/episodes';
 import {isSymptom} from '../../lib/symptoms/symptoms';
 import {pairPressures} from '../../lib/vitals/bloodPressure';

@@ -55,6 +55,12 @@ test.each([
   ).toBe(sectionId);
 });
 
+test('a requested section leads whatever the focus', async () => {
+  const request = {id: 'heart', period: '30d', leadSectionId: 'cardioFitness'};
+  const {report} = await loadReportPage(await openWithFocus('stress'), request);
+  expect(report.sections[0].id).toBe('cardioFitness');
+});
+
 test('trend cards follow the focus’s report order', async () => {
   const {cards} = await loadTrends(await openWithFocus('loseWeight'), '7d');
   expect(cards.map(({section}) => section.id)).toEqual([
@@ -140,9 +146,13 @@ test('progress rises to 1 without moving back', async () => {
     samples: createDailySamples('steps', Array(800).fill(5000)),
   });
   const shares = [];
-  await loadReportPage(core, 'activity', 'all', 0, {
-    onProgress: share => shares.push(share),
-  });
+  await loadReportPage(
+    core,
+    {id: 'activity', period: 'all'},
+    {
+      onProgress: share => shares.push(share),
+    },
+  );
   expect(shares).toEqual([...shares].sort((a, b) => a - b));
   expect([shares[0] < 0.2, shares.at(-1)]).toEqual([true, 1]);
 });
@@ -152,7 +162,11 @@ test('a cancelled load rejects', async () => {
     samples: createDailySamples('steps', [5000]),
   });
   await expect(
-    loadReportPage(core, 'activity', '1y', 0, {signal: AbortSignal.abort()}),
+    loadReportPage(
+      core,
+      {id: 'activity', period: '1y'},
+      {signal: AbortSignal.abort()},
+    ),
   ).rejects.toThrow(Cancelled);
 });
 

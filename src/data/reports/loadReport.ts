@@ -49,7 +49,11 @@ export function listStates(reader: ReportReader, id: ReportId): KindState[] {
   return REPORT_DEFINITIONS[id].kinds.map(reader.getState).filter(isDefined);
 }
 
-async function readReport(reader: ReportReader, id: ReportId): Promise<Report> {
+async function readReport(
+  reader: ReportReader,
+  id: ReportId,
+  leadSectionId?: string,
+): Promise<Report> {
   const definitions = await listSections(reader, id);
   const sections = await Promise.all(
     definitions.map(async readSection =>
@@ -58,7 +62,15 @@ async function readReport(reader: ReportReader, id: ReportId): Promise<Report> {
   );
   const states = listStates(reader, id);
   await breathe(reader.signal);
-  return assembleReport(id, sections.filter(isDefined), states, reader.scope);
+  const requestedLead = sections.find(
+    section => section && section.id === leadSectionId,
+  );
+  return assembleReport(
+    id,
+    unique([requestedLead, ...sections]).filter(isDefined),
+    states,
+    reader.scope,
+  );
 }
 
 /** For any `range`. The caller checks premium. */
@@ -131,15 +143,23 @@ export interface ReportPage {
   firstDate?: LocalDate;
 }
 
-/** The report `offset` periods before the one that ends today. The caller checks premium. */
+export interface ReportRequest {
+  id: ReportId;
+  period: PeriodId;
+  /** The number of periods before the one that ends today. */
+  offset?: number;
+  /** Leads the report, whatever the focus. */
+  leadSectionId?: string;
+}
+
+/** The caller checks premium. */
 export async function loadReportPage(
   core: Core,
-  id: ReportId,
-  period: PeriodId,
-  offset = 0,
+  {id, period, offset, leadSectionId}: ReportRequest,
   task?: TaskOptions,
 ): Promise<ReportPage> {
   const firstDate = await loadFirstDate(core, [id]);
   const range = getPeriodRange(period, core.today(), firstDate, offset);
-  return {report: await loadReport(core, id, range, task), firstDate};
+  const reader = await createReportReader(core, range, task);
+  return {report: await readReport(reader, id, leadSectionId), firstDate};
 }

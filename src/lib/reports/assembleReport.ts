@@ -9,12 +9,12 @@ import type {
 } from '../../models/report';
 import type {DateRange} from '../../models/time';
 import {BREAK_PAINT, TAG_PAINT} from '../charts/dateChart';
-import {figureText, NO_VALUE} from '../format/numbers';
+import {figureText} from '../format/numbers';
 import {formatRangeLength} from './comparison';
 import {getReportName} from './names';
 import type {ReportScope, SectionResult} from './scope';
 
-const MIN_OVERVIEW_ROWS = 4;
+const MIN_OVERVIEW_ROWS = 3;
 
 const t = textOf('reports');
 
@@ -59,12 +59,16 @@ function insertOverview(
   range: DateRange,
 ): readonly SectionResult[] {
   const figures = sections.flatMap(({title, headline, summary}, index) =>
-    headline && summary && index > 0 ? [{title, index, ...headline}] : [],
+    headline?.change && summary && index > 0
+      ? [
+          {
+            index,
+            cells: [title, figureText(headline.figure), headline.change.text],
+          },
+        ]
+      : [],
   );
-  if (
-    figures.length < MIN_OVERVIEW_ROWS ||
-    figures.every(({change}) => !change)
-  ) {
+  if (figures.length < MIN_OVERVIEW_ROWS) {
     return sections;
   }
   const overview: SectionResult = {
@@ -79,11 +83,7 @@ function insertOverview(
           t('overview.value'),
           t('overview.change'),
         ],
-        rows: figures.map(({title, figure, change}) => [
-          title,
-          figureText(figure),
-          change?.text ?? NO_VALUE,
-        ]),
+        rows: figures.map(({cells}) => cells),
       },
     ],
   };

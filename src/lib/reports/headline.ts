@@ -12,6 +12,7 @@ import {selectDays, sumDays, type ReportScope} from './scope';
 
 /** Records must begin within this share of the previous period for its total to be compared. */
 const MAX_UNCOVERED_SHARE = 0.1;
+const MAX_NAMED_RANGE_DAYS = 366;
 
 const t = textOf('reports');
 
@@ -88,7 +89,10 @@ export function createTotalHeadline(
   const {range, format} = scope;
   return {
     figure: format.figure(figure.measure, sumRange(figure, range)),
-    caption: t('caption.sum', {period: formatRangeLength(range)}),
+    caption:
+      dayCount(range) > MAX_NAMED_RANGE_DAYS
+        ? t('caption.total')
+        : t('caption.sum', {period: formatRangeLength(range)}),
     change: compareTotals(figure, scope),
   };
 }

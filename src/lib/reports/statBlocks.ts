@@ -1,10 +1,12 @@
 import {textOf} from '../../i18n';
 import type {DayMap} from '../../models/days';
+import type {Measure, ValueRange} from '../../models/measure';
 import type {ReportBlock, ReportStat} from '../../models/report';
 import type {LocalDate} from '../../models/time';
 import {yearOf} from '../calendar/dates';
 import {dayCount} from '../calendar/ranges';
 import {groupBy, isDefined} from '../collections';
+import type {Formatter} from '../format/formatter';
 import {NO_VALUE, type Figure} from '../format/numbers';
 import {mean} from '../stats';
 import {listCompleteDays, type DailyFigure} from './dailyFigure';
@@ -34,6 +36,20 @@ export function createRatioFigure(
   return {
     value: format.number(count),
     unit: t('stat.of', {total: format.number(total)}),
+  };
+}
+
+/** `53 to 157 bpm`. */
+export function createRangeFigure(
+  {min, max}: ValueRange,
+  measure: Measure,
+  format: Formatter,
+): Figure {
+  const from = format.figure(measure, min).value;
+  const {value: to, unit} = format.figure(measure, max);
+  return {
+    value: from === to ? to : textOf('common')('date.range', {from, to}),
+    unit,
   };
 }
 

@@ -16,7 +16,7 @@ const STAGE_PAINTS: Record<SleepStage, Omit<LegendItem, 'label'>> = {
   rem: {color: 'sleep', opacity: 0.38},
   core: {color: 'sleep', opacity: 0.66},
   deep: {color: 'sleep'},
-  unspecified: {color: 'water', opacity: 0.66},
+  unspecified: {color: 'sleep', opacity: 0.52},
 };
 
 const t = textOf('reports');

@@ -12,12 +12,17 @@ import {BrokenLink} from './components/BrokenLink';
 import {ExportButton} from './components/ExportButton';
 import {ReportSections} from './components/ReportSections';
 
-type Params = {id: ReportId; period?: PeriodId};
+type Params = {id: ReportId; period?: PeriodId; section?: string};
 
 function KnownReport({params}: {params: Params}): ReactElement {
   const {id} = params;
   const selection = usePeriod(params);
-  const load = useReportPage(id, selection.period, selection.offset);
+  const load = useReportPage({
+    id,
+    period: selection.period,
+    offset: selection.offset,
+    leadSectionId: params.section,
+  });
   const earlierRange =
     selection.offset > 0 ? load.data?.report.range : undefined;
   return (

@@ -33,7 +33,7 @@ export function TrendCardView({
   const {metric, report, section, state} = card;
   const symbol = {icon: getMetricIcon(metric), color: METRICS[metric].tone};
   const openReport = (): void =>
-    navigation.navigate('Report', {id: report, period});
+    navigation.navigate('Report', {id: report, period, section: section?.id});
   const chart = section && findChartBlock(section)?.chart;
   // The screen explains faults and hidden history once for all cards.
   const accessNote = !state.fault && (

@@ -1,9 +1,11 @@
-import {createHeartEventsSection} from '../../../lib/reports/sections/heartEvents';
+import {
+  createHeartEventsSection,
+  createHeartRangeSection,
+} from '../../../lib/reports/sections/heart';
 import {
   defineMetricSection,
   defineSection,
   LEVEL_OPTIONS,
-  SPREAD_OPTIONS,
   type ReportDefinition,
 } from '../definition';
 import {loadHeartEventTable} from '../recordTables';
@@ -18,7 +20,10 @@ export const RESTING_RATE = defineMetricSection(
   'restingHeartRate',
   LEVEL_OPTIONS,
 );
-export const DAILY_RANGE = defineMetricSection('heartRate', SPREAD_OPTIONS);
+export const DAILY_RANGE = defineSection(
+  reader => reader.readFigure('heartRate', reader.scope.range),
+  createHeartRangeSection,
+);
 export const VARIABILITY = defineMetricSection('hrv', LEVEL_OPTIONS);
 export const CARDIO_FITNESS = defineMetricSection(
   'cardioFitness',

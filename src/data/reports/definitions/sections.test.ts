@@ -38,6 +38,17 @@ describe('heart', () => {
     ).toBe('81 ms');
   });
 
+  test('the daily range is the mean of the days’ lowest and highest rates', async () => {
+    const samples = [
+      ...createDailySamples('heartRate', [50, 54]),
+      ...createDailySamples('heartRate', [120, 160], '2027-01-07', '12:00'),
+    ];
+    expect((await readSections('heart', {samples})).heartRate).toMatchObject({
+      figure: '52 to 140 bpm',
+      stats: {Lowest: '50 bpm', Highest: '160 bpm'},
+    });
+  });
+
   test('notifications are counted by type', async () => {
     const {events} = await readSections('heart', {
       samples: createDailySamples('highHeartRateEvent', [0, 0], '2027-01-05'),

@@ -1,8 +1,7 @@
-import {laterOf} from '../../../lib/calendar/dates';
-import {dayCount, daysEnding} from '../../../lib/calendar/ranges';
+import {dayCount} from '../../../lib/calendar/ranges';
 import {mapValues} from '../../../lib/collections';
 import {createReadingsReducer} from '../../../lib/reports/readingReducers';
-import {getLastDate, selectDays} from '../../../lib/reports/scope';
+import {selectDays} from '../../../lib/reports/scope';
 import {
   createPressureSection,
   type PressureInput,
@@ -47,17 +46,14 @@ async function readPressures(reader: ReportReader): Promise<PressureInput> {
   return {days, isPregnant};
 }
 
-/** Of a long range, only the last three months with readings are read sample by sample. */
+/** Of a long range, only the last `MAX_INTRADAY_DAYS` recorded days are read sample by sample. */
 async function readGlucose(reader: ReportReader): Promise<GlucoseInput> {
   const {range} = reader.scope;
   let window = range;
   if (dayCount(range) > MAX_INTRADAY_DAYS) {
     const {days} = await reader.readFigure('glucose');
-    const to = getLastDate(selectDays(days, range)) ?? range.to;
-    window = {
-      from: laterOf(range.from, daysEnding(to, MAX_INTRADAY_DAYS).from),
-      to,
-    };
+    const dates = [...selectDays(days, range).keys()].slice(-MAX_INTRADAY_DAYS);
+    window = {from: dates.at(0) ?? range.to, to: dates.at(-1) ?? range.to};
   }
   const [{days}, isPregnant] = await Promise.all([
     reader.reduceDays(GLUCOSE_DAYS, window),

@@ -168,6 +168,15 @@ export function createPressureSection(
     isTotal: false,
     days: summariseComponent(days, id),
   }));
+  const stats = [
+    createAverageStat(t('pressure.morning'), morning, format),
+    createAverageStat(t('pressure.evening'), evening, format),
+    {
+      label: t('stat.max'),
+      figure: {...createPressureFigure(highest, format), unit: ''},
+      note: formatRangeDate(format.calendar.dateOf(highest.start), scope),
+    },
+  ];
   const title = t('pressure.title');
   const count = average.readingCount;
   return {
@@ -185,15 +194,7 @@ export function createPressureSection(
     leadSentence: explainChange(change, range, t('pressure.subject')),
     blocks: [
       createChartBlock(series[0].days, series[1].days, scope),
-      ...createStatBlocks([
-        createAverageStat(t('pressure.morning'), morning, format),
-        createAverageStat(t('pressure.evening'), evening, format),
-        {
-          label: t('stat.max'),
-          figure: {...createPressureFigure(highest, format), unit: ''},
-          note: formatRangeDate(format.calendar.dateOf(highest.start), scope),
-        },
-      ]),
+      ...createStatBlocks(readings.length > 1 ? stats : []),
       ...createHelpBlocks(readings[readings.length - 1], isPregnant, scope),
     ],
     readings: {kind: 'systolic', date: lastDate},

@@ -4,7 +4,6 @@ import type {ChartModel} from '../../../models/chart';
 import type {DaySummary} from '../../../models/days';
 import type {ReportBlock, ReportSection} from '../../../models/report';
 import type {Sample} from '../../../models/sample';
-import {SLEEP_STAGES, type DetailedEpisode} from '../../../models/sleep';
 import {HOUR_MS, MINUTE_MS, type LocalDate} from '../../../models/time';
 import {oneDay} from '../../calendar/ranges';
 import {valueAxis} from '../../charts/axes';
@@ -13,13 +12,9 @@ import {createSlotChart, describeHourSlot} from '../../charts/slotChart';
 import {maxBy, nearest, unique} from '../../collections';
 import type {Formatter} from '../../format/formatter';
 import {metricName} from '../../health/names';
-import {describeStage, formatTimeSpan} from '../../sleep/hypnogram';
-import {computeSleepEfficiency} from '../../sleep/quality';
-import {SHORTEST_MAIN_SLEEP_MIN} from '../../sleep/sleepDays';
 import {createNoteBlocks} from '../figureSection';
-import {createStatBlocks} from '../statBlocks';
+import {createRangeFigure, createStatBlocks} from '../statBlocks';
 import type {TimedValue} from '../readingReducers';
-import {createHypnogramBlock} from './sleepStages';
 
 export interface MetricDay {
   metric: MetricId;
@@ -141,56 +136,34 @@ export function createMetricDaySection(
   format: Formatter,
 ): ReportSection {
   const {measure, summary} = METRICS[day.metric];
-  const isMean = summary === 'spread';
-  return {
-    id: day.metric,
-    title: t(isMean ? 'day.average' : 'stat.total'),
-    headline: {
-      figure: format.figure(measure, day.summary.value),
-      caption: t('caption.on', {date: format.date(day.date, 'withWeekday')}),
-    },
-    blocks: (isMean ? createSpreadBlocks : createTotalBlocks)(day, format),
-  };
-}
-
-/** One section for each of the episodes that end on a day. */
-export function createEpisodeSections(
-  episodes: readonly DetailedEpisode[],
-  format: Formatter,
-): ReportSection[] {
-  const longest = maxBy(episodes, ({asleepMin}) => asleepMin);
-  return episodes.map(episode => {
-    const {start, asleepMin, stageMin, sources} = episode;
-    const isMain = episode === longest && asleepMin >= SHORTEST_MAIN_SLEEP_MIN;
-    const efficiency = isMain ? computeSleepEfficiency(episode) : undefined;
-    const stages = SLEEP_STAGES.filter(stage => stageMin[stage] !== undefined);
+  const {value, min = value, max = value} = day.summary;
+  const caption = t('caption.on', {date: format.date(day.date, 'withWeekday')});
+  const headline = {figure: format.figure(measure, value), caption};
+  const id = day.metric;
+  if (summary !== 'spread') {
     return {
-      id: String(start),
-      title: t(isMain ? 'day.mainSleep' : 'day.nap'),
-      headline: {
-        figure: format.figure('duration', asleepMin),
-        caption: t('day.asleep', {span: formatTimeSpan(episode, format)}),
-      },
-      blocks: [
-        createHypnogramBlock(episode, format),
-        ...createStatBlocks([
-          ...(stages.length > 1 ? stages : []).map(stage => ({
-            label: describeStage(stage).label,
-            figure: format.figure('duration', stageMin[stage]),
-          })),
-          efficiency
-            ? {
-                label: t('sleep.efficiency'),
-                figure: format.figure('percent', efficiency),
-              }
-            : undefined,
-        ]),
-        ...createNoteBlocks(
-          sources.length > 1
-            ? t('day.sleepOverlap', {sources: format.list(sources)})
-            : undefined,
-        ),
-      ],
+      id,
+      title: t('stat.total'),
+      headline,
+      blocks: createTotalBlocks(day, format),
     };
-  });
+  }
+  const blocks = createSpreadBlocks(day, format);
+  // Dense workout samples inflate the mean heart rate, so its range leads instead.
+  return id === 'heartRate'
+    ? {
+        id,
+        title: t('day.range'),
+        headline: {
+          figure: createRangeFigure({min, max}, measure, format),
+          caption,
+        },
+        blocks: blocks.filter(({kind}) => kind === 'chart'),
+      }
+    : {
+        id,
+        title: t(day.samples.length > 1 ? 'day.average' : 'day.reading'),
+        headline,
+        blocks,
+      };
 }

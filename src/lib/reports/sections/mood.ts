@@ -1,14 +1,7 @@
 import {textOf} from '../../../i18n';
-import type {Axis} from '../../../models/chart';
-import {findColumn} from '../../charts/columns';
-import {createLineLayer} from '../../charts/dailyLayers';
-import {
-  computeChartColumns,
-  createDateChart,
-  qualifyAmount,
-} from '../../charts/dateChart';
 import {averageIn} from '../../health/series';
 import {classifyValence, getClassValence, getMoodName} from '../../mood/mood';
+import {createMoodChart} from '../../mood/moodChart';
 import {formatRangeLength, isComparable} from '../comparison';
 import {createSeries, type DailyFigure} from '../dailyFigure';
 import {getPreviousRange} from '../periods';
@@ -25,14 +18,6 @@ const LANDMARK_COLORS = ['workout', 'muted', 'sleep'] as const;
 
 const t = textOf('reports');
 
-function createMoodAxis(): Axis {
-  return {
-    min: -1,
-    max: 1,
-    ticks: LANDMARKS.map(at => ({at, label: getMoodName(at)})),
-  };
-}
-
 export function createMoodSection(
   figure: DailyFigure,
   scope: ReportScope,
@@ -44,26 +29,9 @@ export function createMoodSection(
   if (!average || !lastDate) {
     return undefined;
   }
-  const options = getChartOptions(figure.name, scope);
-  const columns = computeChartColumns(series.days, options, format);
-  const chart = createDateChart(
-    options,
-    {
-      y: createMoodAxis(),
-      layers: [createLineLayer(columns, figure.tone)],
-      values: columns.map(({value}) => value),
-      formatValue: getMoodName,
-      describeColumn(date) {
-        const column = findColumn(columns, date);
-        return (
-          column && {
-            date: column.lastRecordedDate,
-            y: column.value,
-            text: qualifyAmount(getMoodName(column.value), column, options),
-          }
-        );
-      },
-    },
+  const chart = createMoodChart(
+    series.days,
+    getChartOptions(figure.name, scope),
     format,
   );
   const signs = [...series.days.values()].map(({value}) =>

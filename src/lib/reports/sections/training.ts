@@ -5,6 +5,7 @@ import type {
   MaxHeartRate,
   WorkoutSummary,
 } from '../../../models/workoutSummary';
+import {columnUnit} from '../../charts/columns';
 import {createMultiSeriesChart} from '../../charts/multiSeriesChart';
 import {groupBy, isDefined} from '../../collections';
 import {sum} from '../../stats';
@@ -146,11 +147,13 @@ export function createFitnessSection(
     },
     format,
   );
+  const unit = columnUnit(scope.range);
+  const columnLabel = unit === 'day' ? undefined : t(`legend.mean.${unit}`);
   const date = formatRangeDate(last.date, scope);
   return {
     id: 'fitness',
     title,
-    aside: isLearning ? t('workouts.learning') : undefined,
+    aside: isLearning ? t('workouts.learning') : columnLabel,
     blocks: [
       {kind: 'chart', chart, legend},
       ...createStatBlocks([

@@ -69,6 +69,9 @@ export function DoseCalendar({
 }): ReactElement {
   const {t} = useTranslation('reports');
   const [month, setMonth] = useState(range.to);
+  const renderDay = (date: LocalDate): ReactElement => (
+    <DayCell date={date} day={days.get(date)} />
+  );
   return (
     <>
       <MonthCalendar
@@ -76,7 +79,7 @@ export function DoseCalendar({
         onMonthChange={setMonth}
         first={range.from}
         last={range.to}
-        drawDay={date => <DayCell date={date} day={days.get(date)} />}
+        drawDay={renderDay}
       />
       <View className="flex-row flex-wrap gap-x-4 gap-y-1">
         {(['full', 'partial', 'none'] as const).map(level => (

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Sparkline} from '../../../components/charts/Chart';
 import {Measured} from '../../../components/charts/Drawing';
 import {Icon, IconDisc} from '../../../components/Icon';
@@ -25,6 +25,8 @@ interface Props {
 }
 
 const FEATURED_CHART_HEIGHT = 72;
+/** At normal text size. On a narrower screen the text needs the whole row. */
+const MIN_SPARKLINE_SCREEN_WIDTH = 330;
 
 export function PreviewRow({
   preview,
@@ -34,6 +36,9 @@ export function PreviewRow({
 }: Props): ReactElement {
   const {t} = useTranslation('reports');
   const navigation = useNavigation();
+  const screen = useWindowDimensions();
+  const hasSparklineRoom =
+    screen.width / screen.fontScale >= MIN_SPARKLINE_SCREEN_WIDTH;
   const {id, lead, emptyReason} = preview;
   const chart = lead && findChartBlock(lead)?.chart;
   const isInvitation = invitesLogging && emptyReason === 'noData';
@@ -55,7 +60,9 @@ export function PreviewRow({
           </Text>
           {reason !== undefined && <Text variant="caption">{reason}</Text>}
         </View>
-        {chart && !isFeatured && <Sparkline chart={chart} width={60} />}
+        {chart && !isFeatured && hasSparklineRoom && (
+          <Sparkline chart={chart} width={60} />
+        )}
         <Icon icon={ChevronRight} color="muted" size={18} />
       </View>
       {chart && isFeatured && (

@@ -3,6 +3,9 @@ import {View} from 'react-native';
 import {Text} from '../../../components/Text';
 import type {TextTable} from '../../../models/report';
 
+/** Beyond this, four columns would break inside words. */
+const MAX_FONT_SCALE = 1.4;
+
 const getCellClasses = (index: number): string =>
   index === 0 ? 'flex-[1.25]' : 'flex-1 text-right';
 
@@ -14,6 +17,7 @@ export function Table({columns, rows}: TextTable): ReactElement {
           <Text
             key={column}
             role="columnheader"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             variant="caption"
             className={getCellClasses(index)}>
             {column}
@@ -30,6 +34,7 @@ export function Table({columns, rows}: TextTable): ReactElement {
             <Text
               key={columns[index]}
               role="cell"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
               variant={index === 0 ? 'smallLabel' : 'small'}
               color="ink"
               className={getCellClasses(index)}>

@@ -1,0 +1,108 @@
+import {textOf} from '../../../i18n';
+import {valueAxis} from '../../charts/axes';
+import {formatValueRange} from '../../charts/dailyChart';
+import {createSpanChart} from '../../charts/spanChart';
+import {figureText} from '../../format/numbers';
+import {createSeries, type DailyFigure} from '../dailyFigure';
+import {STATS} from '../figureStats';
+import {
+  getChartOptions,
+  getLastDate,
+  pluckDays,
+  sumDays,
+  type ReportScope,
+  type SectionResult,
+} from '../scope';
+import {
+  createRangeFigure,
+  createStatBlocks,
+  formatRangeDate,
+} from '../statBlocks';
+
+const t = textOf('reports');
+
+/** Leads with the range, not the mean: a watch samples far more often in a workout, which inflates a day's mean. */
+export function createHeartRangeSection(
+  figure: DailyFigure,
+  scope: ReportScope,
+): SectionResult | undefined {
+  const {format} = scope;
+  const {id, name, measure, tone, kind} = figure;
+  const series = createSeries(figure, scope.range);
+  const {days} = series;
+  const lastDate = getLastDate(days);
+  if (!lastDate) {
+    return undefined;
+  }
+  const lows = pluckDays(days, ({value, min = value}) => min);
+  const highs = pluckDays(days, ({value, max = value}) => max);
+  const typical = createRangeFigure(
+    {min: sumDays(lows) / days.size, max: sumDays(highs) / days.size},
+    measure,
+    format,
+  );
+  const chart = createSpanChart(
+    {
+      ...getChartOptions(name, scope),
+      lows,
+      highs,
+      color: tone,
+      createAxis: values => valueAxis(values, measure, format),
+      formatValue: value => format.amount(measure, value),
+      formatSpan: (min, max) => formatValueRange({min, max}, measure, format),
+    },
+    format,
+  );
+  const statInput = {figure, days, completeDays: [], scope};
+  return {
+    id,
+    title: t('heart.range'),
+    headline: {
+      figure: typical,
+      caption: t('heart.rangeCaption', {
+        count: days.size,
+        number: format.number(days.size),
+      }),
+    },
+    summary: t('summary.named', {name, amount: figureText(typical)}),
+    blocks: [
+      {kind: 'chart', chart},
+      ...createStatBlocks([
+        STATS.lowestReading(statInput),
+        STATS.highestReading(statInput),
+      ]),
+    ],
+    readings: {kind, date: lastDate},
+    series: [series],
+  };
+}
+
+/** The notifications that the user's watch recorded, by type. */
+export function createHeartEventsSection(
+  figures: readonly DailyFigure[],
+  scope: ReportScope,
+): SectionResult | undefined {
+  const series = figures.map(figure => ({
+    ...createSeries(figure, scope.range),
+    isSummed: true,
+  }));
+  const rows = series.flatMap(({name, days}) => {
+    const lastDate = getLastDate(days);
+    const count = sumDays(days);
+    return lastDate
+      ? [[name, scope.format.number(count), formatRangeDate(lastDate, scope)]]
+      : [];
+  });
+  const columns = [t('column.type'), t('column.count'), t('stat.latest')];
+  return rows.length === 0
+    ? undefined
+    : {
+        id: 'events',
+        title: t('heart.events'),
+        blocks: [
+          {kind: 'table', columns, rows},
+          {kind: 'note', text: t('heart.eventsNote')},
+        ],
+        series,
+      };
+}
