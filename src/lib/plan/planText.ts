@@ -6,7 +6,7 @@ import {addDays} from '../calendar/dates';
 import {includesDate} from '../calendar/ranges';
 import type {Formatter} from '../format/formatter';
 import {figureText} from '../format/numbers';
-import {INPUT_WEEKS, MIN_ACTIVE_WEEKS} from './fitTraining';
+import {MIN_ACTIVE_WEEKS} from './fitTraining';
 import type {PlanProposal, TrainingProfile} from './planProposal';
 import {getSportNoun} from './sessionText';
 import {getWeekTotals, MIN_MINUTES_PER_SESSION} from './volume';
@@ -86,7 +86,7 @@ export function explainVolume(
   }
   if (getWeekTotals(week.sessions).plannedMin !== week.volumeMin) {
     const volume = format.amount('minutes', week.volumeMin);
-    sentences.push(t('volume.fullWeek', {volume}));
+    sentences.unshift(t('volume.fullWeek', {volume}));
   }
   return sentences.join(' ');
 }
@@ -101,7 +101,6 @@ export function explainProposal(
       count: fit.activeWeekCount,
       sport: getSportNoun(fit.sport),
       neededCount: MIN_ACTIVE_WEEKS,
-      weekCount: INPUT_WEEKS,
     });
   }
   const usual = t('setup.why.usual', {

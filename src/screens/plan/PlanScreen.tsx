@@ -22,7 +22,7 @@ export function PlanScreen({
     case 'active':
       return (
         <ActivePlanView
-          key={overview.input.plan.id}
+          key={`${overview.input.plan.id}/${params?.date}`}
           overview={overview}
           initialDate={params?.date}
         />

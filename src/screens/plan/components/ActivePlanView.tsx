@@ -50,7 +50,6 @@ export function ActivePlanView({overview, initialDate}: Props): ReactElement {
       pullsToRefresh>
       <PregnancyNote pregnancies={input.pregnancies} />
       <BlockCard overview={overview} week={week} onSelect={setSelectedDate} />
-      <ReadinessCard placement="plan" />
       <WeekCard
         overview={overview}
         week={week}
@@ -59,6 +58,7 @@ export function ActivePlanView({overview, initialDate}: Props): ReactElement {
       />
       <BreakBanner showsAll />
       <IllnessNote breaks={input.breaks} />
+      <ReadinessCard placement="plan" />
       <WatchNote />
       <Button
         look="card"

@@ -19,7 +19,7 @@ function PlanPreview(): ReactElement {
         return (
           <>
             <ProposalCard profile={profile} proposal={proposal} />
-            <SampleWeekCard proposal={proposal} />
+            <SampleWeekCard profile={profile} proposal={proposal} />
             <PregnancyNote pregnancies={profile.pregnancies} />
           </>
         );

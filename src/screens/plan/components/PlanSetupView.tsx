@@ -93,7 +93,7 @@ function SetupForm({
           />
         </Card>
       )}
-      <SampleWeekCard proposal={proposal} />
+      <SampleWeekCard profile={profile} proposal={proposal} />
       {isConfirming && (
         <ConfirmSheet
           title={t('setup.replace.title')}

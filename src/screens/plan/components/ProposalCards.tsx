@@ -11,6 +11,7 @@ import type {
   TrainingProfile,
 } from '../../../lib/plan/planProposal';
 import {explainProposal} from '../../../lib/plan/planText';
+import {hasPregnancyLimits} from '../../../lib/plan/restrictions';
 import {describeTarget} from '../../../lib/plan/sessionText';
 import {SessionSummary} from './SessionRow';
 import {VolumeBar} from './VolumeBar';
@@ -100,8 +101,9 @@ export function ProposalCard({
 }
 
 export function SampleWeekCard({
+  profile: {pregnancies, today},
   proposal: {sampleWeek, plan},
-}: Pick<ProposalCardProps, 'proposal'>): ReactElement | null {
+}: Pick<ProposalCardProps, 'profile' | 'proposal'>): ReactElement | null {
   const {t} = useTranslation('plan');
   const format = useFormat();
   return sampleWeek.length === 0 ? null : (
@@ -114,7 +116,11 @@ export function SampleWeekCard({
         />
       ))}
       <Text variant="small" className="pb-2.5 pt-1">
-        {t('setup.adapts')}
+        {t(
+          hasPregnancyLimits(pregnancies, today)
+            ? 'setup.adaptsDown'
+            : 'setup.adapts',
+        )}
       </Text>
     </Card>
   );

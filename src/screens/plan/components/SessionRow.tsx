@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Badge} from '../../../components/Chip';
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
@@ -16,6 +16,9 @@ import {
 import type {ScheduledSession} from '../../../models/planSchedule';
 import {STATE_STYLES} from './sessionStyles';
 
+/** On a narrower window, a badge with an icon does not fit beside a session's title. */
+const MIN_BADGE_ICON_WIDTH = 350;
+
 interface SessionProps {
   session: ScheduledSession;
 }
@@ -23,29 +26,38 @@ interface SessionProps {
 export function StateBadge({session}: SessionProps): ReactElement {
   const {t} = useTranslation('plan');
   const isToday = session.date === useToday();
+  const hasIcon = useWindowDimensions().width >= MIN_BADGE_ICON_WIDTH;
   const {state} = session;
-  return state === 'planned' ? (
-    <Badge label={t(isToday ? 'state.today' : 'state.planned')} />
-  ) : (
-    <Badge label={t(`state.${state}`)} {...STATE_STYLES[state]} />
+  if (state === 'planned') {
+    return <Badge label={t(isToday ? 'state.today' : 'state.planned')} />;
+  }
+  const {icon, color} = STATE_STYLES[state];
+  return (
+    <Badge
+      label={t(`state.${state}`)}
+      color={color}
+      icon={hasIcon ? icon : undefined}
+    />
   );
 }
 
 interface SummaryProps extends SessionProps {
   details: readonly string[];
-  trailing?: ReactNode;
+  /** Wraps below the details where the title needs the width. */
+  badge?: ReactNode;
+  hasChevron?: boolean;
 }
 
-/** A weekday, a title and its details. `trailing` wraps below them where the title needs the width. */
 export function SessionSummary({
   session,
   details,
-  trailing,
+  badge,
+  hasChevron,
 }: SummaryProps): ReactElement {
   const format = useFormat();
   return (
     <View className="min-h-14 flex-row items-center gap-2 py-1.5">
-      <Text variant="small" className="min-w-[12%]">
+      <Text variant="small" maxFontSizeMultiplier={1.4} className="min-w-[12%]">
         {format.weekday(weekdayOf(session.date))}
       </Text>
       <View className="flex-1 flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
@@ -59,8 +71,9 @@ export function SessionSummary({
             </View>
           ))}
         </View>
-        {trailing}
+        {badge}
       </View>
+      {hasChevron && <Icon icon={ChevronRight} color="muted" size={18} />}
     </View>
   );
 }
@@ -78,13 +91,8 @@ export function SessionRow({
       <SessionSummary
         session={session}
         details={[describeSession(session, format), changes].filter(Boolean)}
-        trailing={
-          isUpcoming ? (
-            <Icon icon={ChevronRight} color="muted" size={18} />
-          ) : (
-            <StateBadge session={session} />
-          )
-        }
+        badge={!isUpcoming && <StateBadge session={session} />}
+        hasChevron={isUpcoming}
       />
     </Touchable>
   );

@@ -50,7 +50,7 @@ export function TrainingDaysFields({
                 }
                 className="min-h-11 flex-1 items-center justify-center">
                 <View
-                  className={`h-[38px] w-[38px] items-center justify-center rounded-full ${isChosen ? 'bg-accent' : 'bg-inset'}`}>
+                  className={`h-9 w-9 items-center justify-center rounded-full ${isChosen ? 'bg-accent' : 'bg-inset'}`}>
                   <Text
                     variant="label"
                     maxFontSizeMultiplier={1.4}
