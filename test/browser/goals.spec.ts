@@ -20,16 +20,19 @@ async function openWithStepGoal(page, dailySteps) {
   });
   await page.setViewportSize({width: 1280, height: 900});
   await open(page, '/', {persona: 'empty', focus: undefined});
-  await page
-    .getByLabel('Drop in a file')
-    .setInputFiles({
-      name: 'export.xml',
-      mimeType: 'text/xml',
-      buffer: Buffer.from(healthData(...rows)),
-    });
-  await page.waitForURL(/file=/);
-  const file = new URL(page.url()).searchParams.get('file');
-  await open(page, '/goals', {file, focus: 'stress', now: '2026-06-01T18:00'});
+  const reloaded = page.waitForEvent('load');
+  await page.getByLabel('Drop in a file').setInputFiles({
+    name: 'export.xml',
+    mimeType: 'text/xml',
+    buffer: Buffer.from(healthData(...rows)),
+  });
+  await reloaded;
+  await settled(page);
+  await open(page, '/goals', {
+    file: 'export.xml',
+    focus: 'stress',
+    now: '2026-06-01T18:00',
+  });
   await tap(page, 'New goal');
   await tap(page, 'Steps', 'radio');
   await page.getByRole('textbox', {name: 'Target'}).fill('8 000');
