@@ -12,6 +12,7 @@ import {
 import {Themed, useLook} from './contexts/ThemeContext';
 import {useLaunch} from './hooks/launch';
 import {QueryScope} from './hooks/query/QueryScope';
+import {useSurfaceUpdates} from './hooks/surfaces';
 import {i18n} from './i18n';
 import {Navigation} from './navigation/Navigation';
 import {LaunchScreen} from './screens/launch/LaunchScreen';
@@ -24,6 +25,11 @@ function SchemeStatusBar(): ReactElement {
       barStyle={useLook().scheme === 'dark' ? 'light-content' : 'dark-content'}
     />
   );
+}
+
+function SurfaceUpdates(): null {
+  useSurfaceUpdates();
+  return null;
 }
 
 function InOwnTheme({children}: {children: ReactNode}): ReactElement {
@@ -51,6 +57,7 @@ export function App({services, views}: Props): ReactElement {
             <CoreContext value={launch.data}>
               <ViewsContext value={views}>
                 <QueryScope>
+                  <SurfaceUpdates />
                   <InOwnTheme>
                     <Navigation />
                     <ToastHost position="bottom" />

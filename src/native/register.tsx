@@ -7,8 +7,10 @@ import {App} from '../App';
 import type {Services} from '../services';
 import {ImageRenderHost} from './documents/ImageRenderHost';
 import {nativeViews} from './services';
+import {registerBackgroundRefresh} from './surfaces/background';
+import {listenForLinks} from './surfaces/links';
 
-/** Makes the app known to the phone, with the services that its entry chose. */
+/** Registers the root component, the link listeners and the background tasks, which all use `services`. */
 export function registerApp(services: Services): void {
   const Root = (): ReactElement => (
     <>
@@ -17,4 +19,6 @@ export function registerApp(services: Services): void {
     </>
   );
   AppRegistry.registerComponent(name, () => Root);
+  listenForLinks();
+  registerBackgroundRefresh(services);
 }

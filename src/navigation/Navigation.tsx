@@ -1,14 +1,27 @@
 import {
+  createPathConfigForStaticNavigation,
   createStaticNavigation,
   DarkTheme,
   DefaultTheme,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {createContext, useContext, type ReactElement} from 'react';
+import {
+  createContext,
+  useContext,
+  useMemo,
+  useState,
+  type ComponentProps,
+  type ReactElement,
+} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Linking} from 'react-native';
+import {useToday} from '../contexts/CoreContext';
 import {navigationRef} from '../contexts/navigationRef';
 import {useLook} from '../contexts/ThemeContext';
 import {useHasPlan} from '../hooks/launch';
+import {useLinkListener} from '../hooks/surfaces';
+import {getLinkPath, LINK_PREFIX} from '../lib/links/links';
+import type {LocalDate} from '../models/time';
 import {accountRoutes} from '../screens/account/routes';
 import {assistantRoutes} from '../screens/assistant/routes';
 import {cycleRoutes} from '../screens/cycle/routes';
@@ -27,6 +40,7 @@ import {settingsRoutes} from '../screens/settings/routes';
 import {todayRoutes} from '../screens/today/routes';
 import {workoutsRoutes} from '../screens/workouts/routes';
 import {guardScreen} from './guardScreen';
+import {createLinkAction, createLinkState, resolvePath} from './linking';
 import {Tabs} from './Tabs';
 
 const HasPlanContext = createContext(false);
@@ -70,17 +84,46 @@ declare module '@react-navigation/core' {
 
 const StaticNavigation = createStaticNavigation(RootStack);
 
-// Only screens that name a path can be linked to, and each opens over the tabs.
-const LINKING = {
-  enabled: true,
-  prefixes: ['daykeel://'],
-  config: {initialRouteName: 'Tabs'},
+// Only screens that name a path can be linked to.
+const PATH_CONFIG = {
+  screens: createPathConfigForStaticNavigation(RootStack) ?? {},
 };
+
+type LinkingOptions = ComponentProps<typeof StaticNavigation>['linking'];
+
+/** Handles the link that launched the app. Later ones come from `LinkSource`, which buffers them. */
+function createLinkingOptions(today: LocalDate): LinkingOptions {
+  return {
+    enabled: true,
+    prefixes: [LINK_PREFIX],
+    // The default gives up after 150 ms, which a busy launch can exceed.
+    getInitialURL: () => Linking.getInitialURL(),
+    subscribe: () => undefined,
+    getStateFromPath: path =>
+      createLinkState(resolvePath(path, PATH_CONFIG, today)),
+    config: {initialRouteName: 'Tabs'},
+  };
+}
+
+function openLink(link: string, today: LocalDate): void {
+  const action = createLinkAction(
+    resolvePath(getLinkPath(link), PATH_CONFIG, today),
+    navigationRef.getCurrentRoute(),
+  );
+  const isOnboarded = navigationRef.getRootState()?.routeNames.includes('Tabs');
+  if (action && isOnboarded) {
+    navigationRef.dispatch(action);
+  }
+}
 
 export function Navigation(): ReactElement {
   const {t} = useTranslation();
   const {scheme} = useLook();
+  const today = useToday();
   const hasPlan = useHasPlan();
+  const [isReady, setIsReady] = useState(false);
+  const linking = useMemo(() => createLinkingOptions(today), [today]);
+  useLinkListener(isReady ? openLink : undefined);
   if (hasPlan === undefined) {
     return <LaunchScreen />;
   }
@@ -88,7 +131,8 @@ export function Navigation(): ReactElement {
     <HasPlanContext value={hasPlan}>
       <StaticNavigation
         ref={navigationRef}
-        linking={LINKING}
+        linking={linking}
+        onReady={() => setIsReady(true)}
         theme={scheme === 'dark' ? DarkTheme : DefaultTheme}
         documentTitle={{formatter: () => t('appName')}}
       />

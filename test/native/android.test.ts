@@ -84,16 +84,24 @@ describe('the Android manifest', () => {
   });
 });
 
-test('every Android resource that is used is defined', () => {
-  const xmlFiles = filesIn(MAIN, /\.xml$/);
-  const xml = xmlFiles.map(read).join();
-  const kotlin = filesIn(MAIN, /\.kt$/).map(read).join();
+test.each([
+  ['app', 'layout/health_rationale'],
+  ['wear', 'layout/summary'],
+])('every resource that the %s module uses is defined', (module, layout) => {
+  const listFiles = (pattern: RegExp) =>
+    [module, 'snapshot'].flatMap(name =>
+      filesIn(`android/${name}/src/main`, pattern),
+    );
+  const xml = listFiles(/\.xml$/)
+    .map(read)
+    .join();
+  const kotlin = listFiles(/\.kt$/).map(read).join();
   const names = (text: string, pattern: RegExp) =>
     [...text.matchAll(pattern)].map(([, kind, name]) => `${kind}/${name}`);
 
   const defined = [
-    ...names(filesIn(MAIN, /./).join(), /res\/([a-z]+)[\w-]*\/(\w+)/g),
-    ...names(xml, /<(\w+) name="([\w.]+)"/g),
+    ...names(listFiles(/./).join(), /res\/([a-z]+)[\w-]*\/(\w+)/g),
+    ...names(xml, /<(?:string-)?(\w+) name="([\w.]+)"/g),
     ...names(xml, /@\+(id)\/(\w+)/g),
   ];
   const used = [
@@ -101,8 +109,21 @@ test('every Android resource that is used is defined', () => {
     ...names(kotlin, /(?<![\w.])R\.(\w+)\.(\w+)/g),
   ].filter(name => !/AppCompat|\/abc_/.test(name));
 
-  expect(used).toContain('layout/health_rationale');
+  expect(used).toContain(layout);
   expect(used.filter(name => !defined.includes(name))).toEqual([]);
+});
+
+test('the Wear OS app has the phone app’s id and the capability that it looks for', () => {
+  const [capability] = captures(
+    read(`${CODE}/surfaces/SnapshotPublisherModule.kt`),
+    /WATCH_CAPABILITY = "(.+)"/g,
+  );
+  const readId = (module: string) =>
+    captures(read(`android/${module}/build.gradle`), /applicationId "(.+)"/g);
+  expect(readId('wear')).toEqual(readId('app'));
+  expect(read('android/wear/src/main/res/values/wear.xml')).toContain(
+    `<item>${capability}</item>`,
+  );
 });
 
 describe('the Health Connect bridge', () => {

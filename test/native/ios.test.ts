@@ -8,6 +8,7 @@ import {captures, filesIn, read} from './support/sources';
 
 interface ProjectObject {
   isa: string;
+  name?: string;
   path?: string;
   sourceTree?: string;
   children?: string[];
@@ -40,12 +41,14 @@ const paths = new Map(
   all.flatMap(({mainGroup}) => (mainGroup ? pathsUnder(mainGroup, 'ios') : [])),
 );
 
-const builtIn = (phase: string) =>
+const listPhaseFiles = (targetName: string, phase: string) =>
   all
+    .filter(({name}) => name === targetName)
     .flatMap(target => target.buildPhases ?? [])
     .filter(id => objects[id].isa === `PBX${phase}BuildPhase`)
     .flatMap(id => objects[id].files ?? [])
-    .map(id => paths.get(objects[id].fileRef ?? ''));
+    .map(id => objects[id].fileRef ?? '')
+    .map(id => paths.get(id) ?? objects[id].path);
 
 const readPlist = (name: string) =>
   parsePlist(read(`ios/Daykeel/${name}`)) as Record<string, unknown>;
@@ -58,14 +61,35 @@ describe('the Xcode project', () => {
     expect(ids.filter(id => !objects[id])).toEqual([]);
   });
 
+  const targetNames = ['Daykeel', 'DaykeelWidgets', 'DaykeelWatch'];
+
   test('compiles every source file', () => {
-    expect(new Set(builtIn('Sources'))).toEqual(
+    const compiled = targetNames.flatMap(name =>
+      listPhaseFiles(name, 'Sources'),
+    );
+    expect(new Set(compiled)).toEqual(
       new Set(filesIn('ios', /\.(swift|mm?)$/)),
     );
   });
 
+  test.each(targetNames)('gives %s every shared type that it uses', name => {
+    const sources = listPhaseFiles(name, 'Sources');
+    const code = sources.map(read).join();
+    const unavailable = filesIn('ios/Shared', /\.swift$/)
+      .filter(path => !sources.includes(path))
+      .flatMap(path => captures(read(path), /^(?:struct|enum) (\w+)/gm));
+    expect(unavailable.filter(type => code.includes(type))).toEqual([]);
+  });
+
+  test('embeds the widget extension and the watch app', () => {
+    expect(listPhaseFiles('Daykeel', 'CopyFiles')).toEqual([
+      'DaykeelWidgets.appex',
+      'DaykeelWatch.app',
+    ]);
+  });
+
   test('bundles the fonts, the images and the privacy manifest', () => {
-    expect(builtIn('Resources')).toEqual(
+    expect(listPhaseFiles('Daykeel', 'Resources')).toEqual(
       expect.arrayContaining([
         ...fonts,
         'ios/Daykeel/Images.xcassets',
@@ -118,6 +142,21 @@ describe('the iOS app', () => {
       'com.apple.security.application-groups': ['group.app.daykeel'],
     });
     expect(Object.keys(entitlements).join()).not.toMatch(/icloud|ubiquity/);
+  });
+
+  test('shares the App Group of the snapshot with the widgets', () => {
+    const groups = captures(
+      read('ios/Shared/SnapshotFile.swift'),
+      /"(group\..+)"/g,
+    );
+    for (const name of [
+      'Daykeel.entitlements',
+      '../Widgets/Widgets.entitlements',
+    ]) {
+      expect(readPlist(name)).toMatchObject({
+        'com.apple.security.application-groups': groups,
+      });
+    }
   });
 
   test('launches into a scene and opens daykeel:// links', () => {

@@ -96,6 +96,11 @@ describe.each(SPECS)('$moduleName', ({moduleName, generatedName, methods}) => {
     }
   });
 
+  // Codegen makes no Android class for a module whose name ends in IOS.
+  if (moduleName.endsWith('IOS')) {
+    return;
+  }
+
   test('has every method on Android, with the types that codegen declares', () => {
     const source = kotlinFiles.find(text => text.includes(`${generatedName}(`));
     expect(

@@ -20,6 +20,7 @@ import {useFocus} from '../../hooks/focus';
 import {getFocusName} from '../../lib/focus/focusText';
 import {unitLabel} from '../../lib/format/numbers';
 import {AccountRows} from '../account/components/AccountRows';
+import {SurfaceRows} from '../notifications/components/SurfaceRows';
 
 function PlanSection(): ReactElement {
   const {t} = useTranslation('settings');
@@ -120,6 +121,7 @@ export function SettingsScreen(): ReactElement {
     <Screen title={t('title')}>
       <AccountRows />
       <PlanSection />
+      <SurfaceRows />
       <PreferencesSection />
       <DataSection />
       <Card padding="rows">

@@ -1,0 +1,3 @@
+<resources>
+    <string name="open_app">Open Daykeel</string>
+</resources>
