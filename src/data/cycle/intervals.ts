@@ -1,3 +1,4 @@
+import {findReplacedContraception} from '../../lib/cycle/contraception';
 import {createIntervalEntry} from '../../lib/cycle/storeIntervals';
 import type {StageInterval} from '../../models/lifeStage';
 import type {Core} from '../core';
@@ -38,17 +39,29 @@ async function writeInterval(
   };
 }
 
-/** A running pregnancy or lactation also retires a weight-loss goal. */
+/**
+ * A new contraceptive ends the one that it replaces. A running pregnancy or
+ * lactation retires a weight-loss goal.
+ */
 export async function saveInterval(
   core: Core,
   interval: StageInterval,
 ): Promise<SavedInterval> {
-  const undo = await writeInterval(core, interval);
+  const replaced = findReplacedContraception(
+    interval,
+    await loadStageIntervals(core),
+  );
+  const undoSave = await writeInterval(core, interval);
+  const undoReplacement =
+    replaced && (await writeInterval(core, {...replaced, end: interval.start}));
   const excludesWeightLoss =
     interval.end === undefined &&
     (interval.kind === 'pregnancy' || interval.kind === 'lactation');
   return {
-    undo,
+    async undo() {
+      await undoReplacement?.();
+      await undoSave();
+    },
     hasRetiredGoal: excludesWeightLoss && (await retireWeightLossGoal(core)),
   };
 }

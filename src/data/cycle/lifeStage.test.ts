@@ -14,6 +14,8 @@ import {loadLifeStage} from './lifeStage';
 
 const START = '2026-10-01';
 const PREGNANCY = {id: 'p', kind: 'pregnancy', start: START};
+const PILL = {id: 'a', kind: 'contraception', method: 'oral', start: START};
+const IMPLANT = {...PILL, id: 'b', method: 'implant', start: '2027-01-04'};
 const createStorePregnancy = (fields = {}) =>
   sample('pregnancy', 0, `${START}T00:00`, undefined, {
     end: Date.UTC(4001, 0, 1),
@@ -35,6 +37,26 @@ describe.each(['ios', 'android'])('after a restart on %s', platform => {
     await saveInterval(phone.core, interval);
     expect((await loadLifeStage(await phone.restart())).intervals).toEqual([
       interval,
+    ]);
+  });
+
+  it('a new contraceptive has ended the previous one on its start date', async () => {
+    const phone = await openPhone();
+    await saveInterval(phone.core, PILL);
+    await saveInterval(phone.core, IMPLANT);
+    expect((await loadLifeStage(await phone.restart())).intervals).toEqual([
+      {...PILL, end: IMPLANT.start},
+      IMPLANT,
+    ]);
+  });
+
+  it('an undone switch of contraceptive leaves the previous one running', async () => {
+    const phone = await openPhone();
+    await saveInterval(phone.core, PILL);
+    const {undo} = await saveInterval(phone.core, IMPLANT);
+    await undo();
+    expect((await loadLifeStage(await phone.restart())).intervals).toEqual([
+      PILL,
     ]);
   });
 

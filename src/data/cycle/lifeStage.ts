@@ -15,8 +15,8 @@ import type {Core} from '../core';
 import type {Collection} from '../storage/collection';
 import {loadHistory} from './history';
 
-const HOT_FLUSH_WINDOW_DAYS = 28;
-const MIN_HOT_FLUSH_DAYS = 7;
+const HOT_FLASH_WINDOW_DAYS = 28;
+const MIN_HOT_FLASH_DAYS = 7;
 
 export const STAGE_INTERVALS: Collection<StageInterval> = {
   name: 'stageIntervals',
@@ -28,7 +28,7 @@ export const STAGE_INTERVALS: Collection<StageInterval> = {
 export interface LifeStageOverview extends LifeStage {
   /** Past and current, sorted by start. `getLifeStageOn` gives the stage on any date. */
   intervals: StageInterval[];
-  /** A menopause stage is set, or hot flushes are logged often. It never changes `stage`. */
+  /** A menopause stage is set, or hot flashes are logged often. It never changes `stage`. */
   tracksMenopause: boolean;
 }
 
@@ -46,12 +46,12 @@ export async function loadLifeStage(
   core: Core,
   date: LocalDate = core.today(),
 ): Promise<LifeStageOverview> {
-  const [intervals, hotFlushes] = await Promise.all([
+  const [intervals, hotFlashes] = await Promise.all([
     loadStageIntervals(core),
-    core.health.days('hotFlashes', daysEnding(date, HOT_FLUSH_WINDOW_DAYS)),
+    core.health.days('hotFlashes', daysEnding(date, HOT_FLASH_WINDOW_DAYS)),
   ]);
   const lifeStage = getLifeStageOn(intervals, date);
-  const hotFlushDayCount = [...hotFlushes.days.values()].filter(
+  const hotFlashDayCount = [...hotFlashes.days.values()].filter(
     ({value}) => value > INTENSITY.notPresent,
   ).length;
   return {
@@ -61,6 +61,6 @@ export async function loadLifeStage(
       lifeStage.menopause !== undefined ||
       (lifeStage.stage === 'cycling' &&
         !lifeStage.isAfterPregnancy &&
-        hotFlushDayCount >= MIN_HOT_FLUSH_DAYS),
+        hotFlashDayCount >= MIN_HOT_FLASH_DAYS),
   };
 }

@@ -7,6 +7,7 @@ import {at, phoneWith, sample} from '../../../test/support/phone';
 import {daysEnding, oneDay} from '../../lib/calendar/ranges';
 import {describeEntry} from '../../lib/log/describeEntry';
 import {getEntryKind} from '../../lib/log/entryKinds';
+import {saveInterval} from '../cycle/intervals';
 import {loadEntry, loadOwnEntries} from './ownEntries';
 import {saveEntry} from './saveEntry';
 import {loadTileStatus} from './tiles';
@@ -133,6 +134,26 @@ test.each([
   '145/85 for the %s persona gives the help topic %s',
   async (persona, expected) => {
     const {core} = await phoneWith({persona});
+    expect(
+      await saveEntry(core, createEntry('a', {systolic: 145, diastolic: 85})),
+    ).toBe(expected);
+  },
+);
+
+test.each([
+  ['2027-01-07', 'highPressure'],
+  ['2026-10-16', 'highPressure'],
+  ['2026-10-15', undefined],
+])(
+  '145/85 after a pregnancy that ended on %s gives the help topic %s',
+  async (end, expected) => {
+    const {core} = await phoneWith();
+    await saveInterval(core, {
+      id: 'p',
+      kind: 'pregnancy',
+      start: '2026-04-01',
+      end,
+    });
     expect(
       await saveEntry(core, createEntry('a', {systolic: 145, diastolic: 85})),
     ).toBe(expected);

@@ -1,5 +1,6 @@
 import {addMonths} from '../../lib/calendar/dates';
 import {getLifeStageOn} from '../../lib/cycle/lifeStage';
+import type {HelpContext} from '../../lib/help/helpRules';
 import {
   isAfterMenopause,
   MENOPAUSE_MONTHS,
@@ -22,7 +23,7 @@ export async function loadMenopauseInput(core: Core): Promise<MenopauseInput> {
 export async function loadHelpContext(
   core: Core,
   date: LocalDate,
-): Promise<{isPregnant: boolean; isPostMenopausal: boolean}> {
+): Promise<HelpContext> {
   // Of flow before `from` the rule needs only to know that there was some.
   const from = addMonths(date, -2 * MENOPAUSE_MONTHS);
   const [{flowDays, intervals}, {ageYears}, firstFlowDate] = await Promise.all([
@@ -37,8 +38,10 @@ export async function loadHelpContext(
     intervals,
     ageYears,
   };
+  const {stage, isAfterPregnancy} = getLifeStageOn(intervals, date);
   return {
-    isPregnant: getLifeStageOn(input.intervals, date).stage === 'pregnancy',
+    isPregnant: stage === 'pregnancy',
+    isAfterPregnancy,
     isPostMenopausal: isAfterMenopause(input, date),
   };
 }

@@ -61,4 +61,25 @@ describe('validateInterval', () => {
   it('accepts a start on the day that the previous interval ended', () => {
     expect(validateLactation({start: '2026-06-01'}).errors).toBeUndefined();
   });
+
+  it.each([
+    ['2026-06-02', undefined],
+    ['2026-06-01', expect.stringMatching(/overlap/)],
+  ])(
+    'of a switch on %s from a pill begun on 1 June gives the error %s',
+    (start, expected) => {
+      const pill = {
+        id: 'a',
+        kind: 'contraception',
+        method: 'oral',
+        start: '2026-06-01',
+      };
+      expect(
+        validateInterval(
+          {...pill, id: 'b', method: 'implant', start},
+          {intervals: [pill], today, format: formatterFor()},
+        ).errors?.start,
+      ).toEqual(expected);
+    },
+  );
 });

@@ -3,6 +3,7 @@ import type {IntervalKind, StageInterval} from '../../models/lifeStage';
 import type {LocalDate} from '../../models/time';
 import {addDays} from '../calendar/dates';
 import type {Formatter} from '../format/formatter';
+import {findReplacedContraception} from './contraception';
 import {formatIntervalDates} from './cycleText';
 import type {FormResult} from './formResult';
 import {isHormonalContraception, overlapsRange} from './lifeStage';
@@ -47,9 +48,11 @@ export function validateInterval<Interval extends StageInterval>(
     return {errors: {isHormonal: t('interval.error.noHormoneAnswer')}};
   }
   const range = {from: start, to: end === undefined ? today : addDays(end, -1)};
+  const replaced = findReplacedContraception(interval, intervals);
   const conflict = intervals.find(
     other =>
       other.id !== id &&
+      other !== replaced &&
       getExclusionGroup(other) === getExclusionGroup(interval) &&
       overlapsRange(other, range),
   );

@@ -6,12 +6,12 @@ const findTopic = (metric, value, context = {}) =>
   findHelpTopic([{metric, value}], context);
 
 test.each([
-  ['systolic', 180, 181, 'highPressure'],
-  ['diastolic', 120, 121, 'highPressure'],
+  ['systolic', 179, 180, 'highPressure'],
+  ['diastolic', 119, 120, 'highPressure'],
   ['glucose', 3, 2.9, 'lowGlucose'],
   ['glucose', 54 / 18.0156, 53 / 18.0156, 'lowGlucose'],
-  ['glucose', 16.7, 16.8, 'highGlucose'],
-  ['glucose', 300 / 18.0156, 301 / 18.0156, 'highGlucose'],
+  ['glucose', 16.6, 16.7, 'highGlucose'],
+  ['glucose', 299 / 18.0156, 300 / 18.0156, 'highGlucose'],
   ['temperature', 35, 34.9, 'lowTemperature'],
   ['temperature', 39.3, 39.4, 'highTemperature'],
   ['temperature', (102.9 - 32) / 1.8, (103 - 32) / 1.8, 'highTemperature'],
@@ -44,8 +44,22 @@ test.each([
   ['spotting', 0, 'pregnancyBleeding'],
   ['pregnancyBleeding', FLOW.light, 'pregnancyBleeding'],
   ['pregnancyBleeding', FLOW.none, undefined],
+  ['headache', INTENSITY.moderate, undefined],
+  ['headache', INTENSITY.severe, 'pregnancySymptom'],
 ])('in pregnancy, %s of %d gives %s', (metric, value, expected) => {
   expect(findTopic(metric, value, {isPregnant: true})).toBe(expected);
+});
+
+test.each([
+  ['systolic', 140, 'highPressure'],
+  ['diastolic', 110, 'severePregnancyPressure'],
+  ['temperature', 38, 'pregnancyFever'],
+  ['headache', INTENSITY.severe, 'pregnancySymptom'],
+  ['spotting', 0, undefined],
+  ['menstrualFlow', FLOW.medium, undefined],
+  ['menstrualFlow', FLOW.heavy, 'heavyBleedingAfterPregnancy'],
+])('after a pregnancy, %s of %d gives %s', (metric, value, expected) => {
+  expect(findTopic(metric, value, {isAfterPregnancy: true})).toBe(expected);
 });
 
 test('bleeding needs help after menopause only', () => {
@@ -56,7 +70,7 @@ test('bleeding needs help after menopause only', () => {
 });
 
 test('a severe symptom outside the urgent list gives no message', () => {
-  expect(findTopic('acne', INTENSITY.severe)).toBeUndefined();
+  expect(findTopic('headache', INTENSITY.severe)).toBeUndefined();
 });
 
 test('the more urgent number of a pressure reading decides', () => {

@@ -12,6 +12,8 @@ const HELP_TOPICS = [
   'lowGlucose',
   'lowTemperature',
   'pregnancyBleeding',
+  'heavyBleedingAfterPregnancy',
+  'pregnancySymptom',
   'highPressure',
   'highGlucose',
   'pregnancyFever',
@@ -23,6 +25,8 @@ export type HelpTopic = (typeof HELP_TOPICS)[number];
 /** The life stage on the date of the readings. */
 export interface HelpContext {
   isPregnant?: boolean;
+  /** As `LifeStage.isAfterPregnancy`. */
+  isAfterPregnancy?: boolean;
   isPostMenopausal?: boolean;
 }
 
@@ -38,46 +42,65 @@ const PRESSURE_THRESHOLDS_MMHG = {
   systolic: {high: 180, pregnancy: 140, severePregnancy: 160},
   diastolic: {high: 120, pregnancy: 90, severePregnancy: 110},
 };
-const GLUCOSE_THRESHOLDS_MMOL_L = {low: 3, high: 16.7};
+/** 54 and 300 mg/dL. */
+const GLUCOSE_THRESHOLDS_MMOL_L = {low: 3, high: 16.65};
 const TEMPERATURE_THRESHOLDS_C = {low: 35, high: 39.4, pregnancy: 38};
 const URGENT_SYMPTOMS: readonly MetricId[] = [
   'chestTightnessOrPain',
   'shortnessOfBreath',
   'fainting',
 ];
+const PREGNANCY_WARNING_SYMPTOMS: readonly MetricId[] = [
+  'abdominalCramps',
+  'dizziness',
+  'headache',
+  'rapidPoundingOrFlutteringHeartbeat',
+  'vomiting',
+];
 const SELF_HARM_QUESTION_INDEX = 8;
 
 const t = textOf('log');
 
+function usesPregnancyThresholds({
+  isPregnant = false,
+  isAfterPregnancy = false,
+}: HelpContext): boolean {
+  return isPregnant || isAfterPregnancy;
+}
+
 function checkPressure(
   metric: 'systolic' | 'diastolic',
   mmHg: number,
-  {isPregnant}: HelpContext,
+  context: HelpContext,
 ): HelpTopic | undefined {
   const {high, pregnancy, severePregnancy} = PRESSURE_THRESHOLDS_MMHG[metric];
-  if (isPregnant && mmHg >= severePregnancy) {
+  if (!usesPregnancyThresholds(context)) {
+    return mmHg >= high ? 'highPressure' : undefined;
+  }
+  if (mmHg >= severePregnancy) {
     return 'severePregnancyPressure';
   }
-  return mmHg > high || (isPregnant && mmHg >= pregnancy)
-    ? 'highPressure'
-    : undefined;
+  return mmHg >= pregnancy ? 'highPressure' : undefined;
 }
 
 function checkGlucose(mmolL: number): HelpTopic | undefined {
   if (mmolL < GLUCOSE_THRESHOLDS_MMOL_L.low) {
     return 'lowGlucose';
   }
-  return mmolL > GLUCOSE_THRESHOLDS_MMOL_L.high ? 'highGlucose' : undefined;
+  return mmolL >= GLUCOSE_THRESHOLDS_MMOL_L.high ? 'highGlucose' : undefined;
 }
 
 function checkTemperature(
   celsius: number,
-  {isPregnant}: HelpContext,
+  context: HelpContext,
 ): HelpTopic | undefined {
   if (celsius < TEMPERATURE_THRESHOLDS_C.low) {
     return 'lowTemperature';
   }
-  if (isPregnant && celsius >= TEMPERATURE_THRESHOLDS_C.pregnancy) {
+  if (
+    usesPregnancyThresholds(context) &&
+    celsius >= TEMPERATURE_THRESHOLDS_C.pregnancy
+  ) {
     return 'pregnancyFever';
   }
   return celsius >= TEMPERATURE_THRESHOLDS_C.high
@@ -85,14 +108,33 @@ function checkTemperature(
     : undefined;
 }
 
-function checkBleeding({
-  isPregnant,
-  isPostMenopausal,
-}: HelpContext): HelpTopic | undefined {
+function checkBleeding(
+  flow: number,
+  {isPregnant, isAfterPregnancy, isPostMenopausal}: HelpContext,
+): HelpTopic | undefined {
+  if (flow === FLOW.none) {
+    return undefined;
+  }
   if (isPregnant) {
     return 'pregnancyBleeding';
   }
+  if (isAfterPregnancy && flow === FLOW.heavy) {
+    return 'heavyBleedingAfterPregnancy';
+  }
   return isPostMenopausal ? 'menopauseBleeding' : undefined;
+}
+
+function checkSevereSymptom(
+  metric: MetricId,
+  context: HelpContext,
+): HelpTopic | undefined {
+  if (URGENT_SYMPTOMS.includes(metric)) {
+    return 'severeSymptom';
+  }
+  return usesPregnancyThresholds(context) &&
+    PREGNANCY_WARNING_SYMPTOMS.includes(metric)
+    ? 'pregnancySymptom'
+    : undefined;
 }
 
 function checkReading(
@@ -111,17 +153,17 @@ function checkReading(
     case 'temperature':
       return checkTemperature(value, context);
     case 'spotting':
-      return checkBleeding(context);
+      return checkBleeding(FLOW.light, context);
     case 'menstrualFlow':
     case 'pregnancyBleeding':
-      return value === FLOW.none ? undefined : checkBleeding(context);
+      return checkBleeding(value, context);
     case 'phq9':
       return (detail?.answers?.[SELF_HARM_QUESTION_INDEX] ?? 0) > 0
         ? 'selfHarm'
         : undefined;
     default:
-      return URGENT_SYMPTOMS.includes(metric) && value === INTENSITY.severe
-        ? 'severeSymptom'
+      return value === INTENSITY.severe
+        ? checkSevereSymptom(metric, context)
         : undefined;
   }
 }

@@ -1,4 +1,8 @@
-import {type StaticScreenProps} from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -33,6 +37,7 @@ function DayEditor({day}: {day: CycleDay}): ReactElement {
   const {t} = useTranslation(['cycle', 'common']);
   const format = useFormat();
   const today = useToday();
+  const navigation = useNavigation();
   const leaveScreen = useLeave();
   const showUndoToast = useUndoToast();
   const save = useSaveCycleDay();
@@ -60,6 +65,10 @@ function DayEditor({day}: {day: CycleDay}): ReactElement {
     setFollowUp(undefined);
     leaveScreen();
     showUndoToast(t('day.saved', {date: format.date(date)}), undo);
+  }
+
+  function openPregnancySetup(): void {
+    navigation.dispatch(StackActions.replace('Pregnancy', {opensSetup: true}));
   }
 
   function saveDay(): void {
@@ -105,11 +114,11 @@ function DayEditor({day}: {day: CycleDay}): ReactElement {
       {followUp && (
         <DayFollowUp
           saved={followUp}
-          cycle={cycle}
+          onSetUpPregnancy={openPregnancySetup}
           onDone={() => finishEditing(followUp)}
         />
       )}
-      <UnsavedGuard when={isDirty} />
+      <UnsavedGuard when={isDirty && !followUp} />
     </Screen>
   );
 }

@@ -1,4 +1,9 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
+import {
+  CommonActions,
+  StackActions,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -24,16 +29,25 @@ type OpenSheet =
   | {name: 'details'; interval?: PregnancyInterval}
   | {name: 'end'; interval: PregnancyInterval};
 
-export function PregnancyScreen(): ReactElement {
+export function PregnancyScreen({
+  route,
+}: StaticScreenProps<{opensSetup?: boolean} | undefined>): ReactElement {
   const {t} = useTranslation('cycle');
   const navigation = useNavigation();
   const today = useToday();
   const load = useCycle();
-  const [sheet, setSheet] = useState<OpenSheet>();
+  const [sheet, setSheet] = useState<OpenSheet | undefined>(
+    route.params?.opensSetup ? {name: 'details'} : undefined,
+  );
   const {pregnancy} = getLifeStageOn(load.data?.intervals ?? [], today);
   const openDetails = (): void =>
     setSheet({name: 'details', interval: pregnancy?.interval});
-  const closeSheet = (): void => setSheet(undefined);
+
+  function closeSheet(): void {
+    setSheet(undefined);
+    navigation.dispatch(CommonActions.setParams({opensSetup: undefined}));
+  }
+
   return (
     <Screen
       title={t('stage.pregnancy')}

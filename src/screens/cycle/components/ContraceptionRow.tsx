@@ -55,6 +55,7 @@ export function ContraceptionRow({intervals, date}: Props): ReactElement {
             }
           }
           intervals={intervals}
+          switchDate={date}
           onClose={() => setIsEditing(false)}
         />
       )}

@@ -1,39 +1,30 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {HelpSheet, HelpText} from '../../../components/Help';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
-import type {CycleOverview} from '../../../data/cycle/cycle';
 import type {SavedCycleDay} from '../../../data/cycle/cycleDay';
-import {PregnancySheet} from './PregnancySheet';
 
 interface Props {
   saved: SavedCycleDay;
-  cycle: CycleOverview;
+  onSetUpPregnancy(): void;
   onDone(): void;
 }
 
 /** What follows a saved day: a get-help message, an offer of pregnancy mode, or both. */
 export function DayFollowUp({
   saved: {helpTopic, offersPregnancyMode},
-  cycle,
+  onSetUpPregnancy,
   onDone,
 }: Props): ReactElement {
   const {t} = useTranslation('cycle');
-  const [hasAccepted, setHasAccepted] = useState(false);
   if (helpTopic && !offersPregnancyMode) {
     return <HelpSheet topic={helpTopic} onClose={onDone} />;
   }
-  if (hasAccepted) {
-    return <PregnancySheet cycle={cycle} onClose={onDone} />;
-  }
   const footer = (
     <>
-      <Button
-        label={t('day.positiveTest.accept')}
-        onPress={() => setHasAccepted(true)}
-      />
+      <Button label={t('day.positiveTest.accept')} onPress={onSetUpPregnancy} />
       <Button
         look="tinted"
         label={t('day.positiveTest.decline')}

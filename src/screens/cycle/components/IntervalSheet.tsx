@@ -1,84 +1,38 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
-import {Chip, ChipGroup} from '../../../components/Chip';
 import {DateField} from '../../../components/forms/DateField';
-import {Field} from '../../../components/forms/Field';
 import {SwitchRow} from '../../../components/Row';
-import {Segmented} from '../../../components/Segmented';
 import {Sheet} from '../../../components/Sheet';
 import {useFormat, useToday} from '../../../contexts/CoreContext';
 import {showToast} from '../../../contexts/toast';
 import {useDraftId, useSaveInterval, useUndoToast} from '../../../hooks/cycle';
+import {findReplacedContraception} from '../../../lib/cycle/contraception';
+import {getIntervalName} from '../../../lib/cycle/cycleText';
 import {validateInterval} from '../../../lib/cycle/intervalForm';
-import {hasHormoneChoice} from '../../../lib/cycle/lifeStage';
-import {
-  CONTRACEPTIVE_METHODS,
-  type ContraceptionInterval,
-  type StageInterval,
+import type {
+  ContraceptionInterval,
+  ContraceptiveMethod,
+  StageInterval,
 } from '../../../models/lifeStage';
+import type {LocalDate} from '../../../models/time';
+import {ContraceptionFields} from './ContraceptionFields';
 import {RemoveIntervalButton} from './RemoveIntervalButton';
 import {useValidatedForm} from './useValidatedForm';
-
-const HORMONE_ANSWERS = ['nonHormonal', 'hormonal'] as const;
-
-interface ContraceptionFieldsProps {
-  draft: ContraceptionInterval;
-  error?: string;
-  onChange(changes: Partial<ContraceptionInterval>): void;
-}
-
-function ContraceptionFields({
-  draft,
-  error,
-  onChange,
-}: ContraceptionFieldsProps): ReactElement {
-  const {t} = useTranslation('cycle');
-  return (
-    <>
-      <ChipGroup label={t('interval.method')}>
-        {CONTRACEPTIVE_METHODS.map(method => (
-          <Chip
-            key={method}
-            role="radio"
-            label={t(`method.${method}`)}
-            selected={draft.method === method}
-            onPress={() => onChange({method})}
-          />
-        ))}
-      </ChipGroup>
-      {hasHormoneChoice(draft.method) && (
-        <Field
-          label={t('interval.hormones')}
-          hint={t('interval.hormonesHint')}
-          error={error}>
-          <Segmented
-            label={t('interval.hormones')}
-            segments={HORMONE_ANSWERS.map(value => ({
-              value,
-              label: t(`interval.${value}`),
-            }))}
-            value={HORMONE_ANSWERS.find(
-              answer => (answer === 'hormonal') === draft.isHormonal,
-            )}
-            onChange={answer => onChange({isHormonal: answer === 'hormonal'})}
-          />
-        </Field>
-      )}
-    </>
-  );
-}
 
 interface Props {
   /** Returns the interval to edit, or a new one with `newId`. */
   getInitial(newId: string): StageInterval;
   intervals: readonly StageInterval[];
+  /** If set, choosing another contraceptive starts a new record on this date. Otherwise it corrects the record. */
+  switchDate?: LocalDate;
   onClose(): void;
 }
 
 export function IntervalSheet({
   getInitial,
   intervals,
+  switchDate,
   onClose,
 }: Props): ReactElement {
   const {t} = useTranslation(['cycle', 'common']);
@@ -88,10 +42,28 @@ export function IntervalSheet({
   const showUndoToast = useUndoToast();
   const save = useSaveInterval();
   const [initial] = useState(() => getInitial(newId));
-  const {draft, errors, updateDraft, submitDraft} = useValidatedForm(
-    initial,
-    form => validateInterval(form, {intervals, today, format}),
-  );
+  const {draft, errors, updateDraft, resetDraft, submitDraft} =
+    useValidatedForm(initial, form =>
+      validateInterval(form, {intervals, today, format}),
+    );
+  const isNew = draft.id === newId;
+  const replaced = findReplacedContraception(draft, intervals);
+
+  function changeMethod(method: ContraceptiveMethod): void {
+    const successor: ContraceptionInterval = {
+      id: newId,
+      kind: 'contraception',
+      method,
+      start: switchDate ?? draft.start,
+    };
+    if (isNew && replaced?.id === initial.id && method === replaced.method) {
+      resetDraft(initial);
+    } else if (findReplacedContraception(successor, [draft])) {
+      resetDraft(successor);
+    } else {
+      updateDraft({method});
+    }
+  }
 
   function saveInterval(interval: StageInterval): void {
     save.mutate(interval, {
@@ -121,7 +93,8 @@ export function IntervalSheet({
         <ContraceptionFields
           draft={draft}
           error={errors.isHormonal}
-          onChange={updateDraft}
+          onMethodChange={changeMethod}
+          onHormonalChange={isHormonal => updateDraft({isHormonal})}
         />
       )}
       <DateField
@@ -129,6 +102,10 @@ export function IntervalSheet({
         value={draft.start}
         max={today}
         error={errors.start}
+        hint={
+          replaced &&
+          t('interval.switchHint', {name: getIntervalName(replaced)})
+        }
         onChange={start => updateDraft({start})}
       />
       {(draft.kind === 'perimenopause' || draft.kind === 'menopause') && (
@@ -154,7 +131,7 @@ export function IntervalSheet({
           onChange={end => updateDraft({end})}
         />
       )}
-      {initial.id !== newId && (
+      {!isNew && (
         <RemoveIntervalButton interval={initial} onRemoved={onClose} />
       )}
     </Sheet>
