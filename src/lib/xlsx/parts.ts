@@ -35,7 +35,7 @@ function buildRelationships(parts: {type: string; path: string}[]): string {
   return `<Relationships xmlns="${PACKAGE_NAMESPACE}/relationships">${items.join('')}</Relationships>`;
 }
 
-function buildStyles(numberFormats: readonly string[]): string {
+export function buildStyles(numberFormats: readonly string[]): string {
   const formats = numberFormats.map(
     (code, index) =>
       `<numFmt numFmtId="${FIRST_CUSTOM_FORMAT_ID + index}" formatCode="${escapeXml(code)}"/>`,
@@ -70,10 +70,9 @@ function buildStyles(numberFormats: readonly string[]): string {
   ].join('');
 }
 
-/** Returns every part but the worksheets and shared strings, keyed by path. */
+/** Returns every part but the worksheets, styles and shared strings, keyed by path. */
 export function buildPackageParts(
   sheetNames: readonly string[],
-  numberFormats: readonly string[],
 ): Record<string, string> {
   const workbookParts = [
     ...sheetNames.map((_, index) => ({
@@ -101,6 +100,5 @@ export function buildPackageParts(
     ]),
     'xl/workbook.xml': `<workbook xmlns="${SPREADSHEET_NAMESPACE}" xmlns:r="${RELATIONSHIP_NAMESPACE}"><bookViews><workbookView/></bookViews><sheets>${sheets.join('')}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': buildRelationships(workbookParts),
-    'xl/styles.xml': buildStyles(numberFormats),
   };
 }

@@ -2,12 +2,8 @@ import {escapeXml} from '../escapeXml';
 import {memoize} from '../memoize';
 import {sum} from '../stats';
 import {
-  createDeflateWriter,
-  createPhrase,
-  type DeflateResult,
-} from './deflateWriter';
-import {
   buildPackageParts,
+  buildStyles,
   getWorksheetPath,
   SPREADSHEET_NAMESPACE,
   STYLE_INDEXES,
@@ -15,7 +11,7 @@ import {
 } from './parts';
 import type {Sheet} from './sheet';
 import {writeWorksheet, type WorkbookContext} from './worksheet';
-import {createZip} from './zip';
+import {createZipWriter} from './zip';
 
 /** Excel refuses a file that exceeds either limit. */
 const MAX_SHEET_NAME_LENGTH = 31;
@@ -49,24 +45,11 @@ function getSheetNames(sheets: readonly Sheet[]): string[] {
   });
 }
 
-function writeSharedStrings(strings: readonly string[]): DeflateResult {
-  const writer = createDeflateWriter();
-  const itemStart = createPhrase('<si><t xml:space="preserve">');
-  const itemEnd = createPhrase('</t></si>');
-  writer.writeText(`${XML_DECLARATION}<sst xmlns="${SPREADSHEET_NAMESPACE}">`);
-  for (const text of strings) {
-    writer.writePhrase(itemStart);
-    writer.writeText(escapeCellText(text));
-    writer.writePhrase(itemEnd);
-  }
-  writer.writeText('</sst>');
-  return writer.finish();
-}
-
-function writePart(xml: string): DeflateResult {
-  const writer = createDeflateWriter();
-  writer.writeText(XML_DECLARATION + xml);
-  return writer.finish();
+function buildSharedStrings(strings: readonly string[]): string {
+  const items = strings.map(
+    text => `<si><t xml:space="preserve">${escapeCellText(text)}</t></si>`,
+  );
+  return `<sst xmlns="${SPREADSHEET_NAMESPACE}">${items.join('')}</sst>`;
 }
 
 /** Returns an XLSX file. `onProgress` (0 to 1) is awaited between batches of rows, and may reject to cancel. */
@@ -89,21 +72,21 @@ export async function writeWorkbook(
     },
   };
 
-  const worksheets = new Map<string, DeflateResult>();
+  const {openEntry, finishArchive} = createZipWriter();
+  const writePart = (path: string, xml: string): void =>
+    openEntry(path)(XML_DECLARATION + xml, true);
+
+  Object.entries(buildPackageParts(getSheetNames(sheets))).forEach(
+    ([path, xml]) => writePart(path, xml),
+  );
   for (const [index, sheet] of sheets.entries()) {
-    worksheets.set(
-      `xl/${getWorksheetPath(index)}`,
-      await writeWorksheet(sheet, context),
+    await writeWorksheet(
+      sheet,
+      context,
+      openEntry(`xl/${getWorksheetPath(index)}`),
     );
   }
-  const parts = Object.entries(
-    buildPackageParts(getSheetNames(sheets), numberFormats),
-  );
-  return createZip(
-    new Map([
-      ...parts.map(([path, xml]) => [path, writePart(xml)] as const),
-      ['xl/sharedStrings.xml', writeSharedStrings(strings)],
-      ...worksheets,
-    ]),
-  );
+  writePart('xl/styles.xml', buildStyles(numberFormats));
+  writePart('xl/sharedStrings.xml', buildSharedStrings(strings));
+  return finishArchive();
 }

@@ -1,12 +1,8 @@
 import {memoize} from '../memoize';
 import {clamp} from '../stats';
-import {
-  createDeflateWriter,
-  createPhrase,
-  type DeflateResult,
-} from './deflateWriter';
 import {SPREADSHEET_NAMESPACE, STYLE_INDEXES, XML_DECLARATION} from './parts';
 import type {Cell, Sheet} from './sheet';
+import type {EntryWriter} from './zip';
 
 /** State that all worksheets of a workbook share. */
 export interface WorkbookContext {
@@ -16,7 +12,7 @@ export interface WorkbookContext {
   onRowsWritten(rowCount: number): Promise<void>;
 }
 
-const CELL_END = '</v></c>';
+const TEXT_ATTRIBUTES = ` s="${STYLE_INDEXES.text}" t="s"`;
 const GENERAL_FORMAT = 'General';
 const BATCH_ROW_COUNT = 250;
 const WIDTH_SAMPLE_ROW_COUNT = 2000;
@@ -68,78 +64,72 @@ function buildPrologue(sheet: Sheet): string {
   return `${XML_DECLARATION}<worksheet xmlns="${SPREADSHEET_NAMESPACE}"><dimension ref="A1:${lastCell}"/><sheetViews><sheetView workbookViewId="0"><pane ${frozenPane} state="frozen"/></sheetView></sheetViews><cols>${widths.join('')}</cols><sheetData>`;
 }
 
-export async function writeWorksheet(
-  sheet: Sheet,
-  {getStringIndex, getNumberStyleIndex, onRowsWritten}: WorkbookContext,
-): Promise<DeflateResult> {
-  const {columns, rows} = sheet;
-  const {writeAscii, writePhrase, writeText, finish} = createDeflateWriter();
-  const nextRow = createPhrase('</row><row r="');
-  const cellEnd = createPhrase(CELL_END);
-  const cellOpenings = columns.map(
-    (_, index) => `<c r="${getColumnName(index)}`,
-  );
-  const firstCells = cellOpenings.map(createPhrase);
-  const nextCells = cellOpenings.map(opening =>
-    createPhrase(CELL_END + opening),
-  );
-  const textAttributes = createPhrase(`" s="${STYLE_INDEXES.text}" t="s"><v>`);
-  // A number in a text column is aligned left, like the text.
-  const attributeGetters = columns.map(column =>
-    memoize((numberFormat: string) => {
-      const styleIndex =
-        getNumberStyleIndex(numberFormat) + (column.numberFormat ? 0 : 1);
-      return createPhrase(`" s="${styleIndex}"><v>`);
-    }),
-  );
-  const columnAttributes = columns.map(
-    ({numberFormat = GENERAL_FORMAT}, index) =>
-      attributeGetters[index](numberFormat),
-  );
-
-  function writeRow(cells: readonly Cell[], rowNumber: number): void {
-    const rowReference = createPhrase(String(rowNumber));
-    writePhrase(nextRow);
-    writePhrase(rowReference);
-    writeAscii('">');
-    let isCellOpen = false;
-    for (let index = 0; index < columns.length; index++) {
-      let value = cells[index];
-      let attributes = columnAttributes[index];
-      if (typeof value === 'object') {
-        attributes = attributeGetters[index](value.numberFormat);
-        value = value.value;
-      } else if (typeof value === 'string' && value !== '') {
-        attributes = textAttributes;
-        value = getStringIndex(value);
-      }
-      if (Number.isFinite(value)) {
-        writePhrase(isCellOpen ? nextCells[index] : firstCells[index]);
-        writePhrase(rowReference);
-        writePhrase(attributes);
-        writeAscii(String(value));
-        isCellOpen = true;
-      }
-    }
-    if (isCellOpen) {
-      writePhrase(cellEnd);
-    }
-  }
-
-  const headerCells = columns.map(({header, numberFormat}, index) => {
+function buildHeaderRow(
+  {columns}: Sheet,
+  {getStringIndex}: WorkbookContext,
+): string {
+  const cells = columns.map(({header, numberFormat}, index) => {
     const style = numberFormat
       ? STYLE_INDEXES.numberHeader
       : STYLE_INDEXES.header;
     return `<c r="${getColumnName(index)}1" s="${style}" t="s"><v>${getStringIndex(header)}</v></c>`;
   });
-  writeText(
-    `${buildPrologue(sheet)}<row r="1"${HEADER_ROW_ATTRIBUTES}>${headerCells.join('')}`,
+  return `<row r="1"${HEADER_ROW_ATTRIBUTES}>${cells.join('')}</row>`;
+}
+
+function createRowBuilder(
+  {columns}: Sheet,
+  {getStringIndex, getNumberStyleIndex}: WorkbookContext,
+): (cells: readonly Cell[], rowNumber: number) => string {
+  const columnNames = columns.map((_, index) => getColumnName(index));
+  // A number in a text column is aligned left, like the text.
+  const getNumberAttributes = (numberFormat: string, index: number): string =>
+    ` s="${getNumberStyleIndex(numberFormat) + (columns[index].numberFormat ? 0 : 1)}"`;
+  const columnAttributes = columns.map(
+    ({numberFormat = GENERAL_FORMAT}, index) =>
+      getNumberAttributes(numberFormat, index),
   );
-  for (let start = 0; start < rows.length; start += BATCH_ROW_COUNT) {
-    const batch = rows.slice(start, start + BATCH_ROW_COUNT);
-    batch.forEach((cells, index) => writeRow(cells, start + index + 2));
-    await onRowsWritten(batch.length);
+
+  return (cells, rowNumber) => {
+    let xml = `<row r="${rowNumber}">`;
+    // A cell without `r` follows the previous one (ECMA-376, 18.3.1.4), which saves a quarter of the bytes.
+    let followsCell = false;
+    for (let index = 0; index < columns.length; index++) {
+      let value = cells[index];
+      let attributes = columnAttributes[index];
+      if (typeof value === 'object') {
+        attributes = getNumberAttributes(value.numberFormat, index);
+        value = value.value;
+      } else if (typeof value === 'string' && value !== '') {
+        attributes = TEXT_ATTRIBUTES;
+        value = getStringIndex(value);
+      }
+      const hasValue = Number.isFinite(value);
+      if (hasValue) {
+        const reference = followsCell
+          ? ''
+          : ` r="${columnNames[index]}${rowNumber}"`;
+        xml += `<c${reference}${attributes}><v>${value}</v></c>`;
+      }
+      followsCell = hasValue;
+    }
+    return `${xml}</row>`;
+  };
+}
+
+export async function writeWorksheet(
+  sheet: Sheet,
+  context: WorkbookContext,
+  writeText: EntryWriter,
+): Promise<void> {
+  const buildRow = createRowBuilder(sheet, context);
+  writeText(buildPrologue(sheet) + buildHeaderRow(sheet, context));
+  for (let start = 0; start < sheet.rows.length; start += BATCH_ROW_COUNT) {
+    const batch = sheet.rows.slice(start, start + BATCH_ROW_COUNT);
+    writeText(
+      batch.map((cells, index) => buildRow(cells, start + index + 2)).join(''),
+    );
+    await context.onRowsWritten(batch.length);
   }
-  writeAscii('</row></sheetData></worksheet>');
-  return finish();
+  writeText('</sheetData></worksheet>', true);
 }

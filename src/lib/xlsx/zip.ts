@@ -1,13 +1,30 @@
-import {Zip, type ZipInputFile} from 'fflate';
+import {strToU8, Zip, ZipDeflate} from 'fflate';
 import {sum} from '../stats';
-import type {DeflateResult} from './deflateWriter';
 
-const DEFLATE_METHOD = 8;
+/** Compression takes most of a workbook's time, and higher levels save few bytes. */
+const COMPRESSION_LEVEL = 1;
 
-/** Packs already compressed `entries`, keyed by path, into a ZIP archive. */
-export function createZip(
-  entries: ReadonlyMap<string, DeflateResult>,
-): Uint8Array {
+/** Appends `text` as UTF-8. `isFinal` closes the entry. */
+export type EntryWriter = (text: string, isFinal?: boolean) => void;
+
+interface ZipWriter {
+  openEntry(path: string): EntryWriter;
+  /** Every entry must be closed first. */
+  finishArchive(): Uint8Array;
+}
+
+function concatBytes(chunks: readonly Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(sum(chunks.map(({length}) => length)));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+/** Compresses entries as they are written, so only compressed bytes stay in memory. */
+export function createZipWriter(): ZipWriter {
   const chunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
     if (error) {
@@ -15,23 +32,15 @@ export function createZip(
     }
     chunks.push(chunk);
   });
-  entries.forEach(({data, size, crc}, filename) => {
-    const file: ZipInputFile = {
-      filename,
-      size,
-      crc,
-      compression: DEFLATE_METHOD,
-    };
-    zip.add(file);
-    file.ondata?.(null, data, true);
-  });
-  zip.end();
-
-  const archive = new Uint8Array(sum(chunks.map(({length}) => length)));
-  let offset = 0;
-  for (const chunk of chunks) {
-    archive.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return archive;
+  return {
+    openEntry(path) {
+      const entry = new ZipDeflate(path, {level: COMPRESSION_LEVEL});
+      zip.add(entry);
+      return (text, isFinal) => entry.push(strToU8(text), isFinal);
+    },
+    finishArchive() {
+      zip.end();
+      return concatBytes(chunks);
+    },
+  };
 }
