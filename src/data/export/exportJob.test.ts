@@ -1,5 +1,6 @@
-import {expect, test} from 'vitest';
+import {expect, onTestFinished, test, vi} from 'vitest';
 import {DEFAULT_OPTIONS, openPremiumPhone} from '../../../test/export/support';
+import {sample} from '../../../test/support/phone';
 import {buildDocumentFile} from './documentExport';
 import {deleteExpiredExports} from './exportFiles';
 import {runExportJob} from './exportJob';
@@ -109,4 +110,29 @@ test('a report file is refused without premium', async () => {
     status: 'failed',
     message: 'Report files come with Premium.',
   });
+});
+
+test('a rate limit fails the job instead of sharing partial figures', async () => {
+  const {phone, state, runJob} = await setUpJob({
+    samples: [sample('steps', 6000, '2027-01-05T09:00')],
+  });
+  vi.spyOn(phone.store.bridge, 'aggregate').mockRejectedValue({
+    code: 'rateLimited',
+  });
+  vi.useFakeTimers({toFake: ['setTimeout']});
+  onTestFinished(() => void vi.useRealTimers());
+  const job = runJob();
+  await vi.runAllTimersAsync();
+  expect((await job).message).toContain('Try again in 15 minutes');
+  expect(state.deliveredFiles).toEqual([]);
+});
+
+test('a phone that locks in mid-export fails the job', async () => {
+  const {phone, runJob} = await setUpJob({
+    samples: [sample('steps', 6000, '2027-01-05T09:00')],
+  });
+  const job = await runJob({
+    onUpdate: ({progress}) => phone.store.set({locked: progress > 0}),
+  });
+  expect(job.message).toContain('while the phone is locked');
 });

@@ -7,6 +7,7 @@ import {
   type ExportJob,
 } from '../../models/export';
 import type {Core} from '../core';
+import {subscribeToStoreFaults} from '../health/faults';
 import {breathe, Cancelled, type TaskOptions} from '../tasks';
 import {
   createDirectoryName,
@@ -42,6 +43,35 @@ const BUILD_PROGRESS_WEIGHT = 0.9;
 const t = textOf('documents');
 
 /**
+ * Stops `build` at the first rate-limited or locked store read. Both are
+ * transient, and a file built without that read would hold partial figures.
+ */
+async function buildFromCompleteReads(
+  build: (signal: AbortSignal) => Promise<ExportFile>,
+  signal: AbortSignal | undefined,
+): Promise<ExportFile> {
+  await breathe(signal);
+  const controller = new AbortController();
+  let readError: ExportError | undefined;
+  signal?.addEventListener('abort', () => controller.abort());
+  const unsubscribe = subscribeToStoreFaults(fault => {
+    if (fault === 'rateLimited' || fault === 'locked') {
+      readError = new ExportError(t(`job.failure.${fault}`));
+      controller.abort();
+    }
+  });
+  try {
+    const file = await build(controller.signal);
+    await breathe(controller.signal);
+    return file;
+  } catch (error) {
+    throw readError ?? error;
+  } finally {
+    unsubscribe();
+  }
+}
+
+/**
  * Builds, writes and delivers one file. Resolves to the done or failed job, or
  * to `undefined` if cancelled. Only a file that was shared outlives the call.
  */
@@ -67,10 +97,15 @@ export async function runExportJob<Input extends ExportInput>(
   try {
     reportProgress(0);
     await deleteExpiredExports(core);
-    const file = await build(core, input, {
+    const file = await buildFromCompleteReads(
+      buildSignal =>
+        build(core, input, {
+          signal: buildSignal,
+          onProgress: progress =>
+            reportProgress(progress * BUILD_PROGRESS_WEIGHT),
+        }),
       signal,
-      onProgress: progress => reportProgress(progress * BUILD_PROGRESS_WEIGHT),
-    });
+    );
     reportProgress(BUILD_PROGRESS_WEIGHT);
     await breathe(signal);
 

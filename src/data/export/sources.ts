@@ -1,6 +1,12 @@
 import {oneDay} from '../../lib/calendar/ranges';
 import {compareText, groupBy, unique} from '../../lib/collections';
-import {METRIC_IDS, type DataKind, type MetricId} from '../../models/catalogue';
+import {
+  METRIC_IDS,
+  METRICS,
+  type DataKind,
+  type MetricId,
+} from '../../models/catalogue';
+import {SLEEP_STATE} from '../../models/categories';
 import type {Report} from '../../models/report';
 import type {DataSource, SourceList} from '../../models/reportExport';
 import type {Sample, SourceKind} from '../../models/sample';
@@ -20,12 +26,20 @@ const ORIGIN_ORDER: DataSource['origin'][] = ['measured', 'typed', 'app'];
 const MAX_SAMPLE_COUNT = 2000;
 const MAX_DENSE_DAY_COUNT = 7;
 
+/** `sleep` and `timeInBed` read the same samples, and each counts only some states. */
+function isCounted({value}: Sample, metric: MetricId): boolean {
+  const {summary} = METRICS[metric];
+  return value === SLEEP_STATE.inBed
+    ? summary !== 'asleep'
+    : summary !== 'inBed';
+}
+
 function listSampleSources(
   samples: readonly Sample[],
   metric: MetricId,
 ): DataSource[] {
   const groups = groupBy(
-    samples,
+    samples.filter(sample => isCounted(sample, metric)),
     ({source, sourceKind}) => sourceKind + source,
   );
   return Array.from(groups.values(), ([{source, sourceKind}]) => ({

@@ -1,7 +1,6 @@
 import type {Calendar} from '../../lib/calendar/calendar';
 import {dayOfMonth, daysBetween} from '../../lib/calendar/dates';
 import {datesIn, sharedDays} from '../../lib/calendar/ranges';
-import {chunk} from '../../lib/collections';
 import {
   caughtUp,
   staleDates,
@@ -25,8 +24,8 @@ export interface DayView<T> {
   kind: DataKind;
   name: string;
   reachDays: number;
-  /** How many months one piece of work may cover without holding up the screen. */
-  monthsAtOnce: number;
+  /** The number of months that the next `load` may cover without blocking the UI. */
+  getBatchMonthCount(): number;
   load(range: DateRange, calendar: Calendar): Promise<DayMap<T>>;
 }
 
@@ -71,10 +70,12 @@ export function createDayCache(vault: Vault): DayCache {
     >;
     const days = new Map<LocalDate, T>();
     const unreadable = new Set<LocalDate>();
-    const pieces = chunk(calendar.periodsIn(range, 'month'), view.monthsAtOnce);
+    const pendingMonths = calendar.periodsIn(range, 'month');
+    const monthCount = pendingMonths.length;
 
-    for (const [index, months] of pieces.entries()) {
+    while (pendingMonths.length > 0) {
       await breathe(signal);
+      const months = pendingMonths.splice(0, view.getBatchMonthCount());
       const unopened = months
         .map(({from}) => from)
         .filter(name => !shelf.has(name));
@@ -131,7 +132,7 @@ export function createDayCache(vault: Vault): DayCache {
           .filter(({changed}) => changed)
           .map(({name, value}) => ({folder, name, value})),
       );
-      onProgress?.((index + 1) / pieces.length);
+      onProgress?.(1 - pendingMonths.length / monthCount);
     }
     return {days, unreadable, fault};
   }

@@ -9,18 +9,35 @@ export class StoreError extends Error {
   }
 }
 
-/** Makes a bridge call, waiting out a rate limit. Whatever goes wrong becomes a `StoreError`. */
+const faultListeners = new Set<(fault: StoreFault) => void>();
+
+/** True from a rate limit that outlasted the back-off until the next successful call. */
+let isQuotaExhausted = false;
+
+/** Calls `listener` for each failed store call, also where the caller recovers. Returns the unsubscribe function. */
+export function subscribeToStoreFaults(
+  listener: (fault: StoreFault) => void,
+): () => void {
+  faultListeners.add(listener);
+  return () => void faultListeners.delete(listener);
+}
+
+/** Makes a bridge call, with back-off on a rate limit. Any rejection becomes a `StoreError`. */
 export async function callStore<Result>(
   call: () => Promise<Result>,
 ): Promise<Result> {
   for (let attempt = 0; ; attempt++) {
     try {
-      return await call();
+      const result = await call();
+      isQuotaExhausted = false;
+      return result;
     } catch (error) {
       const fault =
         STORE_FAULTS.find(code => code === (error as {code?: string}).code) ??
         'failed';
-      if (fault !== 'rateLimited' || attempt === BACK_OFF_MS.length) {
+      isQuotaExhausted ||= attempt === BACK_OFF_MS.length;
+      if (fault !== 'rateLimited' || isQuotaExhausted) {
+        faultListeners.forEach(listener => listener(fault));
         throw new StoreError(fault);
       }
       await new Promise<void>(resolve =>

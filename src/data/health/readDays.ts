@@ -1,5 +1,6 @@
 import {
   datesIn,
+  dayCount,
   includesDate,
   sharedDays,
   widen,
@@ -15,7 +16,7 @@ import {
   totalByDay,
 } from '../../lib/health/summarise';
 import {SLEEP_DAYS} from '../../lib/sleep/sleepDays';
-import {extent, sum} from '../../lib/stats';
+import {clamp, extent, sum} from '../../lib/stats';
 import {METRICS, type MetricId} from '../../models/catalogue';
 import type {DayMap, DaySeries, DaySummary} from '../../models/days';
 import {DAY_MS, type DateRange} from '../../models/time';
@@ -30,6 +31,9 @@ import {standingOf, storedDays} from './storedDays';
 
 /** Journal entries further apart than this are recomputed in separate store reads. */
 const MAX_JOURNAL_GAP_MS = 14 * DAY_MS;
+const DAYS_PER_MONTH = 31;
+const MAX_BATCH_MONTH_COUNT = 6;
+const TARGET_BATCH_SAMPLE_COUNT = 2000;
 
 function reducerView<T>(
   {reader}: HealthParts,
@@ -38,16 +42,27 @@ function reducerView<T>(
   const isDense = ['spread', 'level', 'asleep'].includes(
     METRICS[metric].summary,
   );
+  // Each read counts towards Health Connect's quota, so batches grow while samples are sparse.
+  let batchMonthCount = isDense ? 1 : MAX_BATCH_MONTH_COUNT;
   return {
     kind: metric,
     name,
     reachDays,
-    monthsAtOnce: isDense ? 1 : 6,
-    load: async (range, calendar) =>
-      reduce(
-        await reader.samples(metric, calendar.spanOf(widen(range, reachDays))),
-        calendar,
-      ),
+    getBatchMonthCount: () => batchMonthCount,
+    async load(range, calendar) {
+      const samples = await reader.samples(
+        metric,
+        calendar.spanOf(widen(range, reachDays)),
+      );
+      const monthlySampleCount =
+        (samples.length * DAYS_PER_MONTH) / dayCount(range);
+      batchMonthCount = clamp(
+        Math.floor(TARGET_BATCH_SAMPLE_COUNT / monthlySampleCount),
+        1,
+        MAX_BATCH_MONTH_COUNT,
+      );
+      return reduce(samples, calendar);
+    },
   };
 }
 
@@ -61,7 +76,7 @@ function summaryView(
   }
   return {
     ...sampled,
-    monthsAtOnce: 6,
+    getBatchMonthCount: () => MAX_BATCH_MONTH_COUNT,
     async load(range, calendar) {
       const buckets = await parts.reader.aggregate(
         metric,

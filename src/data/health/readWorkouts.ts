@@ -22,7 +22,7 @@ export async function readWorkouts(
     kind: 'workouts',
     name: 'recordings',
     reachDays: 0,
-    monthsAtOnce: 2,
+    getBatchMonthCount: () => 2,
     load: async (days, calendar) =>
       sortIntoDays(
         await parts.reader.workouts(calendar.spanOf(days)),

@@ -14,6 +14,7 @@ import type {ReadState} from '../../models/days';
 import {localDateSchema, type LocalDate} from '../../models/time';
 import type {MaxHeartRate, WorkoutSummary} from '../../models/workoutSummary';
 import type {Core} from '../core';
+import {StoreError} from '../health/faults';
 import {isPremium} from '../premium/premium';
 import {breathe, type TaskOptions} from '../tasks';
 import {loadFitness} from './fitness';
@@ -77,6 +78,7 @@ async function loadAndAnalyse(
   };
 }
 
+/** Rejects with a `StoreError` rather than return figures from a partial read. */
 export async function loadWorkout(
   core: Core,
   {id, date}: WorkoutKey,
@@ -93,6 +95,9 @@ export async function loadWorkout(
     return {status: 'locked'};
   }
   const summaries = await loadWorkoutSummaries(core, oneDay(date), {signal});
+  if (summaries.fault && summaries.unreadable.has(date)) {
+    throw new StoreError(summaries.fault);
+  }
   const workout = summaries.workouts.find(candidate => candidate.id === id);
   return workout
     ? {

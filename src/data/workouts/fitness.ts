@@ -1,4 +1,5 @@
 import {addDays, daysBetween, laterOf} from '../../lib/calendar/dates';
+import {includesDate} from '../../lib/calendar/ranges';
 import {
   computeFitness,
   FITNESS_TIME_CONSTANT_DAYS,
@@ -14,7 +15,7 @@ import {loadWorkoutSummaries} from './summaries';
 const LOOKBACK_DAYS = 5 * FITNESS_TIME_CONSTANT_DAYS;
 
 export interface FitnessRead extends ReadState {
-  /** Each day of the range from the first recorded workout on, oldest first. */
+  /** Each day of the range from the first recorded workout on, oldest first. Ends before the first unreadable day. */
   days: FitnessDay[];
   /** True if `range.to` is within 42 days of the first workout. */
   isLearning: boolean;
@@ -34,15 +35,21 @@ export async function loadFitness(
     from: laterOf(firstDate, addDays(range.from, -LOOKBACK_DAYS)),
     to: range.to,
   };
-  const {workouts, access, readableFrom, fault, cachedAt} =
+  const {workouts, access, readableFrom, fault, cachedAt, unreadable} =
     await loadWorkoutSummaries(core, history, options);
+  // Each day's fitness depends on the load of all earlier days.
+  const firstUnreadableDate = fault ? [...unreadable].sort().at(0) : undefined;
+  const knownRange = {
+    from: range.from,
+    to: firstUnreadableDate ? addDays(firstUnreadableDate, -1) : range.to,
+  };
   return {
     access,
     readableFrom,
     fault,
     cachedAt,
-    days: computeFitness(workouts, history).filter(
-      ({date}) => date >= range.from,
+    days: computeFitness(workouts, history).filter(({date}) =>
+      includesDate(knownRange, date),
     ),
     isLearning: daysBetween(firstDate, range.to) < FITNESS_TIME_CONSTANT_DAYS,
   };

@@ -89,6 +89,41 @@ describe('summaries', () => {
   });
 });
 
+describe('a failed heart rate read', () => {
+  async function openFailingPhone() {
+    const phone = await phoneWith({
+      ...STORE_DATA,
+      workouts: [workout('walk', '2027-01-04T08:00', 30), RUN],
+    });
+    await loadWorkoutSummaries(phone.core, {...RANGE, to: '2027-01-04'});
+    vi.spyOn(phone.store.bridge, 'readWorkoutSeries').mockRejectedValueOnce(
+      new Error('failed'),
+    );
+    return phone;
+  }
+
+  it("marks the workout's day as unreadable", async () => {
+    const {core} = await openFailingPhone();
+    expect((await loadWorkoutSummaries(core, RANGE)).unreadable).toEqual(
+      new Set([KEY.date]),
+    );
+  });
+
+  it('ends fitness on the day before', async () => {
+    const {core} = await openFailingPhone();
+    expect((await loadFitness(core, RANGE)).days.at(-1).date).toBe(
+      '2027-01-05',
+    );
+  });
+
+  it('fails the workout instead of estimating its load', async () => {
+    const {core} = await openFailingPhone();
+    await expect(loadWorkout(core, KEY)).rejects.toMatchObject({
+      fault: 'failed',
+    });
+  });
+});
+
 describe('one workout', () => {
   it('is locked after seven days without premium', async () => {
     const {core} = await phoneWith({...STORE_DATA, now: '2027-01-13T08:00'});

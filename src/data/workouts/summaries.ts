@@ -20,7 +20,10 @@ export interface WorkoutSummaryRead extends WorkoutRead {
   maxHeartRate?: MaxHeartRate;
 }
 
-/** Oldest first, with duplicates merged. Reads no route, and each workout's heart rate only once. */
+/**
+ * Oldest first, with duplicates merged. Reads no route, and each workout's heart
+ * rate only once. A day whose heart rate could not be read is `unreadable`.
+ */
 export async function loadWorkoutSummaries(
   core: Core,
   range: DateRange,
@@ -51,14 +54,18 @@ export async function loadWorkoutSummaries(
     ),
   ]);
   const summaries: WorkoutSummary[] = [];
+  const unreadable = new Set(state.unreadable);
   for (const workout of workouts) {
     await breathe(signal);
     const date = calendar.dateOf(workout.start);
-    const {histogram = [], effort} = exertionById.get(workout.id) ?? {};
+    const exertion = exertionById.get(workout.id);
+    if (!exertion || (restingDays.fault && restingDays.unreadable.has(date))) {
+      unreadable.add(date);
+    }
     summaries.push(
       summariseWorkout(workout, date, {
-        histogram,
-        effort,
+        histogram: exertion?.histogram ?? [],
+        effort: exertion?.effort,
         sex: aboutYou.sex,
         maxBpm: maxHeartRate?.bpm,
         restingBpm: median(
@@ -69,7 +76,8 @@ export async function loadWorkoutSummaries(
   }
   return {
     ...state,
-    fault: state.fault ?? fault,
+    fault: state.fault ?? fault ?? restingDays.fault,
+    unreadable,
     maxHeartRate,
     workouts: summaries,
   };
