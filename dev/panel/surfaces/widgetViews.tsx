@@ -49,7 +49,7 @@ export function SmallFocus({focus}: {focus: SnapshotFocus}): ReactElement {
   return (
     <>
       <span className="surface-caption">
-        <strong style={tint}>{focus.name}</strong>
+        <strong>{focus.name}</strong>
         <FocusFigure focus={focus} />
       </span>
       <svg

@@ -137,10 +137,10 @@ export function computeSchedule(input: ScheduleInput): Schedule {
       ledger.some(previous => isSameRequest(previous, item)),
   );
   const stillTrue = delivered.filter(
-    ({id, kind, expiresAt}) =>
+    ({id, kind, title, expiresAt}) =>
       now < expiresAt &&
       (INFORMATIONAL_KINDS.includes(kind) ||
-        candidates.some(candidate => candidate.id === id)),
+        candidates.some(other => other.id === id && other.title === title)),
   );
   const retainedIds = new Set([...unchanged, ...stillTrue].map(({id}) => id));
   return {
