@@ -11,14 +11,13 @@ import {useDayReadings} from '../../hooks/reports';
 import {addDays} from '../../lib/calendar/dates';
 import {getKindGroupName} from '../../lib/reports/readingRows';
 import {isSymptom} from '../../lib/symptoms/symptoms';
-import {DATA_KINDS, type DataKind} from '../../models/catalogue';
-import {localDateSchema, type LocalDate} from '../../models/time';
-import {BrokenLink} from './components/BrokenLink';
+import type {DataKind} from '../../models/catalogue';
+import type {LocalDate} from '../../models/time';
 import {ReadingList} from './components/ReadingList';
 
 type Params = {metric: DataKind; date: LocalDate};
 
-function KnownDay({metric, date: initialDate}: Params): ReactElement {
+function SteppedDay({metric, date: initialDate}: Params): ReactElement {
   const {t} = useTranslation('reports');
   const format = useFormat();
   const today = useToday();
@@ -55,11 +54,6 @@ export function DayReadingsScreen({
   route,
 }: StaticScreenProps<Params>): ReactElement {
   const {metric, date} = route.params;
-  const isValid =
-    DATA_KINDS.includes(metric) && localDateSchema.safeParse(date).success;
-  return isValid ? (
-    <KnownDay key={`${metric}/${date}`} metric={metric} date={date} />
-  ) : (
-    <BrokenLink />
-  );
+  // The key resets the stepped date when a link changes the params.
+  return <SteppedDay key={`${metric}/${date}`} metric={metric} date={date} />;
 }

@@ -7,14 +7,15 @@ import {Screen} from '../../components/Screen';
 import {usePeriod} from '../../hooks/period';
 import {useReportPage} from '../../hooks/reports';
 import {getReportName} from '../../lib/reports/names';
-import {REPORT_IDS, type PeriodId, type ReportId} from '../../models/report';
-import {BrokenLink} from './components/BrokenLink';
+import type {PeriodId, ReportId} from '../../models/report';
 import {ExportButton} from './components/ExportButton';
 import {ReportSections} from './components/ReportSections';
 
 type Params = {id: ReportId; period?: PeriodId; section?: string};
 
-function KnownReport({params}: {params: Params}): ReactElement {
+export function ReportScreen({
+  route: {params},
+}: StaticScreenProps<Params>): ReactElement {
   const {id} = params;
   const selection = usePeriod(params);
   const load = useReportPage({
@@ -43,15 +44,5 @@ function KnownReport({params}: {params: Params}): ReactElement {
         </Loaded>
       </View>
     </Screen>
-  );
-}
-
-export function ReportScreen({
-  route: {params},
-}: StaticScreenProps<Params>): ReactElement {
-  return REPORT_IDS.includes(params.id) ? (
-    <KnownReport key={params.id} params={params} />
-  ) : (
-    <BrokenLink />
   );
 }

@@ -37,7 +37,7 @@ test('a nap adds to the total but not to the night', async () => {
     sample('sleep', unspecified, '2027-01-07T15:00', '2027-01-07T15:40'),
   ]);
   expect([sleep.figure, lastNight.aside, naps.stats['Average length']]).toEqual(
-    ['7 h 10 min', '6 h 30 min asleep', '40 min'],
+    ['7 h 10 min', '6 h 30 min asleep, to Thu 7 Jan', '40 min'],
   );
 });
 

@@ -152,7 +152,7 @@ function createLengthStats(
           label: t('cycle.completedLength'),
           figure: createDaysFigure(min, scope),
         },
-        period,
+        {...period, label: t('cycle.completedPeriod')},
       ]
     : [
         period,

@@ -120,12 +120,10 @@ export function createLastNightSection(
   const date = format.calendar.dateOf(episode.end);
   return {
     id: 'lastNight',
-    title:
-      date === today
-        ? t('sleep.lastNight')
-        : t('sleep.nightEnding', {date: formatRangeDate(date, scope)}),
-    aside: t('sleep.asleepFor', {
+    title: t(date === today ? 'sleep.lastNight' : 'sleep.latestNight'),
+    aside: t('sleep.asleepUntil', {
       amount: format.amount('duration', episode.asleepMin),
+      date: formatRangeDate(date, scope),
     }),
     blocks: [createHypnogramBlock(episode, format)],
   };
