@@ -16,7 +16,8 @@ import {
 } from '../data/plan/watch';
 import {loadReadiness} from '../data/readiness/readiness';
 import type {NewTrainingPlan, TrainingProfile} from '../lib/plan/planProposal';
-import type {Readiness} from '../lib/readiness/readiness';
+import type {Readiness, ReadinessInput} from '../lib/readiness/readiness';
+import type {ReadState} from '../models/days';
 import type {SessionEdit, TrainingDays} from '../models/plan';
 import type {ScheduledWeek} from '../models/planSchedule';
 import {
@@ -36,6 +37,12 @@ export function useTrainingProfile(): Load<TrainingProfile> {
 
 export function useReadiness(): Load<Readiness> {
   return useCoreQuery(['readiness'], loadReadiness);
+}
+
+export function useInputReadState(input: ReadinessInput): Load<ReadState> {
+  return useCoreQuery(['readinessInputState', input], core =>
+    core.health.stateOf(input),
+  );
 }
 
 export function useWatchDelivery(): Load<WatchDelivery | undefined> {

@@ -120,7 +120,7 @@ test('a done session and its workout link to each other', async ({page}) => {
   await getSession(page, 'Wed').click();
   await tap(page, 'Open workout');
   await expect(page).toHaveURL(/\/workouts\/2027-01-06\//);
-  await tap(page, /completed your plan’s session/);
+  await tap(page, /Done in your training plan/);
   await expect(page.getByRole('dialog')).toHaveText(
     /Tempo run.*Wednesday 6 January/,
   );

@@ -1,12 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {AccessNote} from '../../../components/AccessNote';
 import {FigureText} from '../../../components/Figures';
 import {getMetricIcon} from '../../../components/metricIcons';
 import {Row} from '../../../components/Row';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {useFormat} from '../../../contexts/CoreContext';
+import {useInputReadState} from '../../../hooks/plan';
 import {
   getFactorDirection,
   READINESS_MEASURES,
@@ -28,6 +30,7 @@ interface FactorRowProps {
 function FactorRow({input, factor}: FactorRowProps): ReactElement {
   const {t} = useTranslation('plan');
   const format = useFormat();
+  const readState = useInputReadState(input).data;
   const measure = READINESS_MEASURES[input];
   const comparison =
     factor &&
@@ -35,18 +38,23 @@ function FactorRow({input, factor}: FactorRowProps): ReactElement {
       usual: format.amount(measure, factor.usual),
     });
   return (
-    <Row
-      icon={getMetricIcon(input)}
-      color={METRICS[input].tone}
-      title={t(`readiness.input.${input}`)}
-      subtitle={comparison ?? t('readiness.missingInput')}
-      trailing={
-        <FigureText
-          size="cardTitle"
-          figure={format.figure(measure, factor?.value)}
-        />
-      }
-    />
+    <>
+      <Row
+        icon={getMetricIcon(input)}
+        color={METRICS[input].tone}
+        title={t(`readiness.input.${input}`)}
+        subtitle={comparison ?? t('readiness.missingInput')}
+        trailing={
+          <FigureText
+            size="cardTitle"
+            figure={format.figure(measure, factor?.value)}
+          />
+        }
+      />
+      {!factor && readState && (
+        <AccessNote state={readState} kind={input} isEmpty />
+      )}
+    </>
   );
 }
 
