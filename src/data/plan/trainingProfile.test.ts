@@ -141,10 +141,13 @@ describe('the reference pace', () => {
   });
 
   test.each([
-    ['under 5 km', 4999],
-    ['at cycling speed', 20_000],
-  ])('ignores a run %s', async (_, distanceM) => {
-    const profile = await loadProfile([workout('run', START, 30, {distanceM})]);
+    ['under 5 km', 30, 4999],
+    ['at walking speed', 60, 5000],
+    ['at cycling speed', 30, 20_000],
+  ])('ignores a run %s', async (_, minutes, distanceM) => {
+    const profile = await loadProfile([
+      workout('run', START, minutes, {distanceM}),
+    ]);
     expect(profile.referencePaceS).toBeUndefined();
   });
 

@@ -3,8 +3,8 @@ import {extent, roundTo} from '../stats';
 
 export const REFERENCE_DISTANCE_M = 5000;
 const RIEGEL_EXPONENT = 1.06;
-/** Faster than the 5 km world record, so a mislabelled ride or a GPS fault. */
-const MIN_PLAUSIBLE_PACE_S = 150;
+/** Seconds per kilometre. A run outside it is a mislabelled ride or walk, or has a GPS fault. */
+const PLAUSIBLE_PACE_S = {min: 150, max: 600};
 
 export type Intensity = 'starter' | 'easy' | 'quality';
 
@@ -30,7 +30,9 @@ export function estimateReferencePace(
         elapsedS * (REFERENCE_DISTANCE_M / distanceM) ** RIEGEL_EXPONENT;
       return roundTo((1000 * referenceS) / REFERENCE_DISTANCE_M, 0.1);
     })
-    .filter(paceS => paceS >= MIN_PLAUSIBLE_PACE_S);
+    .filter(
+      paceS => paceS >= PLAUSIBLE_PACE_S.min && paceS <= PLAUSIBLE_PACE_S.max,
+    );
   return extent(paces)?.min;
 }
 

@@ -25,9 +25,15 @@ import {ReadinessSummary} from './ReadinessSummary';
 interface FactorRowProps {
   input: ReadinessInput;
   factor: ReadinessFactor | undefined;
+  /** iOS cannot say which type was denied, so its hint appears only once, under this row. */
+  isLastMissing: boolean;
 }
 
-function FactorRow({input, factor}: FactorRowProps): ReactElement {
+function FactorRow({
+  input,
+  factor,
+  isLastMissing,
+}: FactorRowProps): ReactElement {
   const {t} = useTranslation('plan');
   const format = useFormat();
   const readState = useInputReadState(input).data;
@@ -52,7 +58,7 @@ function FactorRow({input, factor}: FactorRowProps): ReactElement {
         }
       />
       {!factor && readState && (
-        <AccessNote state={readState} kind={input} isEmpty />
+        <AccessNote state={readState} kind={input} isEmpty={isLastMissing} />
       )}
     </>
   );
@@ -65,15 +71,20 @@ interface Props {
 
 export function ReadinessSheet({readiness, onClose}: Props): ReactElement {
   const {t} = useTranslation('plan');
+  const rows = READINESS_INPUTS.map(input => ({
+    input,
+    factor: readiness.factors.find(factor => factor.input === input),
+  }));
+  const lastMissing = rows.filter(({factor}) => !factor).pop();
   return (
     <Sheet title={t('readiness.title')} onClose={onClose}>
       <ReadinessSummary readiness={readiness} />
       <View>
-        {READINESS_INPUTS.map(input => (
+        {rows.map(row => (
           <FactorRow
-            key={input}
-            input={input}
-            factor={readiness.factors.find(factor => factor.input === input)}
+            key={row.input}
+            {...row}
+            isLastMissing={row === lastMissing}
           />
         ))}
       </View>
