@@ -8,6 +8,7 @@ import {
 import {z} from 'zod';
 import {errorBodySchema} from '../src/models/apiError';
 import {addAccountRoutes} from './account/routes';
+import {addAssistantRoutes} from './assistant/routes';
 import {addSignInRoutes, addSignOutRoutes} from './auth/routes';
 import {requireSession} from './auth/sessions';
 import type {Api, ServerContext} from './context';
@@ -24,6 +25,7 @@ const SIGNED_IN_AREAS: ((api: Api, context: ServerContext) => unknown)[] = [
   addPushRoutes,
   addPremiumRoutes,
   addExportRoutes,
+  addAssistantRoutes,
 ];
 
 const DEFAULT_BODY_LIMIT_BYTES = 65_536;

@@ -1,3 +1,4 @@
+import {answerQuestion} from '../../server/assistant/answerQuestion';
 import type {Mail} from '../../server/mailer';
 import {buildCodeMail} from '../../src/lib/account/codeMail';
 import {computeBalance} from '../../src/lib/premium/credits';
@@ -6,6 +7,7 @@ import {
   sessionRequestSchema,
   type Profile,
 } from '../../src/models/account';
+import {askRequestSchema} from '../../src/models/assistant';
 import type {Services} from '../../src/services';
 import type {ApiRequest, ApiResponse} from '../../src/services/apiTransport';
 
@@ -94,6 +96,18 @@ export const FAKE_REPLIES: Partial<Record<string, FakeReply>> = {
   'PUT /goals': replyWithNoContent,
   'GET /plan': replyWithNoChanges,
   'PUT /plan': replyWithNoContent,
+  'GET /assistant/capabilities': () => ({
+    status: 200,
+    body: {answersOpenQuestions: false},
+  }),
+  'POST /assistant/ask': async (request, state) => ({
+    status: 200,
+    body: {
+      ...(await answerQuestion(askRequestSchema.parse(request.body))),
+      profile: await buildFakeProfile(request, state),
+    },
+  }),
+  'POST /assistant/reports': replyWithNoContent,
   'GET /exports': () => ({status: 200, body: {exports: []}}),
   'POST /exports': ({body}) => ({
     status: 201,

@@ -27,6 +27,12 @@ export async function loadAccountData(
     .where('accountId', '=', account.id)
     .orderBy('createdAt')
     .execute();
+  const answerReports = await database
+    .selectFrom('answerReports')
+    .select(['reason', 'question', 'answer', 'createdAt'])
+    .where('accountId', '=', account.id)
+    .orderBy('createdAt')
+    .execute();
   return {
     format: 'daykeel-account',
     version: 1,
@@ -41,6 +47,10 @@ export async function loadAccountData(
     creditCharges: charges.map(({source, createdAt}) => ({
       source,
       createdAt: formatInstant(createdAt),
+    })),
+    answerReports: answerReports.map(report => ({
+      ...report,
+      createdAt: formatInstant(report.createdAt),
     })),
     exports: await listImages(database, account.id),
   };

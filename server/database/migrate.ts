@@ -1,9 +1,13 @@
 import {Kysely, Migrator, PostgresDialect} from 'kysely';
 import {Pool} from 'pg';
 import * as accounts from './migrations/001-accounts';
+import * as answerReports from './migrations/002-answer-reports';
 
 /** Applied in name order. */
-const MIGRATIONS = {'001-accounts': accounts};
+const MIGRATIONS = {
+  '001-accounts': accounts,
+  '002-answer-reports': answerReports,
+};
 
 const CONNECT_TIMEOUT_MS = 10_000;
 

@@ -1,5 +1,6 @@
 import type {Generated, Selectable} from 'kysely';
 import type {CreditCharge, DailyUsage} from '../../src/lib/premium/credits';
+import type {AnswerReport} from '../../src/models/assistant';
 import type {FocusId} from '../../src/models/focus';
 import type {KeptImageKind} from '../../src/models/keptImage';
 import type {Instant} from '../../src/models/time';
@@ -57,6 +58,7 @@ export interface Tables {
     source: CreditCharge['source'];
     createdAt: Instant;
   };
+  answerReports: AnswerReport & {accountId: string; createdAt: Instant};
   keptImages: {
     id: Generated<string>;
     accountId: string;

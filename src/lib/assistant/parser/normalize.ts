@@ -1,0 +1,56 @@
+import {plainText} from '../../input/readNumber';
+
+const SYMBOL_WORDS: Record<string, string> = {
+  '>=': 'at least',
+  '<=': 'at most',
+  '>': 'above',
+  '<': 'below',
+  '+': 'or more',
+  '&': 'and',
+  '%': 'percent',
+  '#': 'number',
+};
+
+/** Number words and abbreviations, with what replaces each. */
+export const WORD_REPLACEMENTS = new Map<string, string>([
+  ...'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen'
+    .split(' ')
+    .map((word, index): [string, string] => [word, String(index + 1)]),
+  ...Object.entries({
+    twenty: '20',
+    thirty: '30',
+    forty: '40',
+    fifty: '50',
+    sixty: '60',
+    ninety: '90',
+    couple: '2',
+    thousand: 'k',
+    fortnight: '2 weeks',
+    wk: 'week',
+    wks: 'weeks',
+    mo: 'month',
+    mth: 'month',
+    yr: 'year',
+    yrs: 'years',
+    nite: 'night',
+    yday: 'yesterday',
+    prev: 'previous',
+    wat: 'what',
+    ytd: 'this year',
+  }),
+]);
+
+/** Lower-case words without punctuation. Numbers and dates keep their separators, and a comma between words is a word. */
+export function splitWords(text: string): string[] {
+  return (
+    plainText(text)
+      .replace(/'s\b|'/g, '')
+      .replace(/[<>]=?|[+&%#]/g, symbol => ` ${SYMBOL_WORDS[symbol]} `)
+      .replace(/\/(day|night|week|month)\b/g, ' per $1')
+      .replace(/(mg|mmol)\/d?l\b/g, '$1')
+      .replace(/(^| )(\d{1,2}) ?- ?(\d{1,2})(?![\d-])/g, '$1$2 to $3')
+      .replace(/ - /g, ' to ')
+      .replace(/(\d) (000)\b/g, '$1$2')
+      .match(/(?:[\p{L}\p{N}]*\d[.,:/-](?=\d))*[\p{L}\p{N}]+|,(?! ?\d)/gu) ?? []
+  );
+}

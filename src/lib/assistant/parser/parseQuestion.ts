@@ -1,0 +1,284 @@
+import type {Units} from '../../../models/preferences';
+import {MAX_QUERY_COUNT, type Query, type Subject} from '../../../models/query';
+import type {LocalDate} from '../../../models/time';
+import {isDefined} from '../../collections';
+import type {Formatter} from '../../format/formatter';
+import {getPeriodRange} from '../../reports/periods';
+import {getTraits} from '../subjects';
+import {buildQueries, type Clause, type QueryContext} from './buildQueries';
+import {splitCondition} from './extractCondition';
+import {
+  findWorkoutFigure,
+  mentionsSubject,
+  resolveSubjects,
+} from './resolveSubjects';
+import {splitClauses} from './splitClauses';
+import {hasKeyword, hasText, isKeyword, tokenize, type Token} from './tokenize';
+import {UnclearQuestionError, type UnclearReason} from './unclearQuestion';
+
+export interface ParseContext {
+  today: LocalDate;
+  format: Formatter;
+  customTags: readonly string[];
+  /** The queries of the last answered question. */
+  previousQueries: readonly Query[];
+}
+
+export type ParsedQuestion =
+  /** `units` holds the display units that the question names. An `open` question asks for advice or a reason. */
+  | {kind: 'figures' | 'open'; queries: Query[]; units: Partial<Units>}
+  | {
+      kind: 'unclear';
+      reason: UnclearReason;
+      words: string[];
+      subject?: Subject;
+    };
+
+const OVERVIEW_SUBJECTS: Subject[] = [
+  {id: 'steps'},
+  {id: 'sleep'},
+  {id: 'workouts'},
+  {id: 'restingHeartRate'},
+];
+
+const UNIT_WORDS: [RegExp, Partial<Units>][] = [
+  [/(\b|\d)(miles?|mi)$/, {distance: 'mi'}],
+  [/(\b|\d)(kms?|kilomet\w+)$/, {distance: 'km'}],
+  [/(\b|\d)(pounds?|lbs?)$/, {mass: 'lb'}],
+  [/(\b|\d)(kgs?|kilos?|kilograms?)$/, {mass: 'kg'}],
+  [/(\b|\d)(oz|ounces?)$/, {volume: 'flOz'}],
+  [/(\b|\d)(ml|lit(re|er)s?)$/, {volume: 'mL'}],
+  [/^(kj|kilojoules?)$/, {energy: 'kJ'}],
+  [/^fahrenheit$/, {temperature: 'fahrenheit'}],
+  [/^celsius$/, {temperature: 'celsius'}],
+];
+
+const REST_DAY_TOKENS: Token[] = [
+  {text: 'no', keywords: ['negation']},
+  {text: 'workout', keywords: [], subject: {id: 'workouts'}},
+  {text: 'days', keywords: ['day']},
+];
+
+function removeDuplicates<Item>(items: readonly Item[]): Item[] {
+  return [...new Map(items.map(item => [JSON.stringify(item), item])).values()];
+}
+
+/** The clauses of a question that names no subject: it is about goals, the previous subjects or everything. */
+function listImpliedClauses(
+  tokens: Token[],
+  previousQueries: readonly Query[],
+  today: LocalDate,
+): Omit<Clause, 'conditionTokens'>[] {
+  const isFollowUp = startsAsFollowUp(tokens) && previousQueries.length > 0;
+  const periodCount = tokens.filter(({period}) => period).length;
+  if (hasKeyword(tokens, 'goal', 'streak') && !isFollowUp) {
+    return [{tokens, subject: {id: 'goals'}}];
+  }
+  if (
+    (hasKeyword(tokens, 'overview') && !isFollowUp) ||
+    (previousQueries.length === 0 &&
+      periodCount > 0 &&
+      hasKeyword(tokens, 'versus'))
+  ) {
+    const lastWeek: Token = {
+      text: 'my week',
+      keywords: [],
+      period: {range: getPeriodRange('7d', today)},
+    };
+    return OVERVIEW_SUBJECTS.map(subject => ({
+      tokens: periodCount > 0 ? tokens : [...tokens, lastWeek],
+      subject,
+    }));
+  }
+  if (
+    tokens.every(token =>
+      isKeyword(
+        token,
+        'filler',
+        'auxiliary',
+        'conjunction',
+        'greeting',
+        'thanks',
+        'followUp',
+        'affects',
+      ),
+    )
+  ) {
+    throw new UnclearQuestionError(
+      hasKeyword(tokens, 'thanks') ? 'thanks' : 'greeting',
+    );
+  }
+  if (previousQueries.length === 0) {
+    throw new UnclearQuestionError('noSubject');
+  }
+  return previousQueries.map(base => ({tokens, subject: base.subject, base}));
+}
+
+function startsAsFollowUp(tokens: readonly Token[]): boolean {
+  return tokens[0]?.text === 'and' || hasKeyword(tokens, 'followUp');
+}
+
+/** "How far?" or "and my pace?" after a question about workouts. */
+function findWorkoutFollowUp(
+  tokens: Token[],
+  [base]: readonly Query[],
+): Omit<Clause, 'conditionTokens'> | undefined {
+  const isElliptical =
+    startsAsFollowUp(tokens) || !tokens.some(({period}) => period);
+  if (
+    !base ||
+    getTraits(base.subject).recordUnit !== 'workout' ||
+    !isElliptical ||
+    tokens.some(({subject}) => subject) ||
+    hasKeyword(
+      tokens,
+      'walk',
+      'move',
+      'eat',
+      'drink',
+      'mass',
+      'volume',
+      'weightChange',
+    )
+  ) {
+    return undefined;
+  }
+  const id = findWorkoutFigure(tokens, base.subject.sport);
+  if (id === 'workoutSpeed' && !base.subject.sport) {
+    throw new UnclearQuestionError('needsSport');
+  }
+  return id && {tokens, subject: {...base.subject, id}, base};
+}
+
+function listClauses(
+  tokens: Token[],
+  {previousQueries, today}: ParseContext,
+): Clause[] {
+  const workoutFollowUp = findWorkoutFollowUp(tokens, previousQueries);
+  const hasOnlyUnitHint =
+    previousQueries.length === 0 &&
+    hasKeyword(tokens, 'mass', 'distance', 'volume');
+  if (workoutFollowUp || !(mentionsSubject(tokens) || hasOnlyUnitHint)) {
+    const clauses = workoutFollowUp
+      ? [workoutFollowUp]
+      : listImpliedClauses(tokens, previousQueries, today);
+    return clauses.map(clause => ({...clause, conditionTokens: []}));
+  }
+  const {mainTokens, conditionTokens} = splitCondition(tokens);
+  const bases =
+    startsAsFollowUp(tokens) && previousQueries.length > 0
+      ? previousQueries
+      : [undefined];
+  return splitClauses(mainTokens).flatMap(clauseTokens =>
+    resolveSubjects(clauseTokens).flatMap(subject =>
+      bases.map(base => {
+        // "And cycling?" keeps the previous question's figure.
+        const keepsFigure =
+          base &&
+          subject.id === 'workouts' &&
+          getTraits(base.subject).recordUnit === 'workout' &&
+          !hasKeyword(clauseTokens, 'howMany', 'howOften');
+        return {
+          tokens: clauseTokens,
+          conditionTokens,
+          subject: keepsFigure ? {...subject, id: base.subject.id} : subject,
+          base,
+        };
+      }),
+    ),
+  );
+}
+
+/** The 30-day trends that a model may quote. */
+function buildOpenQueries(
+  subjects: readonly Subject[],
+  today: LocalDate,
+): Query[] {
+  return (subjects.length > 0 ? subjects : OVERVIEW_SUBJECTS)
+    .slice(0, MAX_QUERY_COUNT)
+    .map(subject => ({
+      subject,
+      statistic: 'trend',
+      ranges: [getPeriodRange('30d', today)],
+      filters: [],
+    }));
+}
+
+function buildFigureQueries(
+  tokens: Token[],
+  context: ParseContext & QueryContext,
+): Query[] {
+  if (
+    hasKeyword(tokens, 'future') &&
+    !tokens.some(({subject}) => subject?.id === 'cycle')
+  ) {
+    throw new UnclearQuestionError('future');
+  }
+  const unknownWords = tokens
+    .filter(({isUnknown}) => isUnknown)
+    .map(({text}) => text);
+  if (unknownWords.length > 0) {
+    const isTimeOfDay = unknownWords.some(word =>
+      /^(morning|afternoon|evening|breakfast|lunch|dinner)s?$/.test(word),
+    );
+    throw new UnclearQuestionError(
+      isTimeOfDay ? 'timeOfDay' : 'unknownWords',
+      unknownWords,
+    );
+  }
+  const queries = removeDuplicates(
+    listClauses(tokens, context).flatMap(clause =>
+      buildQueries(clause, context),
+    ),
+  );
+  if (queries.length === 0 || queries.length > MAX_QUERY_COUNT) {
+    throw new UnclearQuestionError('unsupported');
+  }
+  return queries;
+}
+
+/** Every word must be accounted for. Otherwise the result is `unclear`, and no figure is given. */
+export function parseQuestion(
+  question: string,
+  parseContext: ParseContext,
+): ParsedQuestion {
+  const {today, format, customTags} = parseContext;
+  const context = {
+    ...parseContext,
+    weekStart: format.calendar.weekStart,
+    region: format.locale.region,
+  };
+  const tokens = tokenize(question, customTags, context).flatMap(token =>
+    isKeyword(token, 'restDay') ? REST_DAY_TOKENS : token,
+  );
+  const subjects = removeDuplicates(
+    tokens.map(({subject}) => subject).filter(isDefined),
+  );
+  if (hasKeyword(tokens, 'advice')) {
+    return {
+      kind: 'open',
+      queries: buildOpenQueries(subjects, today),
+      units: {},
+    };
+  }
+  try {
+    const namedUnits = UNIT_WORDS.filter(([pattern]) =>
+      hasText(tokens, pattern),
+    ).map(([, units]) => units);
+    return {
+      kind: 'figures',
+      queries: buildFigureQueries(tokens, context),
+      units: Object.assign({}, ...namedUnits) as Partial<Units>,
+    };
+  } catch (error) {
+    if (error instanceof UnclearQuestionError) {
+      return {
+        kind: 'unclear',
+        reason: error.reason,
+        words: error.words,
+        subject: subjects[0],
+      };
+    }
+    throw error;
+  }
+}

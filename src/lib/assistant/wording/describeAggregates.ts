@@ -1,0 +1,379 @@
+import {textOf} from '../../../i18n';
+import type {Aggregate} from '../../../models/finding';
+import type {Query, Subject} from '../../../models/query';
+import {dayCount} from '../../calendar/ranges';
+import {isDefined} from '../../collections';
+import type {Formatter} from '../../format/formatter';
+import {describeChange} from '../../reports/comparison';
+import {subtractClockMinutes} from '../../sleep/timing';
+import {isMinimum, meetsThreshold} from '../evaluation/observation';
+import {
+  getTraits,
+  isGrowing,
+  isIntermittent,
+  isNightly,
+  usesSingleReadings,
+} from '../subjects';
+import {
+  describeFilter,
+  describeRange,
+  describeSelection,
+  formatQuantity,
+  formatRecordCount,
+  formatValue,
+  getSubjectNoun,
+  type WordingContext,
+} from './phrases';
+
+/** Absent sentences are skipped. */
+export type Sentences = (string | undefined)[];
+
+const t = textOf('assistant');
+
+/** `45 min and 8.2 km`. */
+export function describeExtent(
+  {durationMin, distanceM}: Pick<Aggregate, 'durationMin' | 'distanceM'>,
+  format: Formatter,
+): string | undefined {
+  const parts = [
+    durationMin ? format.amount('duration', durationMin) : undefined,
+    distanceM ? format.amount('distance', distanceM) : undefined,
+  ];
+  return format.list(parts.filter(isDefined)) || undefined;
+}
+
+function describeEvents(
+  {subject}: Query,
+  aggregate: Aggregate,
+  when: string,
+  format: Formatter,
+): Sentences {
+  const {
+    range,
+    total = 0,
+    breakdown,
+    durationMin = 0,
+    distanceM = 0,
+  } = aggregate;
+  const quantity = formatQuantity(subject, total, format);
+  const extent = describeExtent(aggregate, format);
+  const meanExtent = describeExtent(
+    {
+      durationMin: durationMin / total,
+      distanceM: subject.sport && distanceM / total,
+    },
+    format,
+  );
+  const days = t('answer.dayShare', {
+    count: dayCount(range),
+    recorded: aggregate.dayCount,
+    total: format.number(dayCount(range)),
+  });
+  return [
+    range.from === range.to || subject.tag || aggregate.filter
+      ? t('answer.recorded', {quantity, when})
+      : t('answer.recordedOn', {quantity, when, days}),
+    extent && t('answer.extent', {count: total, extent, meanExtent}),
+    breakdown &&
+      t('answer.breakdown', {
+        list: format.list(
+          breakdown.map(
+            ({label, count}) => `${label} (${format.number(count)})`,
+          ),
+        ),
+      }),
+  ];
+}
+
+function describeAmounts(
+  {subject, statistic}: Query,
+  aggregate: Aggregate,
+  when: string,
+  format: Formatter,
+): Sentences {
+  const {
+    range,
+    total = 0,
+    average = 0,
+    recordCount,
+    averagedCount = 0,
+  } = aggregate;
+  const {recordUnit, aggregation} = getTraits(subject);
+  const quantity = formatQuantity(subject, total, format);
+  if (range.from === range.to && recordUnit !== 'workout') {
+    return [t('answer.recorded', {quantity, when})];
+  }
+  const includesToday = averagedCount < recordCount;
+  const values = {
+    when,
+    per: t(`per.${recordUnit}`),
+    records: formatRecordCount(subject, recordCount, format),
+    averaged: includesToday
+      ? t('answer.fullDays', {count: averagedCount})
+      : formatRecordCount(subject, averagedCount, format),
+  };
+  const leadsWithAverage =
+    statistic === 'average'
+      ? aggregation === 'daily' || recordUnit === 'workout'
+      : statistic !== 'total' && isNightly(subject);
+  if (leadsWithAverage && recordCount > 1) {
+    return [
+      t('answer.averaged', {
+        ...values,
+        quantity: formatQuantity(subject, average, format),
+      }),
+      t(includesToday ? 'answer.totalWithToday' : 'answer.total', {
+        value: formatValue(subject, total, format),
+      }),
+    ];
+  }
+  return [
+    t(includesToday ? 'answer.recordedOverWithToday' : 'answer.recordedOver', {
+      ...values,
+      quantity,
+    }),
+    recordCount > 1
+      ? t('answer.thatAverages', {
+          ...values,
+          value: formatValue(subject, average, format),
+        })
+      : undefined,
+  ];
+}
+
+export function describeAggregate(
+  query: Query,
+  aggregate: Aggregate,
+  context: WordingContext,
+): Sentences {
+  const {subject, rateUnit} = query;
+  const {format} = context;
+  const {aggregation} = getTraits(subject);
+  const {range, average, averagedCount = 0, recordCount, rate} = aggregate;
+  const when = describeSelection(aggregate, subject, context);
+  const noun = getSubjectNoun(subject);
+  if (recordCount === 0) {
+    return [t('missing.empty', {noun, when})];
+  }
+  if (aggregation !== 'level') {
+    const describe = aggregation === 'event' ? describeEvents : describeAmounts;
+    return [
+      ...describe(query, aggregate, when, format),
+      rate && rateUnit
+        ? t(`answer.rate.${rateUnit}`, {
+            quantity: formatQuantity(subject, rate, format),
+          })
+        : undefined,
+    ];
+  }
+  if (average === undefined) {
+    return [t('answer.variesWidely', {noun, when})];
+  }
+  const values = {
+    noun,
+    when,
+    value: formatValue(subject, average, format, aggregate.diastolic),
+    records: formatRecordCount(subject, averagedCount, format),
+  };
+  if (range.from === range.to && recordCount === 1) {
+    return [
+      t(
+        usesSingleReadings(subject) ? 'answer.dayMean' : 'answer.dayLevel',
+        values,
+      ),
+    ];
+  }
+  return [t('answer.level', values)];
+}
+
+/** Whether a comparison is between totals rather than means. */
+export function comparesTotals(
+  {subject, statistic}: Query,
+  aggregates: readonly Aggregate[],
+): boolean {
+  const {aggregation, recordUnit} = getTraits(subject);
+  if (
+    aggregation === 'level' ||
+    (aggregation === 'occasional' &&
+      recordUnit === 'workout' &&
+      statistic === 'average')
+  ) {
+    return false;
+  }
+  return (
+    statistic === 'total' ||
+    aggregation !== 'daily' ||
+    aggregates.every(({range}) => range.from === range.to)
+  );
+}
+
+/** `sign` is 0 if the two values display alike. */
+export function describeDifference(
+  subject: Subject,
+  first: number,
+  second: number,
+  format: Formatter,
+): {sign: number; text: string} {
+  const {measure} = getTraits(subject);
+  const difference =
+    measure === 'clock' ? subtractClockMinutes(first, second) : first - second;
+  const change = describeChange(
+    difference,
+    measure === 'clock' ? 'duration' : measure,
+    format,
+  );
+  const isWorded = subject.id === 'workoutSpeed' || subject.id === 'mood';
+  if (
+    formatValue(subject, first, format) ===
+      formatValue(subject, second, format) ||
+    (change.direction === 'flat' && !isWorded)
+  ) {
+    return {sign: 0, text: t('difference.same')};
+  }
+  const sign = Math.sign(difference);
+  const direction = sign > 0 ? 'up' : 'down';
+  if (subject.id === 'workoutSpeed' || subject.id === 'mood') {
+    return {sign, text: t(`difference.${subject.id}.${direction}`)};
+  }
+  if (measure === 'clock') {
+    return {
+      sign,
+      text: t(`difference.clock.${direction}`, {
+        amount: format.difference('duration', difference),
+      }),
+    };
+  }
+  return {
+    sign,
+    text:
+      subject.id === 'bloodPressure'
+        ? t('difference.systolic', {change: change.text})
+        : change.text,
+  };
+}
+
+export function describeVerdict(
+  {expectedSign}: Query,
+  sign: number,
+): string | undefined {
+  return expectedSign && t(sign === expectedSign ? 'answer.yes' : 'answer.no');
+}
+
+function describeComparison(
+  query: Query,
+  sides: readonly Aggregate[],
+  context: WordingContext,
+): Sentences {
+  const {subject} = query;
+  const {format} = context;
+  const {aggregation, recordUnit} = getTraits(subject);
+  const isTotal = comparesTotals(query, sides);
+  const comparesFilters = query.filters.length > 1;
+  const values = sides.map(side => (isTotal ? side.total : side.average) ?? 0);
+  const [first, second] = sides.map((side, index) => {
+    const {range, filter} = side;
+    const isOneDay = range.from === range.to;
+    const amount =
+      index === 0 && aggregation !== 'level'
+        ? formatQuantity(subject, values[index], format)
+        : formatValue(subject, values[index], format, side.diastolic);
+    const countsAllDays = isTotal && isIntermittent(subject);
+    const coverage = countsAllDays
+      ? formatRecordCount({id: 'steps'}, dayCount(range), format)
+      : formatRecordCount(
+          subject,
+          (isTotal ? side.recordCount : side.averagedCount) ?? 0,
+          format,
+        );
+    return [
+      amount,
+      isTotal || isOneDay || aggregation === 'level'
+        ? undefined
+        : t(`per.${recordUnit}`),
+      comparesFilters && filter
+        ? describeFilter(filter, subject, format)
+        : describeSelection(side, subject, context),
+      isOneDay || (countsAllDays && filter) ? undefined : `(${coverage})`,
+    ]
+      .filter(isDefined)
+      .join(' ');
+  });
+  const {sign, text: difference} = describeDifference(
+    subject,
+    values[0],
+    values[1],
+    format,
+  );
+  const verb = isTotal ? 'recorded' : 'averaged';
+  const addsOtherFigure =
+    aggregation === 'daily' &&
+    !comparesFilters &&
+    (isTotal || isGrowing(subject)) &&
+    sides.every(({recordCount}) => recordCount > 1);
+  const [firstOther, secondOther] = sides.map(side =>
+    formatValue(subject, (isTotal ? side.average : side.total) ?? 0, format),
+  );
+  return [
+    describeVerdict(query, sign),
+    t(`comparison.${aggregation === 'level' ? 'level' : verb}`, {
+      noun: getSubjectNoun(subject),
+      first,
+      second,
+      difference,
+    }),
+    addsOtherFigure
+      ? t(isTotal ? 'comparison.averages' : 'comparison.totals', {
+          first: firstOther,
+          second: secondOther,
+        })
+      : undefined,
+    comparesFilters
+      ? t('comparison.period', {
+          when: describeRange(sides[0].range, subject, context),
+        })
+      : undefined,
+    comparesFilters && query.filters[0].kind === 'condition'
+      ? t('comparison.notCause')
+      : undefined,
+  ];
+}
+
+/** Yes or no for "did I walk 10,000 steps yesterday?". */
+function describeThresholdVerdict(
+  {subject, threshold}: Query,
+  {range, total = 0}: Aggregate,
+  {today}: WordingContext,
+): string | undefined {
+  if (!threshold) {
+    return undefined;
+  }
+  const isMet = meetsThreshold(
+    subject,
+    {date: range.to, value: total},
+    threshold,
+  );
+  if (
+    range.to === today &&
+    isGrowing(subject) &&
+    isMet !== isMinimum(threshold)
+  ) {
+    return t(isMet ? 'answer.soFar' : 'answer.notYet');
+  }
+  return t(isMet ? 'answer.yes' : 'answer.no');
+}
+
+export function describeAggregates(
+  query: Query,
+  aggregates: readonly Aggregate[],
+  context: WordingContext,
+): Sentences {
+  const canCompare =
+    (isIntermittent(query.subject) && comparesTotals(query, aggregates)) ||
+    aggregates.every(({average}) => average !== undefined);
+  return aggregates.length === 2 && canCompare && !query.rateUnit
+    ? describeComparison(query, aggregates, context)
+    : aggregates.flatMap(aggregate => [
+        describeThresholdVerdict(query, aggregate, context),
+        ...describeAggregate(query, aggregate, context),
+      ]);
+}
