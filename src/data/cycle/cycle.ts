@@ -3,6 +3,7 @@ import {addDays} from '../../lib/calendar/dates';
 import {
   computeCycles,
   getCycleDay,
+  hasUsableLength,
   MAX_CYCLE_DAYS,
   type CycleInput,
 } from '../../lib/cycle/cycles';
@@ -11,7 +12,7 @@ import {
   mergeFlowDays,
   PERIOD_RECORD_DAYS,
 } from '../../lib/cycle/flowDays';
-import {predictPeriod} from '../../lib/cycle/prediction';
+import {predictPeriod, RECENT_CYCLE_COUNT} from '../../lib/cycle/prediction';
 import type {Cycle, Prediction} from '../../models/cycle';
 import type {ReadState} from '../../models/days';
 import {localDateSchema, type LocalDate} from '../../models/time';
@@ -19,6 +20,10 @@ import type {Core} from '../core';
 import type {Collection} from '../storage/collection';
 import {loadHistory} from './history';
 import {loadStageIntervals} from './lifeStage';
+
+/** The start of a truncated history can misplace this many cycles. */
+const TRUNCATED_CYCLE_COUNT = 2;
+const RECENT_HISTORY_DAYS = (RECENT_CYCLE_COUNT + TRUNCATED_CYCLE_COUNT) * 35;
 
 const startMarkSchema = z.object({date: localDateSchema, isStart: z.boolean()});
 
@@ -70,6 +75,16 @@ export async function loadCycleSince(
 
 export function loadCycle(core: Core): Promise<CycleOverview> {
   return loadCycleSince(core, undefined);
+}
+
+/** The same `prediction` and `cycleDay` as `loadCycle`. Older history is read only if recent cycles are too few. */
+export async function loadCurrentCycle(core: Core): Promise<CycleOverview> {
+  const from = addDays(core.today(), -RECENT_HISTORY_DAYS);
+  const recent = await loadCycleSince(core, from);
+  const usable = recent.cycles
+    .slice(TRUNCATED_CYCLE_COUNT)
+    .filter(hasUsableLength);
+  return usable.length >= RECENT_CYCLE_COUNT ? recent : loadCycle(core);
 }
 
 /** Enough history to classify `date`, so that the cost of an edit does not grow with the store. */

@@ -28,7 +28,7 @@ import {
 } from '../../models/notification';
 import {HOUR_MS} from '../../models/time';
 import type {Core} from '../core';
-import {loadCycle} from '../cycle/cycle';
+import {loadCurrentCycle} from '../cycle/cycle';
 import {loadUpcomingSessions} from '../plan/loadPlan';
 import {loadReadiness} from '../readiness/readiness';
 import type {RefreshContext} from '../surfaces/refreshContext';
@@ -43,7 +43,7 @@ type CandidateLoader = (
 ) => Promise<(NotificationCandidate | undefined)[]>;
 
 const loadCycleReminders: CandidateLoader = async (core, {today, settings}) => {
-  const {prediction, cycles, intervals} = await loadCycle(core);
+  const {prediction, cycles, intervals} = await loadCurrentCycle(core);
   const {pregnancy} = getLifeStageOn(intervals, today);
   const cycleStart = cycles.at(-1)?.start;
   let reminders: NotificationCandidate[] = [];

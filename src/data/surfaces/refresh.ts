@@ -26,11 +26,25 @@ function hasZoneChanged(core: Core): boolean {
   return core.calendar.zoneOn(tomorrow) !== core.services.clock.timeZone();
 }
 
-/** Updates the snapshot, the notifications and the live activity. It does nothing before onboarding ends. */
+async function clearSurfaces({
+  notifier,
+  liveActivity,
+  snapshotPublisher,
+}: Services): Promise<void> {
+  const {scheduled, displayed} = await notifier.listIds();
+  await settleAll([
+    ...[...scheduled, ...displayed].map(id => notifier.cancel(id)),
+    liveActivity.end(),
+    // Readers treat JSON without a version as a missing snapshot.
+    snapshotPublisher.publishSnapshot('{}'),
+  ]);
+}
+
+/** Updates the snapshot, the notifications and the live activity, or clears them if there is no focus plan. */
 export function refreshSurfaces(core: Core): Promise<void> {
   return enqueue(async () => {
     if (!(await core.records.get(FOCUS_PLAN))) {
-      return;
+      return clearSurfaces(core.services);
     }
     if (hasZoneChanged(core)) {
       await core.refresh();

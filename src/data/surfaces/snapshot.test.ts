@@ -8,6 +8,8 @@ import {at, phoneWith, sample, workout} from '../../../test/support/phone';
 import {openOnboardedPhone, refreshAt} from '../../../test/support/surfaces';
 import {GOAL_METRICS} from '../../models/goal';
 import {CALENDAR_UNITS} from '../../models/time';
+import {FOCUS_PLAN} from '../focus/focusPlan';
+import {ONLY_KEY} from '../storage/collection';
 import {loadAnswer} from './answers';
 import {refreshSurfaces} from './refresh';
 
@@ -67,8 +69,12 @@ test('after a flight it follows the device’s clock', async () => {
   });
 });
 
-test('nothing is published before onboarding ends', async () => {
-  expect((await refreshAt(await phoneWith())).snapshot).toBeNull();
+test('everything is cleared when the plan is erased', async () => {
+  const phone = await openStepsPhone();
+  await refreshAt(phone);
+  await phone.core.records.remove(FOCUS_PLAN, ONLY_KEY);
+  const {snapshot, notifications, liveActivity} = await refreshAt(phone);
+  expect([snapshot, notifications, liveActivity]).toEqual([{}, [], undefined]);
 });
 
 test('a failure to publish does not stop the live activity', async () => {
