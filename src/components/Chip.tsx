@@ -9,6 +9,8 @@ import {Touchable} from './Touchable';
 interface BadgeProps {
   label: string;
   icon?: Glyph;
+  /** Defaults to `color`. */
+  iconColor?: ColorName;
   color?: Extract<
     ColorName,
     'accent' | 'ink' | 'muted' | 'good' | 'caution' | 'bad'
@@ -20,11 +22,12 @@ export function Badge({
   label,
   icon,
   color = 'accent',
+  iconColor = color,
 }: BadgeProps): ReactElement {
   return (
     <View
       className={`min-h-8 max-w-full flex-row items-center gap-1.5 rounded-full px-3 py-1 ${color === 'accent' ? 'bg-tint' : 'bg-inset'}`}>
-      {icon && <Icon icon={icon} color={color} size={14} />}
+      {icon && <Icon icon={icon} color={iconColor} size={14} />}
       <Text
         variant={color === 'ink' ? 'small' : 'smallLabel'}
         color={color}
@@ -51,6 +54,7 @@ export function Chip({
   name,
   label,
   icon,
+  iconColor,
   color,
 }: ChipProps): ReactElement {
   return (
@@ -63,6 +67,7 @@ export function Chip({
       <Badge
         label={label}
         icon={selected ? Check : icon}
+        iconColor={iconColor}
         color={color ?? (selected === false ? 'ink' : 'accent')}
       />
     </Touchable>

@@ -1,11 +1,13 @@
 import {BREAKS} from '../data/goals/breaks';
 import {loadDayOverview, type DayOverview} from '../data/today/day';
+import {loadOtherEntries} from '../data/today/otherEntries';
 import {
   loadWeeklyComparison,
   type WeeklyComparison,
 } from '../data/today/weeklyComparison';
 import {includesDate} from '../lib/calendar/ranges';
 import {getBreakRange} from '../lib/goals/breaks';
+import type {Entry} from '../models/sample';
 import type {LocalDate} from '../models/time';
 import {useCoreQuery, type Load} from './useCoreQuery';
 
@@ -16,6 +18,12 @@ export function useDayOverview(date: LocalDate): Load<DayOverview> {
     {
       keepsPrevious: true,
     },
+  );
+}
+
+export function useOtherEntries(date: LocalDate): Load<Entry[]> {
+  return useCoreQuery(['otherEntries', date], core =>
+    loadOtherEntries(core, date),
   );
 }
 

@@ -15,9 +15,10 @@ import {
 import type {Entry} from '../models/sample';
 import {useCoreAction} from './useCoreQuery';
 
-export interface EntryFormOptions {
-  /** The entry to edit; absent for a new one. */
-  original?: Entry;
+export interface EntryFormOptions extends Pick<
+  FormContext,
+  'original' | 'date'
+> {
   onClose(): void;
 }
 
@@ -41,7 +42,7 @@ export interface EntryForm<Draft> extends EntryFormControls {
 /** The state of an entry form: validation, saving and deleting, each confirmed with Undo. */
 export function useEntryForm<Draft extends TimedDraft>(
   definition: FormDefinition<Draft>,
-  {original, onClose}: EntryFormOptions,
+  {original, date, onClose}: EntryFormOptions,
 ): EntryForm<Draft> {
   const core = useCore();
   const {t} = useTranslation(['log', 'common']);
@@ -49,6 +50,7 @@ export function useEntryForm<Draft extends TimedDraft>(
     format: core.format,
     now: core.now(),
     original,
+    date,
   });
   // The id is fixed for the life of the form, so a retry replaces the entry.
   const [id] = useState(() => original?.id ?? core.newId());

@@ -33,7 +33,7 @@ export const BAND_IDS = Object.keys(BANDS) as BandId[];
 
 /** The span is the item's own, and may extend beyond the day that shows it. */
 export type TimelineItem =
-  | ({type: 'sleep'} & DetailedEpisode)
+  | ({type: 'sleep'} & DetailedEpisode & Pick<Sample, 'entryId'>)
   | ({type: 'inBed'; durationMin: number} & TimeSpan)
   | ({type: 'steps' | 'heartRate'} & DaySummary & TimeSpan)
   | ({type: 'sample'} & Sample)

@@ -7,6 +7,7 @@ import {at, phoneWith, sample} from '../../../test/support/phone';
 import {daysEnding, oneDay} from '../../lib/calendar/ranges';
 import {describeEntry} from '../../lib/log/describeEntry';
 import {getEntryKind} from '../../lib/log/entryKinds';
+import {INTENSITY} from '../../models/categories';
 import {saveInterval} from '../cycle/intervals';
 import {loadEntry, loadOwnEntries} from './ownEntries';
 import {saveEntry} from './saveEntry';
@@ -54,6 +55,16 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
     await saveEntry(core, createEntry('a', {weight: 72.4}, '2027-01-07T07:00'));
     await saveEntry(core, createEntry('b', {water: 250}, '2027-01-07T16:00'));
     expect(await loadTitles(core)).toEqual(['250 mL water', 'Weight 72.4 kg']);
+  });
+
+  test('a symptom is listed on a later day that it lasts into', async () => {
+    const {core} = await openPhone();
+    const start = at('2027-01-04T12:00');
+    await saveEntry(
+      core,
+      createEntry('a', {headache: INTENSITY.mild}, '2027-01-07T12:00', {start}),
+    );
+    expect(await loadTitles(core)).toEqual(['Headache']);
   });
 
   test('a backdated entry moves to its new day', async () => {

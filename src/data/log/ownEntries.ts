@@ -1,9 +1,11 @@
 import {addDays} from '../../lib/calendar/dates';
-import {daysEnding, includesDate, oneDay} from '../../lib/calendar/ranges';
+import {daysEnding, oneDay} from '../../lib/calendar/ranges';
 import {sortIntoDays} from '../../lib/calendar/sortIntoDays';
+import {touchesSpan} from '../../lib/calendar/spans';
 import type {DayReducer} from '../../lib/health/dayReducer';
 import {getEntryTime, groupIntoEntries} from '../../lib/log/entries';
 import {LIFE_STAGE_METRICS} from '../../lib/log/entryKinds';
+import {isSymptom, SYMPTOM_DURATION_MIN} from '../../lib/symptoms/symptoms';
 import type {MetricId} from '../../models/catalogue';
 import type {ReadState} from '../../models/days';
 import type {Entry, Sample} from '../../models/sample';
@@ -15,6 +17,7 @@ const LISTED_METRICS = LOGGED_METRICS.filter(
   metric => !LIFE_STAGE_METRICS.includes(metric),
 );
 const RECENT_DAY_COUNT = 30;
+const MAX_SYMPTOM_DAYS = SYMPTOM_DURATION_MIN.max / (24 * 60);
 
 export interface EntryReference {
   entryId: string;
@@ -67,12 +70,27 @@ export async function loadOwnSamples(
   return {access, fault, samples: withJournal(stored, journal)};
 }
 
-async function loadEntriesStartingIn(
+/** The most days by which an entry of `metric` can start before it ends. */
+function getLookbackDays(metric: MetricId): number {
+  if (isSymptom(metric)) {
+    return MAX_SYMPTOM_DAYS;
+  }
+  return metric === 'sleep' || metric === 'exercise' ? 1 : 0;
+}
+
+/** A superset of the entries that overlap `range`. */
+async function loadEntriesAround(
   core: Core,
-  range: DateRange,
+  {from, to}: DateRange,
+  metrics: readonly MetricId[] = LISTED_METRICS,
 ): Promise<OwnEntries> {
   const reads = await Promise.all(
-    LISTED_METRICS.map(metric => loadOwnSamples(core, metric, range)),
+    metrics.map(metric =>
+      loadOwnSamples(core, metric, {
+        from: addDays(from, -getLookbackDays(metric)),
+        to,
+      }),
+    ),
   );
   const failed = reads.find(({fault}) => fault);
   return {
@@ -83,19 +101,20 @@ async function loadEntriesStartingIn(
   };
 }
 
-/** The user's own entries that are dated in `range`. */
+/** The user's own entries that are dated in `range`, or last into it. Only readings of `metrics` are read. */
 export async function loadOwnEntries(
   core: Core,
   range: DateRange,
+  metrics?: readonly MetricId[],
 ): Promise<OwnEntries> {
-  // A night that is dated `range.from` starts on the day before.
-  const {entries, failedRead} = await loadEntriesStartingIn(core, {
-    from: addDays(range.from, -1),
-    to: range.to,
-  });
+  const {entries, failedRead} = await loadEntriesAround(core, range, metrics);
+  const span = core.calendar.spanOf(range);
   return {
     entries: entries.filter(entry =>
-      includesDate(range, core.calendar.dateOf(getEntryTime(entry))),
+      touchesSpan(
+        {start: getEntryTime(entry), end: entry.readings[0].end},
+        span,
+      ),
     ),
     failedRead,
   };
@@ -105,7 +124,7 @@ export async function loadEntry(
   core: Core,
   {entryId, start}: EntryReference,
 ): Promise<Entry | undefined> {
-  const {entries} = await loadEntriesStartingIn(
+  const {entries} = await loadEntriesAround(
     core,
     oneDay(core.calendar.dateOf(start)),
   );

@@ -151,6 +151,20 @@ test('an entry logged while the store fails joins the cached items', async () =>
   expect(items.map(({value}) => value)).toEqual([100, 250]);
 });
 
+test('a manually logged night carries the id of its entry', async () => {
+  const {core} = await phoneWith();
+  const reading = {
+    metric: 'sleep',
+    value: SLEEP_STATE.unspecified,
+    start: at('2027-01-06T23:00'),
+    end: at('2027-01-07T07:00'),
+  };
+  await core.health.save({id: 'night', readings: [reading]});
+  expect((await loadBand(core, 'sleep')).items).toMatchObject([
+    {entryId: 'night'},
+  ]);
+});
+
 test('manually logged exercise counts in the workouts band', async () => {
   const {core} = await phoneWith({
     workouts: [workout('run', '2027-01-07T12:00', 45)],

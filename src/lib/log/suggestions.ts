@@ -1,5 +1,7 @@
 import type {Reading} from '../../models/sample';
+import {totalMinutes} from '../calendar/spans';
 import {groupBy, maxBy} from '../collections';
+import {SHORTEST_MAIN_SLEEP_MIN} from '../sleep/sleepDays';
 import {roundTo} from '../stats';
 
 const MAX_MEDICINE_COUNT = 6;
@@ -22,6 +24,15 @@ export function findUsualAmount(
     groups.delete(roundTo(value, AMOUNT_PRECISION)),
   );
   return maxBy(groups.values(), group => group.length)?.[0].value;
+}
+
+/** The latest sleep that is not a nap. `readings` are oldest first. */
+export function findLastNight(
+  readings: readonly Reading[],
+): Reading | undefined {
+  return readings
+    .filter(reading => totalMinutes([reading]) >= SHORTEST_MAIN_SLEEP_MIN)
+    .pop();
 }
 
 /** Distinct medicines with their latest dose, newest first. `doses` are oldest first. */

@@ -52,11 +52,16 @@ function createItemReducer(
   };
 }
 
-/** A stay in bed is an item of its own only if it contains no sleep. */
+/**
+ * A stay in bed is an item of its own only if it contains no sleep. An episode
+ * that begins with one of the user's own entries carries that entry's id.
+ */
 function createSleepItems(samples: readonly Sample[]): TimelineItem[] {
+  const ownSamples = samples.filter(({entryId}) => entryId !== undefined);
   const episodes = sleepEpisodes(samples).map((episode): TimelineItem => ({
     type: 'sleep',
     ...episode,
+    entryId: ownSamples.find(({start}) => start === episode.start)?.entryId,
   }));
   const stays = staysInBed(samples)
     .filter(stay => episodes.every(episode => overlapMs(stay, episode) === 0))

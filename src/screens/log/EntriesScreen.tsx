@@ -44,7 +44,7 @@ function DayList({entries}: {entries: Entry[]}): ReactElement {
       renderItem={({item: [date, dayEntries]}) => (
         <Card title={format.day(date, today)} padding="rows" className="mb-2.5">
           {dayEntries.map(entry => (
-            <EntryRow key={entry.id} entry={entry} />
+            <EntryRow key={entry.id} entry={entry} date={date} />
           ))}
         </Card>
       )}

@@ -1,7 +1,7 @@
 import {textOf} from '../../../i18n';
 import {METRICS, type MetricId} from '../../../models/catalogue';
 import type {Entry, Reading} from '../../../models/sample';
-import type {Instant} from '../../../models/time';
+import type {Instant, LocalDate} from '../../../models/time';
 import type {Formatter} from '../../format/formatter';
 import {amountAsTyped, parseAmount, type Parsed} from '../../input/parseAmount';
 import {findValue, getEntryTime} from '../entries';
@@ -13,6 +13,8 @@ export interface FormContext {
   now: Instant;
   /** The entry that is being edited; absent for a new one. */
   original?: Entry;
+  /** The initial date of a new entry; today if absent. */
+  date?: LocalDate;
 }
 
 export interface TimedDraft {
@@ -30,8 +32,18 @@ export interface FormDefinition<Draft extends TimedDraft> {
   parseDraft(draft: Draft, context: FormContext): DraftResult<Draft>;
 }
 
-export function getInitialTime({original, now}: FormContext): Instant {
-  return original ? getEntryTime(original) : now;
+export function getInitialTime({
+  original,
+  date,
+  now,
+  format: {calendar},
+}: FormContext): Instant {
+  if (original) {
+    return getEntryTime(original);
+  }
+  return date === undefined || date >= calendar.dateOf(now)
+    ? now
+    : calendar.instantAt(date, calendar.clockMinuteOf(now));
 }
 
 export function getInitialText(

@@ -5,8 +5,8 @@ import {defineAmountForm} from './amountForm';
 import {DOSE_FORM} from './doseForm';
 import {validateDraft} from './form';
 import {PRESSURE_FORM, splitPressure} from './pressureForm';
-import {SLEEP_FORM} from './sleepForm';
-import {defineSymptomForm} from './symptomForm';
+import {copyClockTimes, SLEEP_FORM} from './sleepForm';
+import {changeDuration, defineSymptomForm} from './symptomForm';
 import {defineTimeForm} from './timeForm';
 
 function submitForm(definition, changes, overrides = {}) {
@@ -26,6 +26,16 @@ const createReading = (metric, value) => ({
 });
 
 describe('amount', () => {
+  test('a form opened for an earlier day takes the current clock time', () => {
+    expect(
+      submitForm(
+        defineAmountForm('water'),
+        {amount: '250'},
+        {date: '2027-01-04'},
+      ),
+    ).toMatchObject({readings: [{start: at('2027-01-04T18:00')}]});
+  });
+
   test('a future time is rejected', () => {
     expect(
       submitForm(defineAmountForm('water'), {
@@ -129,6 +139,21 @@ describe('sleep', () => {
     });
   });
 
+  test('a form opened for an earlier day wakes on that day', () => {
+    expect(submitForm(SLEEP_FORM, {}, {date: '2027-01-04'})).toMatchObject({
+      readings: [{start: at('2027-01-03T23:00'), end: at('2027-01-04T07:00')}],
+    });
+  });
+
+  test('an earlier night’s clock times apply to the date of the draft', () => {
+    const night = {start: at('2027-01-01T22:30'), end: at('2027-01-02T06:15')};
+    const draft = {asleepMinute: 0, time: at('2027-01-07T07:00')};
+    expect(copyClockTimes(night, draft, formatterFor().calendar)).toEqual({
+      asleepMinute: 22 * 60 + 30,
+      time: at('2027-01-07T06:15'),
+    });
+  });
+
   test('23:00 to 07:00 lasts seven hours when the clocks go forward', () => {
     const end = at('2026-03-29T07:00');
     expect(submitForm(SLEEP_FORM, {time: end})).toMatchObject({
@@ -172,6 +197,31 @@ describe('symptom', () => {
       ok: false,
       errors: {duration: 'Enter a value from 0 min to 72 h.'},
     });
+  });
+
+  test('a duration moves the start back while the user has chosen none', () => {
+    const format = formatterFor();
+    const draft = defineSymptomForm('headache').createDraft({
+      format,
+      now: at(NOW),
+    });
+    expect(changeDuration(draft, '1:30', format).time).toBe(
+      at('2027-01-07T16:30'),
+    );
+  });
+
+  test('a duration leaves the start of a saved symptom as it is', () => {
+    const format = formatterFor();
+    const original = {
+      id: 'a',
+      readings: [createReading('headache', INTENSITY.mild)],
+    };
+    const draft = defineSymptomForm('headache').createDraft({
+      format,
+      now: at(NOW),
+      original,
+    });
+    expect(changeDuration(draft, '1:30', format)).toEqual({duration: '1:30'});
   });
 
   test('an intensity is required', () => {

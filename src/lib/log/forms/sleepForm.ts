@@ -34,8 +34,23 @@ export function getSleepSpan(
   };
 }
 
+/** Gives `draft` the clock times of `night`, and keeps its date of waking. */
+export function copyClockTimes(
+  night: TimeSpan,
+  draft: SleepDraft,
+  calendar: Calendar,
+): SleepDraft {
+  return {
+    asleepMinute: calendar.clockMinuteOf(night.start),
+    time: calendar.instantAt(
+      calendar.dateOf(draft.time),
+      calendar.clockMinuteOf(night.end),
+    ),
+  };
+}
+
 export const SLEEP_FORM: FormDefinition<SleepDraft> = {
-  createDraft({original, now, format: {calendar}}) {
+  createDraft({original, date, now, format: {calendar}}) {
     const reading = original?.readings[0];
     if (reading) {
       return {
@@ -44,7 +59,7 @@ export const SLEEP_FORM: FormDefinition<SleepDraft> = {
       };
     }
     const defaultWakeTime = calendar.instantAt(
-      calendar.dateOf(now),
+      date ?? calendar.dateOf(now),
       DEFAULT_WAKE_MINUTE,
     );
     return {

@@ -1,7 +1,9 @@
 import {textOf} from '../../../i18n';
 import type {SymptomId} from '../../../models/catalogue/symptoms';
+import {MINUTE_MS, type Instant} from '../../../models/time';
 import {totalMinutes} from '../../calendar/spans';
-import {amountAsTyped, parseAmount} from '../../input/parseAmount';
+import type {Formatter} from '../../format/formatter';
+import {amountAsTyped, parseAmount, type Parsed} from '../../input/parseAmount';
 import {
   createSymptomReading,
   SYMPTOM_DURATION_MIN,
@@ -23,6 +25,29 @@ export interface SymptomDraft extends TimedDraft {
   /** Empty means an instant. */
   duration: string;
   note: string;
+  /** Until the user chooses a start, a new symptom is taken to end at this instant. */
+  assumedEnd?: Instant;
+}
+
+function parseDuration(text: string, format: Formatter): Parsed<number> {
+  return parseAmount(
+    text.trim() || '0',
+    'duration',
+    SYMPTOM_DURATION_MIN,
+    format,
+  );
+}
+
+/** Moves the start back from `draft.assumedEnd`, so that a duration does not extend into the future. */
+export function changeDuration(
+  {assumedEnd}: SymptomDraft,
+  duration: string,
+  format: Formatter,
+): Partial<SymptomDraft> {
+  const parsed = parseDuration(duration, format);
+  return assumedEnd !== undefined && parsed.ok
+    ? {duration, time: assumedEnd - Math.round(parsed.value * MINUTE_MS)}
+    : {duration};
 }
 
 export function defineSymptomForm(
@@ -40,15 +65,11 @@ export function defineSymptomForm(
             ? amountAsTyped('duration', durationMin, context.format)
             : '',
         note: reading?.detail?.note ?? '',
+        assumedEnd: reading ? undefined : getInitialTime(context),
       };
     },
     parseDraft({time, intensity, note, ...draft}, {format}) {
-      const duration = parseAmount(
-        draft.duration.trim() || '0',
-        'duration',
-        SYMPTOM_DURATION_MIN,
-        format,
-      );
+      const duration = parseDuration(draft.duration, format);
       const isNoteTooLong = note.length > MAX_NOTE_LENGTH;
       if (intensity === undefined || !duration.ok || isNoteTooLong) {
         return {

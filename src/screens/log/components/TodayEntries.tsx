@@ -11,13 +11,14 @@ import {EntryRow} from './EntryRow';
 
 export function TodayEntries(): ReactElement {
   const {t} = useTranslation('log');
-  const load = useOwnEntries(oneDay(useToday()));
+  const today = useToday();
+  const load = useOwnEntries(oneDay(today));
   return (
     <Loaded load={load} skeleton={[96]}>
       {({entries, failedRead}) => (
         <Card title={t('today.title')} padding="rows">
           {entries.map(entry => (
-            <EntryRow key={entry.id} entry={entry} />
+            <EntryRow key={entry.id} entry={entry} date={today} />
           ))}
           {entries.length === 0 && (
             <Text variant="small" className="pb-2.5">

@@ -4,9 +4,13 @@ import {Field} from '../../../components/forms/Field';
 import {MomentField} from '../../../components/forms/MomentField';
 import {AmountField, TextField} from '../../../components/forms/TextField';
 import {Segmented} from '../../../components/Segmented';
+import {useFormat} from '../../../contexts/CoreContext';
 import {useEntryForm} from '../../../hooks/useEntryForm';
 import {metricName} from '../../../lib/health/names';
-import {defineSymptomForm} from '../../../lib/log/forms/symptomForm';
+import {
+  changeDuration,
+  defineSymptomForm,
+} from '../../../lib/log/forms/symptomForm';
 import {
   getIntensityName,
   INTENSITY_CHOICES,
@@ -19,6 +23,7 @@ export function SymptomForm({
   ...props
 }: FormProps & {symptom: SymptomId}): ReactElement {
   const {t} = useTranslation('log');
+  const format = useFormat();
   const form = useEntryForm(defineSymptomForm(symptom), props);
   const {draft, errors, update} = form;
   return (
@@ -34,19 +39,21 @@ export function SymptomForm({
           onChange={intensity => update({intensity})}
         />
       </Field>
-      <MomentField
-        timeLabel={t('symptom.started')}
-        value={draft.time}
-        error={errors.time}
-        onChange={time => update({time})}
-      />
       <AmountField
         measure="duration"
         label={t('symptom.duration')}
         hint={t('symptom.durationHint')}
         value={draft.duration}
         error={errors.duration}
-        onChangeText={duration => update({duration})}
+        onChangeText={duration =>
+          update(changeDuration(draft, duration, format))
+        }
+      />
+      <MomentField
+        timeLabel={t('symptom.started')}
+        value={draft.time}
+        error={errors.time}
+        onChange={time => update({time, assumedEnd: undefined})}
       />
       <TextField
         multiline

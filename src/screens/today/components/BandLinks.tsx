@@ -7,16 +7,19 @@ import {useTranslation} from 'react-i18next';
 import {REPORT_ICONS} from '../../../components/metricIcons';
 import {Row} from '../../../components/Row';
 import {SPORT_ICONS} from '../../../components/sportIcons';
-import {useFormat, useToday} from '../../../contexts/CoreContext';
+import {useFormat} from '../../../contexts/CoreContext';
 import type {EntryReference} from '../../../data/log/ownEntries';
 import {getReportName} from '../../../lib/reports/names';
 import type {LocalDate} from '../../../models/time';
 import {BANDS, type BandId, type TimelineItem} from '../../../models/timeline';
 
-const LOG_KINDS: Partial<Record<BandId, 'sleep' | 'water' | 'dose'>> = {
+const LOG_KINDS: Partial<
+  Record<BandId, 'sleep' | 'water' | 'dose' | 'exercise'>
+> = {
   sleep: 'sleep',
   water: 'water',
   medication: 'dose',
+  workouts: 'exercise',
 };
 
 interface Props {
@@ -38,10 +41,9 @@ export function BandLinks({
   const {t} = useTranslation('today');
   const navigation = useNavigation();
   const {calendar} = useFormat();
-  const today = useToday();
   const {kind, report} = BANDS[bandId];
-  const logKind = date === today ? LOG_KINDS[bandId] : undefined;
-  const entryId = item?.type === 'sample' ? item.entryId : undefined;
+  const logKind = LOG_KINDS[bandId];
+  const entryId = item && 'entryId' in item ? item.entryId : undefined;
   const createHandler = (navigate: () => void) => (): void => {
     onNavigate();
     navigate();
@@ -74,7 +76,7 @@ export function BandLinks({
           icon={Plus}
           title={t(`item.log.${logKind}`)}
           onPress={createHandler(() =>
-            navigation.navigate('LogEntry', {kind: logKind}),
+            navigation.navigate('LogEntry', {kind: logKind, date}),
           )}
         />
       )}

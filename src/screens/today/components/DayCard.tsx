@@ -8,6 +8,7 @@ import type {LocalDate} from '../../../models/time';
 import {DayNavigator} from './DayNavigator';
 import {DayTags} from './DayTags';
 import {NoHistoryCard} from './NoHistoryCard';
+import {OtherEntries} from './OtherEntries';
 import {TimelineNotes} from './TimelineNotes';
 import {TimelineView} from './TimelineView';
 
@@ -31,6 +32,7 @@ export function DayCard(): ReactElement {
             {overview.status === 'ready' && (
               <>
                 <TimelineView timeline={overview.timeline} />
+                <OtherEntries date={date} />
                 <TimelineNotes
                   timeline={overview.timeline}
                   possiblyDenied={overview.possiblyDenied}
