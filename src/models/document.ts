@@ -26,6 +26,8 @@ export interface DocumentFigure extends Fact {
 export interface DocumentTable {
   columns: {label: string; align?: 'start' | 'end'}[];
   rows: string[][];
+  /** Drawn above the repeated header on each further page. */
+  continuationTitle?: string;
 }
 
 /** All strings but `markup` are plain text; the layout escapes and wraps them. */

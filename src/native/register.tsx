@@ -6,6 +6,7 @@ import {name} from '../../app.json';
 import {App} from '../App';
 import type {Services} from '../services';
 import {ImageRenderHost} from './documents/ImageRenderHost';
+import {deletePartialPdfs} from './documents/pdf';
 import {nativeViews} from './services';
 import {registerBackgroundRefresh} from './surfaces/background';
 import {listenForLinks} from './surfaces/links';
@@ -21,4 +22,5 @@ export function registerApp(services: Services): void {
   AppRegistry.registerComponent(name, () => Root);
   listenForLinks();
   registerBackgroundRefresh(services);
+  deletePartialPdfs().catch(() => undefined);
 }

@@ -36,11 +36,12 @@ async function buildText(phoneOptions, exportOptions = {}) {
 
 test('user text of any script is searchable in the rendered PDF', async () => {
   const phone = await openPremiumPhone({samples: STEPS});
-  await addTags(phone, SPECIAL_TEXTS);
+  const tags = [...SPECIAL_TEXTS, 'الصلاة'];
+  await addTags(phone, tags);
   const text = (
     await extractPdfPages(await renderPdf(await buildContent(phone)))
   ).join(' ');
-  expect(SPECIAL_TEXTS.filter(tag => !text.includes(tag))).toEqual([]);
+  expect(tags.filter(tag => !text.includes(tag))).toEqual([]);
 });
 
 test('each laid-out Letter page is exactly one rendered page', async () => {
@@ -114,6 +115,28 @@ test('sources are listed as measured or typed', async () => {
     await buildText({samples}, {reportIds: ['vitals'], period: '3m'}),
   ).toContain(
     'Sources, measured Watch: Temperature Sources, typed in Health: Blood pressure',
+  );
+});
+
+test('a logged fatigue symptom is not a source of the Workouts report', async () => {
+  const text = await buildText(
+    {
+      workouts: [workout('run', '2027-01-05T08:00', 30)],
+      samples: [
+        sample('fatigue', 2, '2027-01-05T12:00', undefined, {source: 'Diary'}),
+      ],
+    },
+    {reportIds: ['workouts']},
+  );
+  expect(text).not.toContain('Diary');
+});
+
+test("a day's heart rate is a range, not a mean that a workout would skew", async () => {
+  const samples = [55, 150, 152, 160].map((bpm, index) =>
+    sample('heartRate', bpm, `2027-01-05T08:0${index}`),
+  );
+  expect(await buildText({samples}, {reportIds: ['heart']})).toContain(
+    'Heart rate range (bpm) Tue 5 Jan 55–160',
   );
 });
 

@@ -1,13 +1,13 @@
 import {joinSpans, totalMinutes} from '../../../src/lib/calendar/spans';
-import {extent, sum} from '../../../src/lib/stats';
+import {extent, median} from '../../../src/lib/stats';
 import {getDistanceM} from '../../../src/lib/workouts/geo';
 import {
   buildRouteTrack,
   splitRoute,
 } from '../../../src/lib/workouts/routeTrack';
-import {getTrackTotals} from '../../../src/lib/workouts/track';
-import type {TimeSpan} from '../../../src/models/time';
-import type {Workout} from '../../../src/models/workout';
+import {filterTimed, getTrackTotals} from '../../../src/lib/workouts/track';
+import {SECOND_MS, type TimeSpan} from '../../../src/models/time';
+import type {RoutePoint, Workout} from '../../../src/models/workout';
 import {memorySource} from '../../store/memorySource';
 import type {FileReader} from '../fileReader';
 import {FileFault, type Tally} from '../imported';
@@ -26,6 +26,16 @@ function recordedSpans({segments}: Track): TimeSpan[] {
   return joinSpans(spans, LONGEST_LAP_GAP_MS);
 }
 
+/** Unlike the mean, it is unaffected by stops and GPS jumps. */
+function getMedianSpeedMps(points: readonly RoutePoint[]): number {
+  const timedPoints = filterTimed(points);
+  const speeds = timedPoints.slice(1).map((point, index) => {
+    const previous = timedPoints[index];
+    return (getDistanceM(previous, point) * SECOND_MS) / (point.t - previous.t);
+  });
+  return median(speeds.filter(speed => speed > 0 && speed < Infinity)) ?? 0;
+}
+
 function createWorkout(track: Track): Workout {
   const recorded = recordedSpans(track);
   if (recorded.length === 0) {
@@ -34,23 +44,14 @@ function createWorkout(track: Track): Workout {
     );
   }
   const activeS = Math.round(totalMinutes(recorded) * 60);
-  const segments = track.segments.map(segment =>
-    segment.map(({point}) => point),
-  );
-  const unfilteredM = sum(
-    segments.flatMap(segment =>
-      segment
-        .slice(1)
-        .map((point, index) => getDistanceM(segment[index], point)),
-    ),
-  );
-  const sport = sportOf(track, unfilteredM / activeS);
+  const points = track.segments.flat().map(({point}) => point);
   const pauses = recorded
     .slice(1)
     .map((next, index) => ({start: recorded[index].end, end: next.start}));
+  const sport = sportOf(track, getMedianSpeedMps(points));
   // GPX has no total, and a sum of raw steps would count GPS jumps and jitter.
   const {distanceM} = getTrackTotals(
-    buildRouteTrack(splitRoute(segments.flat(), pauses), {sport, pauses}),
+    buildRouteTrack(splitRoute(points, pauses), {sport, pauses}),
   );
   return {
     id: 'workout-1',

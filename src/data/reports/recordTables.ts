@@ -13,6 +13,7 @@ import type {RecordColumn, RecordTable} from '../../models/report';
 import type {Sample} from '../../models/sample';
 import {MINUTE_MS} from '../../models/time';
 import {loadCycleAround} from '../cycle/cycle';
+import {StoreError} from '../health/faults';
 import type {ReportReader} from './reader';
 
 type ColumnId = keyof typeof COLUMN_TYPES;
@@ -66,7 +67,7 @@ function createTable(id: TableId, rows: readonly Row[]): RecordTable {
   };
 }
 
-/** The samples that start in the reader's range, in time order. */
+/** The samples that start in the reader's range, in time order. Rejects rather than list only some. */
 async function readSamples(
   {core, scope}: ReportReader,
   metrics: readonly MetricId[],
@@ -75,6 +76,9 @@ async function readSamples(
   const reads = await Promise.all(
     metrics.map(metric => core.health.samples(metric, span)),
   );
+  if (reads.some(({fault}) => fault === 'failed')) {
+    throw new StoreError('failed');
+  }
   return reads
     .flatMap(({samples}) => samples)
     .filter(({start}) => start >= span.start)

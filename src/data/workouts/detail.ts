@@ -5,6 +5,7 @@ import {getFreeRange} from '../../lib/premium/freeRange';
 import {analyseWorkout} from '../../lib/workouts/analysis';
 import {compareWithUsual} from '../../lib/workouts/comparison';
 import type {WorkoutDetail} from '../../lib/workouts/export/source';
+import {removeGpsJumps} from '../../lib/workouts/gpsJumps';
 import {matchMedia} from '../../lib/workouts/media';
 import {measureMovement} from '../../lib/workouts/movement';
 import {estimateRecoveryHours} from '../../lib/workouts/recovery';
@@ -72,7 +73,10 @@ async function loadAndAnalyse(
       recordedRecoveryBpm,
     }),
     media: matchMedia(assets, recording, movement.track),
-    mapRoute: trimRoute(recording.points, workout.pauses, {trimM, zoneCenters}),
+    mapRoute: removeGpsJumps(
+      trimRoute(recording.points, workout.pauses, {trimM, zoneCenters}),
+      workout.sport,
+    ),
     photoAccess,
     comparison: compareWithUsual(workout, recent.workouts, core.format),
   };

@@ -62,8 +62,10 @@ async function refreshEntry(
   if (cached?.fingerprint === fingerprint) {
     return cached;
   }
+  // The span is half-open, and a sample at the workout's last instant belongs to it.
+  const span = {start: workout.start, end: workout.end + 1};
   const [heartRates, efforts] = await Promise.all([
-    heartRateStamp ? health.workoutSeries(workout, 'heartRate') : [],
+    heartRateStamp ? health.workoutSeries(workout, 'heartRate', span) : [],
     effortStamp ? health.workoutSeries(workout, 'workoutEffort') : [],
   ]);
   return {

@@ -70,6 +70,12 @@ describe('summaries', () => {
     });
   });
 
+  it("counts a reading at the workout's last instant towards the peak", async () => {
+    const samples = [sample('heartRate', 171, '2027-01-06T08:10')];
+    const phone = await phoneWith({...STORE_DATA, samples});
+    expect((await loadSummary(phone)).peakHeartRate).toBe(171);
+  });
+
   it('follows an entered maximum heart rate', async () => {
     const phone = await phoneWith(STORE_DATA);
     expect((await loadSummary(phone)).zones.zoneS).toEqual([0, 0, 0, 600, 0]);

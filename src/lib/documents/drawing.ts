@@ -18,6 +18,9 @@ const {colors, wash} = PAPER_THEME;
 const UNIT_SIZE_RATIO = 0.54;
 const LEGEND_STYLE: TextStyle = {size: 11, color: 'muted'};
 const LEGEND_ROW_HEIGHT = 18;
+const LAM_ALEF = /\u0644[\u0622\u0623\u0625\u0627]/;
+/** Text with an opacity of 0 is not written to a PDF. */
+const UNLIGATED_COPY_ATTRIBUTES = ' class="unligated" fill-opacity="0.01"';
 
 const roundPixel = (value: number): number => roundTo(value, 0.1);
 
@@ -41,7 +44,12 @@ export function drawText(
     return '';
   }
   const alignment = anchor === 'start' ? '' : ` text-anchor="${anchor}"`;
-  return `<text x="${roundPixel(x)}" y="${roundPixel(y)}" ${formatFontAttributes(style)}${alignment}>${escapeXml(text)}</text>`;
+  const createElement = (attributes: string): string =>
+    `<text x="${roundPixel(x)}" y="${roundPixel(y)}" ${formatFontAttributes(style)}${alignment}${attributes}>${escapeXml(text)}</text>`;
+  // PDF readers extract this ligature's letters reversed, so a transparent unligated copy keeps the text searchable.
+  return LAM_ALEF.test(text)
+    ? createElement('') + createElement(UNLIGATED_COPY_ATTRIBUTES)
+    : createElement('');
 }
 
 type UnlabelledFigure = Omit<DocumentFigure, 'label'>;

@@ -4,7 +4,7 @@ import {chunk} from '../collections';
 import {clamp} from '../stats';
 import {drawFigure, drawRectangle} from './drawing';
 import type {Fragment} from './paginate';
-import {measureWidest, wrapText, type TextStyle} from './text';
+import {measureText, measureWidest, wrapText, type TextStyle} from './text';
 import {drawLines, getLineHeight, SMALL_STYLE, VALUE_STYLE} from './textStyles';
 
 const FIGURE_SIZE = 24;
@@ -59,10 +59,14 @@ export function layoutStats(
       0.6 * width,
       measureWidest([value], STAT_STYLE),
     );
+    const labelWidth = width - valueWidth - GAP / 2;
+    // A long label breaks after its first comma, not inside the date that follows.
     const labelLines = wrapText(
-      label,
+      measureText(label, SMALL_STYLE) > labelWidth
+        ? label.replace(', ', ',\n')
+        : label,
       SMALL_STYLE,
-      width - valueWidth - GAP / 2,
+      labelWidth,
     );
     const valueLines = wrapText(value, STAT_STYLE, valueWidth);
     return {

@@ -22,7 +22,7 @@ function buildFontCss(): string {
       `@font-face{font-family:${FONTS[weight]};src:url(data:font/woff2;base64,${fonts[weight].woff2})}`,
   );
   // `measureText` ignores kerning, and a ligature glyph makes "fi" unsearchable in some PDF readers.
-  return `${faces.join('')}text{font-kerning:none;font-variant-ligatures:no-common-ligatures;text-rendering:geometricPrecision}`;
+  return `${faces.join('')}text{font-kerning:none;font-variant-ligatures:no-common-ligatures;text-rendering:geometricPrecision}.unligated{font-feature-settings:'rlig' 0}`;
 }
 
 export function buildPdfHtml({title, paper, pages}: PdfContent): string {

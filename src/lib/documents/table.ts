@@ -1,16 +1,17 @@
 import type {DocumentTable} from '../../models/document';
 import {sum} from '../stats';
 import {drawDivider, drawText} from './drawing';
-import type {Fragment} from './paginate';
+import {stackFragments, type Fragment} from './paginate';
 import {measureWidest, wrapText, type TextStyle} from './text';
 
 const CELL_STYLE: TextStyle = {size: 12};
 const HEADER_STYLE: TextStyle = {size: 11, weight: 'medium', color: 'muted'};
+const TITLE_STYLE: TextStyle = {size: 13, weight: 'medium'};
 const LINE_HEIGHT = 15;
 const ROW_PADDING = 4;
 const MIN_COLUMN_GAP = 14;
 const MAX_COLUMN_GAP = 170;
-const MIN_ROWS_PER_PAGE = 7;
+const MIN_ROWS_PER_PAGE = 4;
 /** A row with more lines than a page can hold continues in a further fragment. */
 const MAX_FRAGMENT_LINES = 48;
 
@@ -120,12 +121,26 @@ export function layoutTable(table: DocumentTable, width: number): Fragment[] {
   const rows = table.rows.flatMap(cells =>
     layoutRow(cells, columns, CELL_STYLE, width),
   );
+  const {continuationTitle} = table;
+  const repeatedHeader = continuationTitle
+    ? stackFragments([
+        {
+          height: 20,
+          markup: drawText(
+            continuationTitle,
+            {x: 0, y: TITLE_STYLE.size},
+            TITLE_STYLE,
+          ),
+        },
+        header,
+      ])
+    : header;
   const lastIndex = rows.length - 1;
   return [
     {...header, marginTop: 6, keepWithNext: rows.length > 0},
     ...rows.map((row, index) => ({
       ...row,
-      repeatedHeader: header,
+      repeatedHeader,
       keepWithNext:
         index < lastIndex &&
         Math.min(index + 1, lastIndex - index) < MIN_ROWS_PER_PAGE,

@@ -92,12 +92,14 @@ export function getReportSummary(
   return t(isLimited ? 'report.unavailable' : 'report.empty');
 }
 
-/** One fact for each origin, with a line for each source. */
+/** One fact for each origin. Sources of the same kinds share a line. */
 export function describeSources({sources}: ExportedReport): Fact[] {
   return [...groupBy(sources, ({origin}) => origin)].map(([origin, group]) => ({
     label: t(`about.origin.${origin}`),
-    value: group
-      .map(({name, kinds}) => `${name}: ${listKindNames(kinds)}`)
-      .join('\n'),
+    value: Array.from(
+      groupBy(group, ({kinds}) => listKindNames(kinds)),
+      ([kindNames, kindSources]) =>
+        `${kindSources.map(({name}) => name).join(', ')}: ${kindNames}`,
+    ).join('\n'),
   }));
 }

@@ -8,8 +8,8 @@ import {PAPER_THEME} from '../../themes/theme';
 const {fs} = BlobUtil;
 const TEMPORARY_FILE_PREFIX = 'daykeel-render';
 
-/** After a failure on Android the library leaves its file, with a random suffix, in the cache directory. */
-async function deletePartialFiles(): Promise<void> {
+/** After a failure or process death on Android, the library's file remains in the cache directory. */
+export async function deletePartialPdfs(): Promise<void> {
   const names = await fs.ls(fs.dirs.CacheDir);
   await Promise.all(
     names
@@ -33,7 +33,7 @@ export async function renderPdf(
     // iOS resolves even if writing failed; the move then rejects.
     await fs.mv(filePath, outputPath);
   } catch (error) {
-    await deletePartialFiles();
+    await deletePartialPdfs();
     throw error;
   }
 }

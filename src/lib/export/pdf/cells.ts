@@ -1,3 +1,4 @@
+import {textOf} from '../../../i18n';
 import type {DocumentBlock, DocumentTable} from '../../../models/document';
 import type {ReportSeries} from '../../../models/report';
 import type {Formatter} from '../../format/formatter';
@@ -6,6 +7,8 @@ import {shownUnit, toUnit} from '../../format/units';
 import {appendUnit} from '../values';
 
 type ValueType = ReportSeries['measure'];
+
+const t = textOf('documents');
 
 /** `6 h 21` and `5 ft 9`: the unit stands in each cell instead of the header. */
 function hasCompoundUnit(type: ValueType): type is 'duration' | 'height' {
@@ -53,6 +56,10 @@ export function createTableBlocks(
     ? []
     : [
         {kind: 'heading', text, aside},
-        {kind: 'table', ...table},
+        {
+          kind: 'table',
+          ...table,
+          continuationTitle: t('table.continued', {title: text}),
+        },
       ];
 }

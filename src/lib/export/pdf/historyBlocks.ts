@@ -1,5 +1,6 @@
 import {textOf} from '../../../i18n';
 import type {DocumentBlock} from '../../../models/document';
+import type {ValueRange} from '../../../models/measure';
 import type {Report, ReportSeries} from '../../../models/report';
 import type {CalendarUnit, DateRange, LocalDate} from '../../../models/time';
 import {dayCount, sharedDays} from '../../calendar/ranges';
@@ -21,6 +22,8 @@ const MAX_WEEKLY_DAY_COUNT = 184;
 const MAX_DETAILED_DAY_COUNT = 731;
 const SERIES_PER_DAILY_TABLE = 10;
 const SERIES_PER_PERIOD_TABLE = 4;
+/** Their single readings are too many to list, and a daily mean would hide a low or a peak. */
+const DAILY_EXTREMES_SERIES_IDS = ['heartRate', 'glucose', 'oxygenSaturation'];
 
 const t = textOf('documents');
 
@@ -41,12 +44,47 @@ function splitEvenly(
     : chunk(series, Math.ceil(series.length / groupCount));
 }
 
+/** Workouts sample heart rate far more often than rest does, so its mean would mislead. */
+function isShownAsRange({id}: ReportSeries): boolean {
+  return id === 'heartRate';
+}
+
+function getColumnName(series: ReportSeries): string {
+  const {id, name} = series;
+  if (isShownAsRange(series)) {
+    return t('column.series.range', {name});
+  }
+  return id === 'menstrualFlow' ? metricName(id) : name;
+}
+
+/** `118 (104–131)`, or only `mean` if the extremes are equal. */
+function formatWithExtremes(
+  series: ReportSeries,
+  mean: number | undefined,
+  extremes: Partial<ValueRange> | undefined,
+  format: Formatter,
+): string {
+  const [meanText, min, max] = [mean, extremes?.min, extremes?.max].map(value =>
+    formatValue(series.measure, value, format),
+  );
+  if (min === max) {
+    return meanText;
+  }
+  return isShownAsRange(series)
+    ? `${min}–${max}`
+    : `${meanText} (${min}–${max})`;
+}
+
 function formatDayCell(
-  {id, measure, days}: ReportSeries,
+  series: ReportSeries,
   date: LocalDate,
   format: Formatter,
 ): string {
+  const {id, measure, days} = series;
   const value = days.get(date)?.value;
+  if (DAILY_EXTREMES_SERIES_IDS.includes(id)) {
+    return formatWithExtremes(series, value, days.get(date), format);
+  }
   const levelName =
     id === 'menstrualFlow' && value !== undefined
       ? getCycleValueName({metric: id, value})
@@ -63,12 +101,8 @@ function buildDailyBlocks(
   const hasTags = dates.some(date => tags.has(date));
   const columns = [
     {label: t('column.day')},
-    ...series.map(({id, name, measure}) =>
-      createValueColumn(
-        id === 'menstrualFlow' ? metricName(id) : name,
-        measure,
-        format,
-      ),
+    ...series.map(each =>
+      createValueColumn(getColumnName(each), each.measure, format),
     ),
     ...(hasTags ? [{label: t('column.tags')}] : []),
   ];
@@ -86,7 +120,7 @@ function buildDailyBlocks(
   return createTableBlocks(t('table.day'), {columns, rows}, aside);
 }
 
-/** `118 (104–131)`, or the sum for a series of events. */
+/** The mean with its extremes, or the sum for a series of events. */
 function formatPeriodCell(
   series: ReportSeries,
   period: DateRange,
@@ -99,16 +133,9 @@ function formatPeriodCell(
     dayExtremes,
     readingExtremes = dayExtremes,
   } = summariseSeries(series, period, today);
-  const formatCell = (value: number | undefined): string =>
-    formatValue(series.measure, value, format);
-  if (series.isSummed) {
-    return formatCell(total);
-  }
-  const min = formatCell(readingExtremes?.min);
-  const max = formatCell(readingExtremes?.max);
-  return min === max
-    ? formatCell(average)
-    : `${formatCell(average)} (${min}–${max})`;
+  return series.isSummed
+    ? formatValue(series.measure, total, format)
+    : formatWithExtremes(series, average, readingExtremes, format);
 }
 
 function buildPeriodBlocks(
@@ -119,10 +146,12 @@ function buildPeriodBlocks(
 ): DocumentBlock[] {
   const columns = [
     {label: t(`column.${unit}`)},
-    ...series.map(({name, measure, isSummed}) =>
+    ...series.map(each =>
       createValueColumn(
-        isSummed ? t('column.series.total', {name}) : name,
-        measure,
+        each.isSummed
+          ? t('column.series.total', {name: each.name})
+          : getColumnName(each),
+        each.measure,
         format,
       ),
     ),

@@ -97,6 +97,8 @@ export function buildReportBlocks(
 ): DocumentBlock[] {
   const today = format.calendar.dateOf(metadata.createdAt);
   const isEmpty = report.sections.length === 0;
+  // The overview repeats the figure and change that each panel shows.
+  const sections = report.sections.filter(({id}) => id !== 'overview');
   const limitations = describeLimitations(report.states, report.range, format);
   return [
     {
@@ -106,7 +108,7 @@ export function buildReportBlocks(
     },
     ...limitations.map((text): DocumentBlock => ({kind: 'paragraph', text})),
     ...buildNoteBlocks(note),
-    ...report.sections.flatMap((section, index) =>
+    ...sections.flatMap((section, index) =>
       index === 0 ? buildLeadBlocks(section) : buildPanelBlocks(section),
     ),
     ...buildHistoryBlocks(report, today, format),

@@ -28,6 +28,11 @@ export interface TrainingInput extends Pick<DailyFigure, 'unreadable'> {
 }
 
 const ZONE_OPACITIES = [0.25, 0.42, 0.6, 0.8, 1];
+/** `fatigue` is already the id of a symptom. */
+const FITNESS_SERIES_IDS = {
+  fitness: 'trainingFitness',
+  fatigue: 'trainingFatigue',
+};
 
 const t = textOf('reports');
 
@@ -123,7 +128,7 @@ export function createFitnessSection(
   }
   const [fitness, fatigue] = (['fitness', 'fatigue'] as const).map(
     (id): ReportSeries => ({
-      id,
+      id: FITNESS_SERIES_IDS[id],
       name: t(`workouts.${id}`),
       measure: 'score',
       isTotal: false,

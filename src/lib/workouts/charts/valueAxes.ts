@@ -5,7 +5,8 @@ import type {Formatter} from '../../format/formatter';
 import {twoDigits} from '../../format/numbers';
 import {extent, percentile} from '../../stats';
 
-const PACE_ROUNDINGS_S = [10, 15, 30];
+const PACE_ROUNDINGS_S = [10, 15, 30, 60, 120, 240];
+const MAX_PACE_ROUNDING_S = 300;
 const PACE_PADDING = 0.03;
 /** Slower paces come from near-stops, and would flatten the rest of the chart. */
 const SLOWEST_PACE_PERCENTILE = 97;
@@ -37,7 +38,8 @@ export function createPaceAxis(paces: readonly number[]): Axis {
   const slowest =
     (percentile(paces, SLOWEST_PACE_PERCENTILE) ?? 0) * (1 + PACE_PADDING);
   const roundingS =
-    PACE_ROUNDINGS_S.find(seconds => slowest - fastest <= 6 * seconds) ?? 60;
+    PACE_ROUNDINGS_S.find(seconds => slowest - fastest <= 5 * seconds) ??
+    MAX_PACE_ROUNDING_S;
   const top = Math.floor(fastest / roundingS) * roundingS;
   const step = Math.ceil((slowest - top) / 2 / roundingS) * roundingS;
   const ticks = [top, top + step, top + 2 * step].map(at => ({

@@ -3,6 +3,7 @@ import {
   type WorkoutExportOptions,
 } from '../../../models/workoutExport';
 import type {Coordinate, WorkoutMedia} from '../../../models/workoutRecording';
+import {removeGpsJumps} from '../gpsJumps';
 import {trimRoute} from '../trimRoute';
 import {
   createExportSource,
@@ -46,8 +47,13 @@ export function selectExportContent(
       ({uri}) => format === 'memory' && (photoUris?.includes(uri) ?? true),
     )
     .slice(0, MAX_MEMORY_PHOTOS);
+  // GPX and CSV keep every recorded point.
+  const exportedRoute =
+    format === 'gpx' || format === 'csv'
+      ? source.route
+      : removeGpsJumps(source.route, workout.sport);
   return {
-    source: {...source, media: chosenMedia},
+    source: {...source, route: exportedRoute, media: chosenMedia},
     availableMedia: source.media,
     isRouteHidden: hasRoute && points.length > 0 && route.segments.length === 0,
   };

@@ -76,13 +76,16 @@ function drawZones(rows: readonly ZoneRow[], width: number): string {
 }
 
 export function createZoneSection(
-  {workout: {zones}, maxHeartRate}: WorkoutAnalysis,
+  {workout: {zones, peakHeartRate}, maxHeartRate}: WorkoutAnalysis,
   width: number,
   format: Formatter,
   isRounded = false,
 ): DocumentBlock[] {
   if (!zones || !maxHeartRate) {
-    return [];
+    const text = t(maxHeartRate ? 'zones.sparse' : 'zones.needsMax');
+    return peakHeartRate === undefined
+      ? []
+      : [{kind: 'paragraph', text, muted: true}];
   }
   const rows = listZoneRows(zones, maxHeartRate, format, isRounded);
   return [

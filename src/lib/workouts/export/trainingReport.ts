@@ -3,7 +3,7 @@ import type {Size} from '../../../models/chart';
 import type {DocumentBlock} from '../../../models/document';
 import type {PdfContent} from '../../../models/export';
 import {PAPER_THEME} from '../../../themes/theme';
-import {layoutDocument} from '../../documents/layout';
+import {countPages, layoutDocument} from '../../documents/layout';
 import {getContentWidth, getPaper} from '../../documents/paper';
 import type {Formatter} from '../../format/formatter';
 import {figureText} from '../../format/numbers';
@@ -129,7 +129,7 @@ export function layoutTrainingReport(
     {kind: 'chart', chart, height: CHART_HEIGHTS[id]},
   ]);
 
-  const blocks: DocumentBlock[] = [
+  const leadBlocks: DocumentBlock[] = [
     {
       kind: 'title',
       text: getWorkoutTitle(workout, format.calendar),
@@ -143,7 +143,9 @@ export function layoutTrainingReport(
     ...chartSections.slice(0, 2).flat(),
     ...createZoneSection(analysis, width, format, isTrimmed),
     ...chartSections.slice(2).flat(),
-    ...createSplitSection(analysis, width, format, isTrimmed),
+  ];
+  const splitBlocks = createSplitSection(analysis, width, format, isTrimmed);
+  const figureBlocks: DocumentBlock[] = [
     ...createStrokeSection(analysis, format),
     ...createBestEffortSection(analysis, format),
     ...createFigureSection(
@@ -164,6 +166,13 @@ export function layoutTrainingReport(
       text: describeConditions(analysis, format),
     },
   ];
+  // Splits that would start a new page follow the figures, which fill the gap.
+  const splitsFitPage =
+    countPages([...leadBlocks, ...splitBlocks], {paper}) ===
+    countPages(leadBlocks, {paper});
+  const blocks = splitsFitPage
+    ? [...leadBlocks, ...splitBlocks, ...figureBlocks]
+    : [...leadBlocks, ...figureBlocks, ...splitBlocks];
   const title = t('export.format.pdf');
   return layoutDocument({
     title,
