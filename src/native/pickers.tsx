@@ -1,6 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, View} from 'react-native';
 import {Button} from '../components/Button';
@@ -43,14 +43,14 @@ function Picker({
     onClose();
     onPick(moment);
   };
+  // Android's dialog reopens and loses its selection whenever a handler's identity changes.
+  const [dialogHandlers] = useState(() => ({
+    onValueChange: (_event: unknown, moment: Date): void => finish(moment),
+    onDismiss: onClose,
+  }));
   if (Platform.OS === 'android') {
     return (
-      <DateTimePicker
-        {...shared}
-        is24Hour={is24Hour}
-        onValueChange={(_, moment) => finish(moment)}
-        onDismiss={onClose}
-      />
+      <DateTimePicker {...shared} {...dialogHandlers} is24Hour={is24Hour} />
     );
   }
   return (

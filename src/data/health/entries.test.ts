@@ -49,6 +49,16 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
     expect(await journalEntries(core.records)).toEqual([]);
   });
 
+  test('a write that timed out but arrived adds to a cached day', async () => {
+    const {core, store} = await open({}, [
+      sample('water', 500, '2027-01-07T08:00'),
+    ]);
+    await figures(core, 'water');
+    store.set({nextWriteTimesOut: true});
+    await core.health.save(water('a', 250));
+    expect(await figures(core, 'water')).toEqual({'2027-01-07': 750});
+  });
+
   test('an entry can move to another day, and be deleted', async () => {
     const {core} = await open();
     const [first, moved] = [

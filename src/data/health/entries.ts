@@ -79,24 +79,37 @@ async function writeToStore(
   }
 }
 
+/** Returns whether the store accepted the new readings. */
+async function replaceInStore(
+  parts: HealthParts,
+  pendingWrite: Errand,
+): Promise<boolean> {
+  const readings = [...pendingWrite.outdated, ...pendingWrite.wanted];
+  try {
+    await clearFromStore(parts, pendingWrite);
+    return await writeToStore(parts, pendingWrite);
+  } finally {
+    // A call that timed out may still have changed the store.
+    parts.tracker.doubt(
+      typeNames(
+        readings.map(({metric}) => metric),
+        parts.platform,
+      ),
+    );
+  }
+}
+
 /** Brings the store in line with the journal. If it cannot be done now, the errand waits. */
 export async function runErrand(
   parts: HealthParts,
   errand: Errand,
 ): Promise<void> {
-  const {entryId, outdated, wanted} = errand;
+  const {entryId, wanted} = errand;
   try {
-    await clearFromStore(parts, errand);
-    const taken = (await writeToStore(parts, errand)) ? wanted : [];
-    parts.tracker.doubt(
-      typeNames(
-        [...outdated, ...wanted].map(({metric}) => metric),
-        parts.platform,
-      ),
-    );
+    const accepted = (await replaceInStore(parts, errand)) ? wanted : [];
     await parts.records.apply([
       deleting(ERRANDS, entryId),
-      ...taken.map(({metric}) => deleting(journalOf(metric), entryId)),
+      ...accepted.map(({metric}) => deleting(journalOf(metric), entryId)),
     ]);
   } catch {
     // The entry is safe in the journal, and the next refresh tries again.

@@ -1,8 +1,6 @@
-import {byStart} from '../../lib/calendar/spans';
 import {groupBy, sortedByKey} from '../../lib/collections';
 import {SYMPTOM_IDS, type SymptomId} from '../../models/catalogue/symptoms';
 import type {DayMap} from '../../models/days';
-import type {Sample} from '../../models/sample';
 import type {DateRange, LocalDate} from '../../models/time';
 import type {Core} from '../core';
 
@@ -30,17 +28,4 @@ export async function loadSymptomDays(
     }),
   );
   return sortedByKey(groupBy(rows.flat(), ({date}) => date));
-}
-
-/** The symptom samples that overlap `range`, in order of start. Not cached. */
-export async function loadSymptomSamples(
-  core: Core,
-  range: DateRange,
-  symptoms: readonly SymptomId[] = SYMPTOM_IDS,
-): Promise<Sample[]> {
-  const span = core.calendar.spanOf(range);
-  const reads = await Promise.all(
-    symptoms.map(symptom => core.health.samples(symptom, span)),
-  );
-  return reads.flatMap(({samples}) => samples).sort(byStart);
 }

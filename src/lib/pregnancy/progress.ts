@@ -11,7 +11,7 @@ export const MAX_GESTATION_DAYS = 44 * 7;
 export const SECOND_TRIMESTER_WEEK = 14;
 export const THIRD_TRIMESTER_WEEK = 28;
 
-export function getDueDate({start, dueDate}: PregnancyInterval): LocalDate {
+function getDueDate({start, dueDate}: PregnancyInterval): LocalDate {
   return dueDate ?? addDays(start, TERM_DAYS);
 }
 
