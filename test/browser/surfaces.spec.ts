@@ -114,4 +114,26 @@ test.describe('in the panel', () => {
       getApp(page).getByRole('button', {name: /Premium/}),
     ).toBeVisible();
   });
+
+  test('a running app follows a good link, and returns to Today for a bad one', async ({
+    page,
+  }) => {
+    await open(page, '/log', {persona: 'empty'});
+    const sendLink = async link => {
+      await page.getByLabel('Open a link').fill(link);
+      await page.keyboard.press('Enter');
+    };
+    for (const link of [
+      'daykeel://goals/%E0%A4%A',
+      'daykeel://?screen=Log',
+      'daykeel://trends?period=2w',
+      'daykeel://log/other',
+      'other://goals',
+    ]) {
+      await sendLink('daykeel://answer/weight');
+      await expectScreen(page, 'Weight');
+      await sendLink(link);
+      await expectScreen(page, 'Today');
+    }
+  });
 });

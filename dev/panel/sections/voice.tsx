@@ -8,7 +8,7 @@ import {
   type AnswerId,
   type FigureId,
 } from '../../../src/models/snapshot';
-import {Actions, Select} from '../controls';
+import {Actions, Row, Select} from '../controls';
 import type {PanelProps, PanelSection} from '../section';
 import {useSurfaces} from '../surfaces/useSurfaces';
 
@@ -55,6 +55,17 @@ function Body(props: PanelProps): ReactElement {
           'Read last workout': () => requestAnswer('lastWorkout'),
         }}
       />
+      <Row label="Open a link">
+        {id => (
+          <input
+            id={id}
+            defaultValue={createLink('goals')}
+            onKeyDown={({key, currentTarget}) =>
+              key === 'Enter' && links.push(currentTarget.value)
+            }
+          />
+        )}
+      </Row>
       {askedId && (
         <output className="surface surface-speech" aria-label="Siri’s answer">
           {answer?.speech ?? 'Open Daykeel to update today’s figures.'}

@@ -15,7 +15,7 @@ import type {FocusId} from '../../models/focus';
 import type {PregnancyProgress} from '../../models/lifeStage';
 import type {LocalDate} from '../../models/time';
 import type {Core} from '../core';
-import {loadCycle} from '../cycle/cycle';
+import {loadCurrentCycle} from '../cycle/cycle';
 import {loadLifeStage} from '../cycle/lifeStage';
 import {
   loadGoalCards,
@@ -128,7 +128,7 @@ function buildPregnancyMeasure(
 }
 
 async function loadCycleMeasure(core: Core): Promise<MainMeasure | undefined> {
-  const {cycleDay, prediction} = await loadCycle(core);
+  const {cycleDay, prediction} = await loadCurrentCycle(core);
   if (cycleDay === undefined) {
     return undefined;
   }

@@ -53,7 +53,7 @@ export function getGoalMeasure(card: GoalCard, format: Formatter): Measure {
       running: describeRunningPeriod(card.goal),
     }),
     color: card.color,
-    progress: card.share,
+    progress: card.current.value === undefined ? undefined : card.share,
   };
 }
 
