@@ -1,10 +1,11 @@
+import {STAGE_INTERVALS} from '../../src/data/cycle/lifeStage';
 import {loadReportPage} from '../../src/data/reports/loadReport';
 import {addDays} from '../../src/lib/calendar/dates';
 import {chartScene} from '../../src/lib/charts/scene';
 import {figureText} from '../../src/lib/format/numbers';
 import type {MetricId} from '../../src/models/catalogue';
 import type {PeriodId, Report, ReportId} from '../../src/models/report';
-import {sample} from './phone';
+import {phoneWith, sample} from './phone';
 
 /** One sample a day, the last on `lastDate`. An undefined value is a day without a record. */
 export function createDailySamples(
@@ -111,4 +112,15 @@ export function findBrokenTexts(report: Pick<Report, 'summary' | 'sections'>) {
   return [report.summary, ...texts].filter(
     text => text !== undefined && BROKEN_TEXT.test(text),
   );
+}
+
+/** The sections of a report on a new phone with metric units and, if given, a life stage `interval`. */
+export async function readSections(
+  id,
+  {period = '7d', interval = undefined, ...options},
+) {
+  const {core} = await phoneWith(options);
+  await core.choose({units: {distance: 'km', mass: 'kg'}});
+  await core.records.put(STAGE_INTERVALS, ...(interval ? [interval] : []));
+  return (await readReport(core, id, period)).byId;
 }

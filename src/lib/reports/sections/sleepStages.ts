@@ -35,7 +35,7 @@ const SERIES_IDS: Record<SleepStage, string> = {
 
 const t = textOf('reports');
 
-function getStageMinutes({main}: SleepDay): StageMinutes | undefined {
+export function getStageMinutes({main}: SleepDay): StageMinutes | undefined {
   const {deep, core, rem} = main?.stageMin ?? {};
   return (deep ?? core ?? rem) === undefined ? undefined : main?.stageMin;
 }

@@ -21,7 +21,7 @@ import {createBestsSection} from './activity';
 export type WorkoutDays = Days<Workout[]>;
 
 /** A shorter run's pace is mostly GPS noise. */
-const MIN_PACE_DISTANCE_M = 1000;
+export const MIN_PACE_DISTANCE_M = 1000;
 
 const t = textOf('reports');
 
