@@ -17,6 +17,7 @@ import {addExportRoutes} from './exports/routes';
 import {addPremiumRoutes} from './premium/routes';
 import {scheduleCleanup} from './database/cleanup';
 import {addPullRoutes, addPushRoutes} from './sync/routes';
+import {addMealRoutes} from './meals/routes';
 
 /** Every route of these areas needs a session, and finds its owner in `request.account`. */
 const SIGNED_IN_AREAS: ((api: Api, context: ServerContext) => unknown)[] = [
@@ -25,6 +26,7 @@ const SIGNED_IN_AREAS: ((api: Api, context: ServerContext) => unknown)[] = [
   addPushRoutes,
   addPremiumRoutes,
   addExportRoutes,
+  addMealRoutes,
   addAssistantRoutes,
 ];
 

@@ -6,6 +6,7 @@ import {
   type DeliveredFile,
   type DevDocumentServices,
 } from '../standIns/documents';
+import {chooseFiles} from './chooseFiles';
 
 const OBJECT_URL_TTL_MS = 60_000;
 const MESSAGE_BRIDGE =
@@ -59,21 +60,11 @@ function deliverFile({name, mimeType, bytes, delivery}: DeliveredFile): void {
   setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_TTL_MS);
 }
 
-function pickFile(): Promise<Blob | undefined> {
-  const input = document.createElement('input');
-  input.type = 'file';
-  return new Promise(resolve => {
-    input.addEventListener('change', () => resolve(input.files?.[0]));
-    input.addEventListener('cancel', () => resolve(undefined));
-    input.click();
-  });
-}
-
 export function createBrowserDocumentServices(): DevDocumentServices {
   return createDocumentServices({
     renderPdf,
     renderImage,
     deliverFile,
-    pickFile,
+    pickFile: async () => (await chooseFiles()).at(0),
   });
 }

@@ -6,10 +6,16 @@ import {
 } from '../standIns/services';
 import {createBrowserDocumentServices} from './documents';
 import {DatePicker, TimePicker} from './pickers';
+import {createImageServices} from '../standIns/imagePicker';
+import {chooseImages} from './chooseFiles';
 
 /** The stand-ins, with those that need a browser. */
 export function browserServices(surroundings: Surroundings): DevServices {
-  return {...devServices(surroundings), ...createBrowserDocumentServices()};
+  return {
+    ...devServices(surroundings),
+    ...createBrowserDocumentServices(),
+    ...createImageServices(chooseImages),
+  };
 }
 
 export const browserViews: PlatformViews = {DatePicker, TimePicker};

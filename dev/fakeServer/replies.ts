@@ -10,6 +10,7 @@ import {
 import {askRequestSchema} from '../../src/models/assistant';
 import type {Services} from '../../src/services';
 import type {ApiRequest, ApiResponse} from '../../src/services/apiTransport';
+import {FAKE_MEAL_REPLIES} from './mealReplies';
 
 export interface FakeServerState {
   services: Pick<Services, 'billing' | 'clock'>;
@@ -85,6 +86,7 @@ const replyWithNoContent: FakeReply = () => ({status: 204, body: ''});
 
 /** Keyed by method and path. */
 export const FAKE_REPLIES: Partial<Record<string, FakeReply>> = {
+  ...FAKE_MEAL_REPLIES,
   'POST /auth/session': replyToSignIn,
   'DELETE /auth/session': replyWithNoContent,
   'GET /profile': replyWithProfile,

@@ -17,6 +17,7 @@ import {
   createDevWatchScheduler,
   type DevWatchScheduler,
 } from './watchScheduler';
+import {createImageServices} from './imagePicker';
 
 /** What differs between the browser, the command line and a test. */
 export interface Surroundings {
@@ -63,6 +64,7 @@ export function devServices({
     api: createDevApiTransport(),
     billing: createDevBilling(clock, openStorage('billing')),
     ...createDocumentServices(),
+    ...createImageServices(),
     ...createSurfaceServices(clock),
     photoLibrary: createDevPhotoLibrary(permissions, listCaptures),
     watchScheduler: createDevWatchScheduler(),

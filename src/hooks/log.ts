@@ -15,6 +15,7 @@ import {getEntryTime} from '../lib/log/entries';
 import {isCycleDayEntry} from '../lib/log/entryKinds';
 import {listRecentMedicines, type Medicine} from '../lib/log/suggestions';
 import type {TileId} from '../lib/log/tiles';
+import {isMealEntry} from '../lib/meals/mealEntry';
 import type {MetricId} from '../models/catalogue';
 import type {Entry, Sample} from '../models/sample';
 import type {DateRange} from '../models/time';
@@ -50,12 +51,17 @@ export function useRecentMedicines(): Load<Medicine[]> {
 export function useEditEntry(): (entry: Entry) => void {
   const navigation = useNavigation();
   const {calendar} = useFormat();
-  return entry =>
-    isCycleDayEntry(entry)
-      ? navigation.navigate('CycleDay', {
-          date: calendar.dateOf(getEntryTime(entry)),
-        })
-      : navigation.navigate('EditEntry', {entry});
+  return entry => {
+    if (isCycleDayEntry(entry)) {
+      navigation.navigate('CycleDay', {
+        date: calendar.dateOf(getEntryTime(entry)),
+      });
+    } else {
+      navigation.navigate(isMealEntry(entry) ? 'SavedMeal' : 'EditEntry', {
+        entry,
+      });
+    }
+  };
 }
 
 /** Returns a function that loads the entry of a sample with an `entryId`, and opens its editor. */

@@ -1,5 +1,3 @@
-import {useEffect, useState} from 'react';
-import {useCore} from '../contexts/CoreContext';
 import type {WorkoutRead} from '../data/health/readWorkouts';
 import {
   loadRecoveryHours,
@@ -68,14 +66,4 @@ export function useExtendPhotoAccess(): Action<PhotoAccess> {
 
 export function useRequestRouteConsent(): Action<Workout> {
   return useCoreAction(requestRouteConsent);
-}
-
-export function useIsOnline(): boolean {
-  const {network} = useCore().services;
-  const [isOnline, setIsOnline] = useState(false);
-  useEffect(() => {
-    void network.isOnline().then(setIsOnline);
-    return network.subscribe(setIsOnline);
-  }, [network]);
-  return isOnline;
 }

@@ -2,6 +2,7 @@ import {z, type ZodType} from 'zod';
 import {breakSchema} from './break';
 import {dayTagSchema} from './dayTag';
 import {focusPlanSchema} from './focus';
+import {foodGoalSchema} from './foodGoal';
 import {goalSchema} from './goal';
 import {planWeekSchema, trainingPlanSchema, weekEditsSchema} from './plan';
 import type {Instant} from './time';
@@ -11,7 +12,12 @@ export type SyncArea = (typeof SYNC_AREAS)[number];
 
 /** Everything that syncs: the value schema of each collection under `/goals` and `/plan`. */
 export const SYNCED_SCHEMAS: Record<SyncArea, Record<string, ZodType>> = {
-  goals: {goals: goalSchema, breaks: breakSchema, dayTags: dayTagSchema},
+  goals: {
+    goals: goalSchema,
+    foodGoals: foodGoalSchema,
+    breaks: breakSchema,
+    dayTags: dayTagSchema,
+  },
   plan: {
     focusPlan: focusPlanSchema,
     planWeeks: planWeekSchema,

@@ -12,6 +12,7 @@ import healthStore from './specs/NativeHealthStoreBridge';
 import watchScheduler from './specs/NativeWatchScheduler';
 import {cacheStorage, recordStorage, secrets} from './storage';
 import {surfaceServices} from './surfaces';
+import {imageServices} from './imagePicker';
 
 export const nativeServices: Services = {
   clock,
@@ -24,6 +25,7 @@ export const nativeServices: Services = {
   healthStore,
   api: createHttpTransport(appSupport.getConstants().apiUrl),
   ...documentServices,
+  ...imageServices,
   ...surfaceServices,
   photoLibrary,
   mapSnapshots,

@@ -3,6 +3,7 @@ import type {Billing} from './billing';
 import type {Clock, Device, Network} from './device';
 import type {DocumentServices} from './documents';
 import type {HealthStoreBridge} from './healthStore';
+import type {ImageServices} from './imagePicker';
 import type {MapSnapshots} from './maps';
 import type {Permissions} from './permissions';
 import type {PhotoLibrary} from './photoLibrary';
@@ -11,7 +12,8 @@ import type {SurfaceServices} from './surfaces';
 import type {WatchScheduler} from './watchScheduler';
 
 /** Everything outside the app's own code. Each entry hands its own set to `App`. */
-export interface Services extends DocumentServices, SurfaceServices {
+export interface Services
+  extends DocumentServices, ImageServices, SurfaceServices {
   clock: Clock;
   device: Device;
   network: Network;

@@ -9,6 +9,7 @@ import type {FocusId} from '../../models/focus';
 import type {ReportId} from '../../models/report';
 import type {Core} from '../core';
 import {loadLifeStage} from '../cycle/lifeStage';
+import {loadVegetableServings} from '../meals/foodGoals';
 import {
   createSymptomDayLoader,
   loadBedtimeCaffeine,
@@ -51,6 +52,7 @@ const MOOD: SignalDefinition = {load: loadMood, report: 'vitals'};
 const FOCUS_SIGNALS: Record<FocusId, readonly SignalDefinition[]> = {
   loseWeight: [
     {load: createMetricLoader('dietaryEnergy'), report: 'nutrition'},
+    {load: loadVegetableServings, report: 'nutrition'},
     {load: createFallbackLoader('sleep', 'timeInBed'), report: 'sleep'},
   ],
   sleep: [

@@ -16,6 +16,7 @@ import {WOMENS_HEALTH_COLLECTIONS} from '../cycle/collections';
 import {StoreError} from '../health/faults';
 import {journalEntries, journalOf} from '../health/journal';
 import {loadOwnSamples} from '../log/ownEntries';
+import {MEALS} from '../meals/collections';
 import type {Collection} from '../storage/collection';
 import {saving, type RecordChange} from '../storage/records';
 import {breathe} from '../tasks';
@@ -23,8 +24,10 @@ import {breathe} from '../tasks';
 const t = textOf('log');
 
 /** Health records that are neither readings nor synced, so that the file is their only copy. */
-const BACKED_UP_COLLECTIONS: readonly Collection<unknown>[] =
-  WOMENS_HEALTH_COLLECTIONS;
+const BACKED_UP_COLLECTIONS: readonly Collection<unknown>[] = [
+  ...WOMENS_HEALTH_COLLECTIONS,
+  MEALS,
+];
 const WRITE_BATCH_SIZE = 200;
 
 export interface RestoreCounts {

@@ -3,13 +3,14 @@ import type {Core} from '../core';
 import {FOCUS_PLAN} from '../focus/focusPlan';
 import {BREAKS} from '../goals/breaks';
 import {GOALS} from '../goals/goals';
+import {FOOD_GOALS} from '../meals/collections';
 import {PLAN_EDITS, PLAN_WEEKS, TRAINING_PLAN} from '../plan/collections';
 import type {Collection, StoredRecord} from '../storage/collection';
 import {DAY_TAGS} from '../tags/dayTags';
 
 /** The phone's side of `SYNCED_SCHEMAS`. */
 export const COLLECTIONS_BY_AREA: Record<SyncArea, Collection<unknown>[]> = {
-  goals: [GOALS, BREAKS, DAY_TAGS],
+  goals: [GOALS, FOOD_GOALS, BREAKS, DAY_TAGS],
   plan: [FOCUS_PLAN, PLAN_WEEKS, PLAN_EDITS, TRAINING_PLAN],
 };
 

@@ -28,7 +28,7 @@ import {findTrendOn, meetsWeightTarget} from './weightTarget';
 
 const t = textOf('goals');
 
-const STRIP_LENGTHS: Record<CalendarUnit, number> = {
+export const STRIP_LENGTHS: Record<CalendarUnit, number> = {
   day: 13,
   week: 5,
   month: 6,

@@ -16,6 +16,7 @@ import {HeadlineCard} from './components/HeadlineCard';
 import {PlanGoalsCard} from './components/PlanGoalsCard';
 import {PlanOptionsSheet} from './components/PlanOptionsSheet';
 import {SignalsCard} from './components/SignalsCard';
+import {FoodGoalCards} from '../meals/components/FoodGoalCards';
 
 export function FocusScreen(): ReactElement {
   const {t} = useTranslation('focus');
@@ -46,6 +47,7 @@ export function FocusScreen(): ReactElement {
       <Loaded load={useGoalCards()} skeleton={[230]}>
         {cards => <PlanGoalsCard cards={cards} />}
       </Loaded>
+      {focus === 'loseWeight' && <FoodGoalCards />}
       <Loaded load={useSignals()} skeleton={[230]}>
         {signals => <SignalsCard signals={signals} />}
       </Loaded>

@@ -10,6 +10,7 @@ import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {useGoalCards} from '../../hooks/goals';
 import {suggestNewGoal} from '../../lib/goals/goalDraft';
+import {FoodGoalCards} from '../meals/components/FoodGoalCards';
 import {BreakBanner} from './components/BreakBanner';
 import {GoalArchive} from './components/GoalArchive';
 import {GoalListCard} from './components/GoalListCard';
@@ -49,6 +50,7 @@ export function GoalsScreen(): ReactElement {
                 action={{label: t('list.emptyAction'), onPress: addGoal}}
               />
             )}
+            <FoodGoalCards />
             <OfferBanner />
             <GoalArchive />
           </>

@@ -12,6 +12,7 @@ import {Screen} from '../../components/Screen';
 import {useToday} from '../../contexts/CoreContext';
 import {useTileOrder} from '../../hooks/log';
 import type {TileId} from '../../lib/log/tiles';
+import {MealTile} from '../meals/components/MealTile';
 import {TileGrid} from './components/TileGrid';
 import {TodayEntries} from './components/TodayEntries';
 import {KindForm, type FormKind} from './forms/KindForm';
@@ -47,6 +48,7 @@ export function LogScreen(): ReactElement {
           onPress={() => navigation.navigate('Entries')}
         />
       }>
+      <MealTile />
       <Loaded load={tileOrder} skeleton={[68, 438]}>
         {ids => <TileGrid ids={ids} onPress={openTile} />}
       </Loaded>

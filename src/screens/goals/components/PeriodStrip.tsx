@@ -12,8 +12,10 @@ import {abbreviatePeriod, formatPeriodCount} from '../../../lib/goals/goalText';
 import {
   countMet,
   isCounted,
+  type GoalPeriod,
   type PeriodStatus,
 } from '../../../lib/goals/periods';
+import type {CalendarUnit} from '../../../models/time';
 import type {Colors, Tone} from '../../../models/tone';
 
 // The cells have a fixed size, so their labels do too.
@@ -63,11 +65,46 @@ function CellContent({
   );
 }
 
+interface PeriodCellsProps {
+  periods: readonly GoalPeriod[];
+  unit: CalendarUnit;
+  color: Tone;
+  /** What a screen reader says. */
+  summary: string;
+}
+
+export function PeriodCells({
+  periods,
+  unit,
+  color,
+  summary,
+}: PeriodCellsProps): ReactElement {
+  const {colors} = useLook();
+  const format = useFormat();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={summary}
+      className="flex-row gap-[3px]">
+      {periods.map(({range, status}) => (
+        <View
+          key={range.from}
+          className="h-6 flex-1 items-center justify-center overflow-hidden rounded-[7px] border"
+          style={getCellStyle(status, color, colors)}>
+          <CellContent
+            status={status}
+            label={abbreviatePeriod(range, unit, format)}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
 /** One cell per recent period, ending in any break that is about to start. */
 export function PeriodStrip({card}: {card: GoalCard}): ReactElement {
   const {t} = useTranslation('goals');
-  const {colors} = useLook();
-  const format = useFormat();
   const {goal, color, recentPeriods} = card;
   const countedCount = recentPeriods.filter(isCounted).length;
   const summary = t(
@@ -78,22 +115,11 @@ export function PeriodStrip({card}: {card: GoalCard}): ReactElement {
     },
   );
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={summary}
-      className="flex-row gap-[3px]">
-      {recentPeriods.map(({range, status}) => (
-        <View
-          key={range.from}
-          className="h-6 flex-1 items-center justify-center overflow-hidden rounded-[7px] border"
-          style={getCellStyle(status, color, colors)}>
-          <CellContent
-            status={status}
-            label={abbreviatePeriod(range, goal.period, format)}
-          />
-        </View>
-      ))}
-    </View>
+    <PeriodCells
+      periods={recentPeriods}
+      unit={goal.period}
+      color={color}
+      summary={summary}
+    />
   );
 }

@@ -5,7 +5,7 @@ import {Drawing, Measured} from '../../../components/charts/Drawing';
 import {Touchable} from '../../../components/Touchable';
 import {useFormat, usePlatformViews} from '../../../contexts/CoreContext';
 import {useLook} from '../../../contexts/ThemeContext';
-import {useIsOnline} from '../../../hooks/workouts';
+import {useIsOnline} from '../../../hooks/network';
 import {
   createCursorMarker,
   getMarkerOrigin,
