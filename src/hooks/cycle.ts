@@ -19,6 +19,7 @@ import {
 } from '../data/cycle/intervals';
 import {loadLifeStage, type LifeStageOverview} from '../data/cycle/lifeStage';
 import {loadMonthEntries} from '../data/cycle/month';
+import {loadStageSummary, type StageSummary} from '../data/cycle/stageSummary';
 import type {MonthEntries} from '../lib/cycle/calendarMarks';
 import type {StageInterval} from '../models/lifeStage';
 import type {DateRange, LocalDate} from '../models/time';
@@ -35,6 +36,10 @@ export function useCycle(): Load<CycleOverview> {
 
 export function useLifeStage(): Load<LifeStageOverview> {
   return useCoreQuery(['lifeStage'], core => loadLifeStage(core));
+}
+
+export function useStageSummary(): Load<StageSummary | undefined> {
+  return useCoreQuery(['stageSummary'], loadStageSummary);
 }
 
 export function useMonthEntries(month: LocalDate): Load<MonthEntries> {

@@ -1,8 +1,12 @@
+import {textOf} from '../../i18n';
 import type {Feed, FeedKind, FeedSide} from '../../models/feed';
+import type {LocalDate} from '../../models/time';
 import {isDefined} from '../collections';
 import type {Formatter} from '../format/formatter';
 import type {Figure} from '../format/numbers';
 import {sum} from '../stats';
+
+const t = textOf('cycle');
 
 /** A total is `undefined` when nothing of its kind was logged. */
 export interface FeedTotals {
@@ -38,6 +42,27 @@ export function computeFeedTotals(feeds: readonly Feed[]): FeedTotals {
 /** The side that a new breastfeed defaults to. */
 export function getNextSide(lastSide: FeedSide = 'right'): FeedSide {
   return ({left: 'right', right: 'left', both: 'both'} as const)[lastSide];
+}
+
+export function describeLastFeed(
+  {lastFeed, lastSide}: {lastFeed?: Feed; lastSide?: FeedSide},
+  today: LocalDate,
+  format: Formatter,
+): {title: string; body?: string} {
+  if (!lastFeed) {
+    return {title: t('lactation.noFeedTitle'), body: t('lactation.noFeedBody')};
+  }
+  const {start} = lastFeed;
+  const when =
+    format.calendar.dateOf(start) === today
+      ? format.time(start)
+      : format.moment(start);
+  return {
+    title: t('lactation.lastFeed', {when}),
+    body:
+      lastSide &&
+      t('lactation.lastSide', {side: t(`lactation.side.${lastSide}`)}),
+  };
 }
 
 /** Milk is measured more finely than drinks are: fluid ounces keep one decimal. */

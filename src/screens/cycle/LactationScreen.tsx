@@ -17,51 +17,12 @@ import {addDays} from '../../lib/calendar/dates';
 import {dailyChart} from '../../lib/charts/dailyChart';
 import {formatIntervalDates} from '../../lib/cycle/cycleText';
 import {getLifeStageOn} from '../../lib/cycle/lifeStage';
-import {getNextSide} from '../../lib/lactation/feeds';
+import {describeLastFeed, getNextSide} from '../../lib/lactation/feeds';
 import {FeedDayCard} from './components/FeedDayCard';
 import {FeedSheet, type FeedSelection} from './components/FeedSheet';
 import {Headline} from './components/Headline';
 import {IntervalSheet} from './components/IntervalSheet';
 import {STAGE_ICONS} from './components/stageIcons';
-
-function LastFeedCard({
-  log: {lastFeed, lastSide},
-}: {
-  log: FeedLog;
-}): ReactElement {
-  const {t} = useTranslation('cycle');
-  const format = useFormat();
-  const today = useToday();
-  const graphic = <IconDisc {...STAGE_ICONS.lactation} size={64} />;
-  if (!lastFeed) {
-    return (
-      <Card>
-        <Headline
-          graphic={graphic}
-          title={t('lactation.noFeedTitle')}
-          body={t('lactation.noFeedBody')}
-        />
-      </Card>
-    );
-  }
-  const isToday = format.calendar.dateOf(lastFeed.start) === today;
-  return (
-    <Card>
-      <Headline
-        graphic={graphic}
-        title={t('lactation.lastFeed', {
-          when: isToday
-            ? format.time(lastFeed.start)
-            : format.moment(lastFeed.start),
-        })}
-        body={
-          lastSide &&
-          t('lactation.lastSide', {side: t(`lactation.side.${lastSide}`)})
-        }
-      />
-    </Card>
-  );
-}
 
 function FeedChartCard({
   log: {feedCounts, week},
@@ -125,7 +86,12 @@ export function LactationScreen(): ReactElement {
         {log => (
           <>
             {lactation ? (
-              <LastFeedCard log={log} />
+              <Card>
+                <Headline
+                  graphic={<IconDisc {...STAGE_ICONS.lactation} size={64} />}
+                  {...describeLastFeed(log, today, format)}
+                />
+              </Card>
             ) : (
               <Notice
                 {...STAGE_ICONS.lactation}

@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
+import {StageBanner} from '../cycle/components/StageBanner';
 import {FocusCard} from '../focus/components/FocusCard';
 import {BreakBanner} from '../goals/components/BreakBanner';
 import {ReadinessCard} from '../plan/components/ReadinessCard';
@@ -25,6 +26,7 @@ export function TodayScreen(): ReactElement {
   return (
     <Screen title={t('common:tab.Today')} actions={actions} pullsToRefresh>
       <FocusCard />
+      <StageBanner />
       <BreakBanner />
       <ShortcutRow />
       <DayCard />

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Flower from 'lucide-react-native/icons/flower-2';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessNote} from '../../../components/AccessNote';
@@ -16,6 +15,7 @@ import {DEFAULT_CYCLE_DAYS} from '../../../lib/cycle/pastPeriod';
 import {CountRing, Headline} from './Headline';
 import {PeriodGapHeadline} from './PeriodGapHeadline';
 import {PregnancyHeadline} from './PregnancyProgressCard';
+import {STAGE_ICONS} from './stageIcons';
 
 interface Props {
   cycle: CycleOverview;
@@ -31,7 +31,7 @@ function PredictionCard({cycle}: Props): ReactElement {
     isAfterPregnancy && prediction.status === 'needsMoreCycles';
   const graphic =
     cycleDay === undefined ? (
-      <IconDisc icon={Flower} color="cycle" size={64} />
+      <IconDisc {...STAGE_ICONS.cycling} size={64} />
     ) : (
       <CountRing
         color="cycle"

@@ -33,7 +33,7 @@ function TileIcon({id, size}: {id: TileId; size?: number}): ReactElement {
 
 function LeadTile({id, onPress}: TileProps): ReactElement {
   const {t} = useTranslation('log');
-  const status = useTileStatus(id).data;
+  const {data: status, state} = useTileStatus(id);
   return (
     <Card
       padding="none"
@@ -42,7 +42,9 @@ function LeadTile({id, onPress}: TileProps): ReactElement {
       <TileIcon id={id} size={44} />
       <View className="flex-1">
         <Text variant="cardTitle">{t(`kind.${id}`)}</Text>
-        <Text variant="small">{status ?? NO_BREAK_SPACE}</Text>
+        <Text variant="small" aria-busy={state === 'loading'}>
+          {status ?? NO_BREAK_SPACE}
+        </Text>
       </View>
       <View className="h-11 w-11 items-center justify-center rounded-full bg-accent">
         <Icon icon={Plus} color="onAccent" />
@@ -53,7 +55,7 @@ function LeadTile({id, onPress}: TileProps): ReactElement {
 
 function Tile({id, onPress}: TileProps): ReactElement {
   const {t} = useTranslation('log');
-  const status = useTileStatus(id).data;
+  const {data: status, state} = useTileStatus(id);
   return (
     <Card
       padding="none"
@@ -63,7 +65,9 @@ function Tile({id, onPress}: TileProps): ReactElement {
       <Text variant="smallLabel" className="pt-2">
         {id === 'pressure' ? t('tile.pressure') : t(`kind.${id}`)}
       </Text>
-      <Text variant="caption">{status ?? NO_BREAK_SPACE}</Text>
+      <Text variant="caption" aria-busy={state === 'loading'}>
+        {status ?? NO_BREAK_SPACE}
+      </Text>
     </Card>
   );
 }

@@ -32,7 +32,6 @@ export function DayCard(): ReactElement {
             {overview.status === 'ready' && (
               <>
                 <TimelineView timeline={overview.timeline} />
-                <OtherEntries date={date} />
                 <TimelineNotes
                   timeline={overview.timeline}
                   possiblyDenied={overview.possiblyDenied}
@@ -40,6 +39,7 @@ export function DayCard(): ReactElement {
               </>
             )}
             <DayTags date={date} />
+            {overview.status === 'ready' && <OtherEntries date={date} />}
           </Card>
           {overview.status === 'noHistory' && (
             <NoHistoryCard state={overview.state} />
