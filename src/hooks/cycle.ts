@@ -1,7 +1,5 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useCore} from '../contexts/CoreContext';
-import {showToast} from '../contexts/toast';
 import {loadCycle, type CycleOverview} from '../data/cycle/cycle';
 import {
   loadCycleDay,
@@ -73,15 +71,4 @@ export function useDraftId(): string {
   const core = useCore();
   const [id] = useState(() => core.newId());
   return id;
-}
-
-/** Returns a function that shows `text` with an Undo action, which outlives the calling form. */
-export function useUndoToast(): (text: string, undo: Undo) => void {
-  const {t} = useTranslation();
-  const {mutate: runUndo} = useCoreAction((_core, undo: Undo) => undo());
-  return (text, undo) =>
-    showToast({
-      text,
-      action: {label: t('action.undo'), onPress: () => runUndo(undo)},
-    });
 }

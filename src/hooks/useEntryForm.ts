@@ -1,7 +1,7 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCore} from '../contexts/CoreContext';
-import {showToast} from '../contexts/toast';
+import type {Undo} from '../data/cycle/entryChanges';
 import {saveEntry} from '../data/log/saveEntry';
 import type {HelpTopic} from '../lib/help/helpRules';
 import {describeEntry} from '../lib/log/describeEntry';
@@ -14,6 +14,7 @@ import {
 } from '../lib/log/forms/form';
 import type {Entry} from '../models/sample';
 import {useCoreAction} from './useCoreQuery';
+import {useUndoToast} from './useUndoToast';
 
 export interface EntryFormOptions extends Pick<
   FormContext,
@@ -45,7 +46,8 @@ export function useEntryForm<Draft extends TimedDraft>(
   {original, date, onClose}: EntryFormOptions,
 ): EntryForm<Draft> {
   const core = useCore();
-  const {t} = useTranslation(['log', 'common']);
+  const {t} = useTranslation('log');
+  const showUndoToast = useUndoToast();
   const getContext = (): FormContext => ({
     format: core.format,
     now: core.now(),
@@ -60,8 +62,8 @@ export function useEntryForm<Draft extends TimedDraft>(
   const [help, setHelp] = useState<EntryFormControls['help']>();
   // A ref, because the second tap of a double tap can arrive before the next render.
   const isCommitted = useRef(false);
-  const save = useCoreAction((_core, [entry, replaced]: [Entry, Entry?]) =>
-    saveEntry(core, entry, replaced),
+  const save = useCoreAction((_core, entry: Entry) =>
+    saveEntry(core, entry, original),
   );
   const remove = useCoreAction((_core, entry: Entry) =>
     core.health.remove(entry),
@@ -78,21 +80,17 @@ export function useEntryForm<Draft extends TimedDraft>(
   function closeWithUndo(
     outcome: 'saved' | 'deleted',
     entry: Entry,
-    undo: () => void,
+    undo: Undo,
   ): void {
     onClose();
-    showToast({
-      text: t(`toast.${outcome}`, {
-        entry: describeEntry(entry, core.format).title,
-      }),
-      action: {label: t('common:action.undo'), onPress: undo},
-    });
+    const {title} = describeEntry(entry, core.format);
+    showUndoToast(t(`toast.${outcome}`, {entry: title}), undo);
   }
 
   async function commitEntry(entry: Entry): Promise<void> {
-    const topic = await save.mutateAsync([entry, original]);
-    const undo = (): void =>
-      original ? save.mutate([original, entry]) : remove.mutate(entry);
+    const topic = await save.mutateAsync(entry);
+    const undo: Undo = () =>
+      original ? core.health.save(original, entry) : core.health.remove(entry);
     const dismiss = (): void => closeWithUndo('saved', entry, undo);
     if (topic) {
       setHelp({topic, dismiss});
@@ -103,7 +101,7 @@ export function useEntryForm<Draft extends TimedDraft>(
 
   async function commitDeletion(entry: Entry): Promise<void> {
     await remove.mutateAsync(entry);
-    closeWithUndo('deleted', entry, () => save.mutate([entry]));
+    closeWithUndo('deleted', entry, () => core.health.save(entry));
   }
 
   const validation = showsErrors

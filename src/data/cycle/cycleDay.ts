@@ -21,7 +21,7 @@ import type {LifeStage} from '../../models/lifeStage';
 import type {Entry, Sample} from '../../models/sample';
 import type {DateRange, LocalDate} from '../../models/time';
 import type {Core} from '../core';
-import {loadHelpContext} from '../menopause/menopause';
+import {loadHelpContext} from '../help/helpContext';
 import {createQueue} from '../tasks';
 import {loadCycleAround, type CycleOverview} from './cycle';
 import type {EntryChange, Undo} from './entryChanges';

@@ -2,7 +2,7 @@ import {findHelpTopic, type HelpTopic} from '../../lib/help/helpRules';
 import {getEntryTime} from '../../lib/log/entries';
 import type {Entry} from '../../models/sample';
 import type {Core} from '../core';
-import {loadHelpContext} from '../menopause/menopause';
+import {loadHelpContext} from '../help/helpContext';
 
 async function loadHelpTopic(
   core: Core,

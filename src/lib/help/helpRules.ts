@@ -1,6 +1,7 @@
 import {textOf} from '../../i18n';
 import type {MetricId} from '../../models/catalogue';
 import {FLOW, INTENSITY} from '../../models/categories';
+import type {LifeStage} from '../../models/lifeStage';
 import type {Reading} from '../../models/sample';
 import {roundTo} from '../stats';
 
@@ -60,6 +61,13 @@ const PREGNANCY_WARNING_SYMPTOMS: readonly MetricId[] = [
 const SELF_HARM_QUESTION_INDEX = 8;
 
 const t = textOf('log');
+
+export function getPregnancyContext({
+  stage,
+  isAfterPregnancy,
+}: LifeStage): HelpContext {
+  return {isPregnant: stage === 'pregnancy', isAfterPregnancy};
+}
 
 function usesPregnancyThresholds({
   isPregnant = false,

@@ -18,7 +18,8 @@ import type {
   CycleDayForm,
   SavedCycleDay,
 } from '../../data/cycle/cycleDay';
-import {useCycleDay, useSaveCycleDay, useUndoToast} from '../../hooks/cycle';
+import {useCycleDay, useSaveCycleDay} from '../../hooks/cycle';
+import {useUndoToast} from '../../hooks/useUndoToast';
 import {
   FERTILITY_METRICS,
   listChangedMetrics,

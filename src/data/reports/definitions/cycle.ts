@@ -22,7 +22,7 @@ import type {Core} from '../../core';
 import {loadCycleAround, type CycleOverview} from '../../cycle/cycle';
 import {loadStageIntervals} from '../../cycle/lifeStage';
 import {FEEDS} from '../../lactation/lactation';
-import {loadHelpContext} from '../../menopause/menopause';
+import {loadHelpContext} from '../../help/helpContext';
 import {loadPregnancyWeight} from '../../pregnancy/weight';
 import {
   defineMetricSection,

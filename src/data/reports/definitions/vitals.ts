@@ -1,5 +1,7 @@
 import {dayCount} from '../../../lib/calendar/ranges';
 import {mapValues} from '../../../lib/collections';
+import {getLifeStageOn} from '../../../lib/cycle/lifeStage';
+import {getPregnancyContext} from '../../../lib/help/helpRules';
 import {createReadingsReducer} from '../../../lib/reports/readingReducers';
 import {selectDays} from '../../../lib/reports/scope';
 import {
@@ -31,19 +33,20 @@ import {
   loadPressureTable,
   loadSymptomTable,
 } from '../recordTables';
-import {readIsPregnant, readSymptoms} from '../sharedReads';
+import {readIsPregnant, readStageIntervals, readSymptoms} from '../sharedReads';
 
 async function readPressures(reader: ReportReader): Promise<PressureInput> {
-  const [systolic, diastolic, isPregnant] = await Promise.all([
+  const [systolic, diastolic, intervals] = await Promise.all([
     reader.reduceDays(createReadingsReducer('systolic')),
     reader.reduceDays(createReadingsReducer('diastolic')),
-    readIsPregnant(reader),
+    reader.loadShared(readStageIntervals),
   ]);
   const days = mapValues(systolic.days, (samples, date) => {
     const readings = pairPressures(samples, diastolic.days.get(date) ?? []);
     return readings.length > 0 ? readings : undefined;
   });
-  return {days, isPregnant};
+  const lifeStage = getLifeStageOn(intervals, reader.scope.range.to);
+  return {days, helpContext: getPregnancyContext(lifeStage)};
 }
 
 /** Of a long range, only the last `MAX_INTRADAY_DAYS` recorded days are read sample by sample. */

@@ -9,7 +9,7 @@ import {mapValues, maxBy} from '../../collections';
 import type {Formatter} from '../../format/formatter';
 import {figureText, type Figure} from '../../format/numbers';
 import {metricName} from '../../health/names';
-import {findHelpTopic} from '../../help/helpRules';
+import {findHelpTopic, type HelpContext} from '../../help/helpRules';
 import {extent, sum} from '../../stats';
 import {
   summarisePressures,
@@ -38,7 +38,7 @@ type PressureDays = DayMap<PressureReading[]>;
 export interface PressureInput {
   /** Includes the previous period, and holds no day without a reading. */
   days: PressureDays;
-  isPregnant: boolean;
+  helpContext: HelpContext;
 }
 
 const COMPONENTS = ['systolic', 'diastolic'] as const;
@@ -121,19 +121,19 @@ function comparePressures(
 /** The get-help message, if the latest reading is from the last 24 hours and calls for one. */
 function createHelpBlocks(
   latest: PressureReading,
-  isPregnant: boolean,
+  helpContext: HelpContext,
   {now}: ReportScope,
 ): ReportBlock[] {
   const values = COMPONENTS.map(metric => ({metric, value: latest[metric]}));
   const topic =
     now - latest.start < DAY_MS
-      ? findHelpTopic(values, {isPregnant})
+      ? findHelpTopic(values, helpContext)
       : undefined;
   return topic ? [createAdviceBlock(topic)] : [];
 }
 
 export function createPressureSection(
-  {days: allDays, isPregnant}: PressureInput,
+  {days: allDays, helpContext}: PressureInput,
   scope: ReportScope,
 ): SectionResult | undefined {
   const {range, format} = scope;
@@ -195,7 +195,7 @@ export function createPressureSection(
     blocks: [
       createChartBlock(series[0].days, series[1].days, scope),
       ...createStatBlocks(readings.length > 1 ? stats : []),
-      ...createHelpBlocks(readings[readings.length - 1], isPregnant, scope),
+      ...createHelpBlocks(readings[readings.length - 1], helpContext, scope),
     ],
     readings: {kind: 'systolic', date: lastDate},
     series,

@@ -84,7 +84,7 @@ export function FeedDayCard({
           <StatGrid
             stats={[
               {
-                label: t('lactation.feeds'),
+                label: t('lactation.feedCount', {count: totals.feedCount ?? 0}),
                 figure: format.figure('count', totals.feedCount),
               },
               {

@@ -10,7 +10,7 @@ import {Loaded} from '../../../components/Loaded';
 import {Meter} from '../../../components/Progress';
 import {Text} from '../../../components/Text';
 import {useFormat} from '../../../contexts/CoreContext';
-import {useUndoToast} from '../../../hooks/cycle';
+import {useUndoToast} from '../../../hooks/useUndoToast';
 import {useLogHotFlash, useMenopauseSymptoms} from '../../../hooks/menopause';
 import {metricName} from '../../../lib/health/names';
 import {getIntensityName} from '../../../lib/symptoms/symptoms';

@@ -7,7 +7,8 @@ import {Row} from '../../../components/Row';
 import {Sheet} from '../../../components/Sheet';
 import {useFormat, useToday} from '../../../contexts/CoreContext';
 import type {CycleOverview} from '../../../data/cycle/cycle';
-import {useSavePastPeriod, useUndoToast} from '../../../hooks/cycle';
+import {useSavePastPeriod} from '../../../hooks/cycle';
+import {useUndoToast} from '../../../hooks/useUndoToast';
 import {
   DEFAULT_PERIOD_DAYS,
   MAX_PERIOD_DAYS,

@@ -1,7 +1,8 @@
 import type {ComponentProps, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
-import {useRemoveInterval, useUndoToast} from '../../../hooks/cycle';
+import {useRemoveInterval} from '../../../hooks/cycle';
+import {useUndoToast} from '../../../hooks/useUndoToast';
 import type {StageInterval} from '../../../models/lifeStage';
 
 interface Props extends Partial<

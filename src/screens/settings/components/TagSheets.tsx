@@ -4,9 +4,9 @@ import {Button} from '../../../components/Button';
 import {FormSheet} from '../../../components/FormSheet';
 import {TagField} from '../../../components/forms/TagField';
 import {ConfirmSheet} from '../../../components/Sheet';
-import {showToast} from '../../../contexts/toast';
 import type {TagUsage} from '../../../data/tags/tagList';
 import {useDeleteTag, useRenameTag, useSaveTag} from '../../../hooks/tags';
+import {useUndoToast} from '../../../hooks/useUndoToast';
 import {parseNewTag} from '../../../lib/tags/tags';
 
 interface NameProps {
@@ -77,15 +77,13 @@ export function DeleteTagSheet({
 }): ReactElement {
   const {t} = useTranslation(['settings', 'common']);
   const deleteTag = useDeleteTag();
-  const {mutate: saveTag} = useSaveTag();
+  const {mutateAsync: saveTag} = useSaveTag();
+  const showUndoToast = useUndoToast();
   const {tag, dates} = usage;
 
   function handleDeleted(): void {
     onClose();
-    showToast({
-      text: t('tags.deleted', {tag}),
-      action: {label: t('common:action.undo'), onPress: () => saveTag(usage)},
-    });
+    showUndoToast(t('tags.deleted', {tag}), () => saveTag(usage));
   }
 
   return (
