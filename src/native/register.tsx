@@ -1,5 +1,4 @@
-import '@formatjs/intl-pluralrules/polyfill-force.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
+import 'intl-pluralrules';
 import type {ReactElement} from 'react';
 import {AppRegistry} from 'react-native';
 import {name} from '../../app.json';

@@ -7,7 +7,7 @@ import type {Phone} from '../../../dev/node/phone';
 const requirePackage = createRequire(import.meta.url);
 /** Packages that need a phone, and the polyfill, which would replace Node's own `Intl`. */
 const PHONE_PACKAGES =
-  /react-native|@react-navigation|@rnmapbox|nativewind|@formatjs|\.css$/;
+  /react-native|@react-navigation|@rnmapbox|nativewind|intl-pluralrules|\.css$/;
 
 /** Accepts any call or property access. It stands for the UI libraries, as nothing is rendered. */
 const INERT = new Proxy(() => {}, {
