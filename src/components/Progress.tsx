@@ -1,8 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
-import {AnimatedCircularProgress} from 'react-native-circular-progress';
+import Svg, {Circle} from 'react-native-svg';
 import {useLook} from '../contexts/ThemeContext';
-import {useReducedMotion} from '../hooks/useReducedMotion';
+import {useAnimatedNumber} from '../hooks/useAnimatedNumber';
 import {clamp} from '../lib/stats';
 import type {ColorName} from '../models/tone';
 
@@ -23,23 +23,30 @@ export function Ring({
   children,
 }: Props & {size?: number; children?: ReactNode}): ReactElement {
   const {colors} = useLook();
-  const reducedMotion = useReducedMotion();
+  const drawnShare = useAnimatedNumber(clamp(share, 0, 1));
+  const strokeWidth = Math.max(5, Math.round(size / 9));
+  const center = size / 2;
+  const radius = center - strokeWidth / 2;
+  const circumference = 2 * Math.PI * radius;
+  const circle = {cx: center, cy: center, r: radius, strokeWidth, fill: 'none'};
   return (
     <View
       accessible
       role="img"
       aria-label={label}
       className="items-center justify-center">
-      <AnimatedCircularProgress
-        size={size}
-        width={Math.max(5, Math.round(size / 9))}
-        fill={percentOf(share)}
-        rotation={0}
-        lineCap="round"
-        duration={reducedMotion ? 0 : 500}
-        tintColor={colors[color]}
-        backgroundColor={colors.inset}
-      />
+      <Svg width={size} height={size}>
+        <Circle {...circle} stroke={colors.inset} />
+        {drawnShare > 0 && (
+          <Circle
+            {...circle}
+            stroke={colors[color]}
+            strokeLinecap="round"
+            strokeDasharray={[drawnShare * circumference, circumference]}
+            transform={`rotate(-90 ${center} ${center})`}
+          />
+        )}
+      </Svg>
       <View className="absolute items-center">{children}</View>
     </View>
   );

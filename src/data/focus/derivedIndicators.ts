@@ -62,11 +62,11 @@ export const loadBedtimeSpread: IndicatorLoader = async (core, range) => {
   return {
     color: 'sleep',
     name: t('indicator.bedtimeSpread'),
-    measure: 'minutes',
+    measure: 'duration',
     summarise: days =>
       computeBedtimeSpread(selectDays(nights.days, days), core.calendar),
     formatFigure(value) {
-      const figure = core.format.figure('minutes', value);
+      const figure = core.format.figure('duration', value);
       return {...figure, value: `±${figure.value}`};
     },
   };

@@ -241,6 +241,14 @@ describe('the weight target', () => {
     },
   );
 
+  it('keeps its final weight when it is refitted on the way', async () => {
+    const phone = await openWithBody(100);
+    await startProposedPlan(phone.core, 'loseWeight');
+    await phone.setClock('2026-08-01T08:00');
+    await saveBodyDetails(phone.core, {weightKg: 97});
+    expect((await loadWeightTarget(phone)).weightStage.finalKg).toBe(95);
+  });
+
   it('is set once the missing details are given', async () => {
     const phone = await phoneWith({now: '2026-06-01T18:00'});
     expect(await loadWeightTarget(phone)).toBeUndefined();

@@ -13,7 +13,7 @@ import {
 import type {GoalKey} from '../../models/goal';
 import type {Core} from '../core';
 import {loadFitContext, loadGoalFit} from '../goals/goalFit';
-import {GOALS} from '../goals/goals';
+import {GOALS, loadAllGoals} from '../goals/goals';
 import {singleRecord} from '../storage/collection';
 import {saving} from '../storage/records';
 
@@ -41,7 +41,7 @@ export async function loadPlanProposal(
   const keys = [...FOCUS_GOALS[focus], ...addedKeys];
   const [fits, storedGoals] = await Promise.all([
     Promise.all(keys.map(key => loadGoalFit(core, key, context))),
-    core.records.list(GOALS),
+    loadAllGoals(core),
   ]);
   const {today, units, maternityStage} = context;
   return {focus, today, units, maternityStage, fits, storedGoals};
@@ -53,7 +53,7 @@ export async function startPlan(core: Core, draft: PlanDraft): Promise<void> {
   const today = core.today();
   const [current, storedGoals] = await Promise.all([
     core.records.get(FOCUS_PLAN),
-    core.records.list(GOALS),
+    loadAllGoals(core),
   ]);
   const startedOn = current?.focus === focus ? current.startedOn : today;
   const goals = getChangedGoals(draft, storedGoals, today, core.now());

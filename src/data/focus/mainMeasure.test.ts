@@ -33,6 +33,32 @@ it('compares the last 7 days with the time before the plan', async () => {
   });
 });
 
+it('compares with the first week where recording began with the plan', async () => {
+  const phone = await phoneWith({
+    now: `${FROM}T18:00`,
+    samples: createNights(FROM, [
+      ...repeatValue(390, 7),
+      ...repeatValue(420, 8),
+    ]),
+  });
+  await startProposedPlan(phone.core, 'sleep');
+  await phone.setClock('2026-06-15T18:00');
+  expect((await loadFocusHeadline(phone.core)).measure.text).toBe(
+    'Up from 6 h 30 min in your first week.',
+  );
+});
+
+it('covers four weeks, and compares nothing, after an unrecorded week', async () => {
+  const core = await openAfterOneWeek('sleep', {
+    samples: createNights('2026-06-10', [400, 420]),
+  });
+  expect((await loadFocusHeadline(core)).measure).toMatchObject({
+    figure: {value: '6 h 50'},
+    caption: 'a night, over the last 4 weeks',
+    text: 'Nothing was recorded in the last 7 days.',
+  });
+});
+
 it('leaves today’s growing total out of the average', async () => {
   const core = await openAfterOneWeek('fitness', {
     samples: createDailySamples('steps', FROM, [...repeatValue(8000, 28), 600]),

@@ -1,14 +1,13 @@
 import {textOf} from '../../i18n';
 import {addDays} from '../../lib/calendar/dates';
-import {daysBefore} from '../../lib/calendar/ranges';
 import {describePrediction} from '../../lib/cycle/cycleText';
 import {WINDOW_DAYS} from '../../lib/focus/indicator';
 import {
   buildMainMeasure,
+  getBaselineRange,
   getMeasureRange,
   type MainMeasure,
 } from '../../lib/focus/mainMeasure';
-import {USUAL_DAYS} from '../../lib/health/series';
 import type {DataKind} from '../../models/catalogue';
 import type {ReadState} from '../../models/days';
 import type {FocusId} from '../../models/focus';
@@ -96,14 +95,12 @@ async function loadFirstMeasure(
   for (const id of FOCUS_MEASURES[focus]) {
     const [indicator, baseline] = await Promise.all([
       MEASURE_LOADERS[id](core, {from, to: today}),
-      MEASURE_LOADERS[id](
-        core,
-        daysBefore(startedOn, USUAL_DAYS + WINDOW_DAYS),
-      ),
+      MEASURE_LOADERS[id](core, getBaselineRange(startedOn, today)),
     ]);
-    const caption = t(`measure.caption.${id}`);
+    const formatCaption = (window: string): string =>
+      t(`measure.caption.${id}`, {window});
     const measure = buildMainMeasure(
-      {indicator, baseline, caption, startedOn, today},
+      {indicator, baseline, formatCaption, startedOn, today},
       core.format,
     );
     if (measure) {

@@ -28,73 +28,79 @@ import {
   type IndicatorLoader,
 } from './metricIndicators';
 
+/** What shows a signal in full: a report, or the readiness sheet. */
+type SignalDestination = ReportId | 'readiness';
+
 export interface Signal extends SignalSummary {
-  /** The report that shows the signal in full. */
-  report: ReportId;
+  destination: SignalDestination;
 }
 
 interface SignalDefinition {
   load: IndicatorLoader;
-  report: ReportId;
+  destination: SignalDestination;
   isHiddenInPregnancy?: boolean;
 }
 
 const RESTING_HEART_RATE: SignalDefinition = {
   load: createMetricLoader('restingHeartRate'),
-  report: 'heart',
+  destination: 'heart',
 };
 const CARDIO_FITNESS: SignalDefinition = {
   load: createMetricLoader('cardioFitness'),
-  report: 'heart',
+  destination: 'heart',
 };
-const MOOD: SignalDefinition = {load: loadMood, report: 'vitals'};
+const MOOD: SignalDefinition = {load: loadMood, destination: 'vitals'};
 
 const FOCUS_SIGNALS: Record<FocusId, readonly SignalDefinition[]> = {
   loseWeight: [
-    {load: createMetricLoader('dietaryEnergy'), report: 'nutrition'},
-    {load: loadVegetableServings, report: 'nutrition'},
-    {load: createFallbackLoader('sleep', 'timeInBed'), report: 'sleep'},
+    {load: createMetricLoader('dietaryEnergy'), destination: 'nutrition'},
+    {load: loadVegetableServings, destination: 'nutrition'},
+    {load: createFallbackLoader('sleep', 'timeInBed'), destination: 'sleep'},
   ],
   sleep: [
-    {load: loadBedtimeSpread, report: 'sleep'},
+    {load: loadBedtimeSpread, destination: 'sleep'},
     RESTING_HEART_RATE,
-    {load: loadBedtimeCaffeine, report: 'nutrition', isHiddenInPregnancy: true},
+    {
+      load: loadBedtimeCaffeine,
+      destination: 'nutrition',
+      isHiddenInPregnancy: true,
+    },
   ],
   sport: [
     CARDIO_FITNESS,
-    {load: createMetricLoader('heartRateRecovery'), report: 'heart'},
-    {load: loadReadinessScore, report: 'heart'},
+    {load: createMetricLoader('heartRateRecovery'), destination: 'heart'},
+    {load: loadReadinessScore, destination: 'readiness'},
   ],
   heart: [
-    {load: loadPressure, report: 'vitals'},
-    {load: createMetricLoader('hrv'), report: 'heart'},
+    {load: loadPressure, destination: 'vitals'},
+    {load: createMetricLoader('hrv'), destination: 'heart'},
     CARDIO_FITNESS,
   ],
   glucose: [
-    {load: loadMorningGlucose, report: 'vitals'},
-    {load: createMetricLoader('carbohydrates'), report: 'nutrition'},
-    {load: loadWeightTrend, report: 'body'},
+    {load: loadMorningGlucose, destination: 'vitals'},
+    {load: createMetricLoader('carbohydrates'), destination: 'nutrition'},
+    {load: loadWeightTrend, destination: 'body'},
   ],
   stress: [
     MOOD,
     RESTING_HEART_RATE,
-    {load: loadMindfulMinutes, report: 'vitals'},
+    {load: loadMindfulMinutes, destination: 'vitals'},
   ],
   womensHealth: [
-    {load: createSymptomDayLoader('symptomDays'), report: 'cycle'},
+    {load: createSymptomDayLoader('symptomDays'), destination: 'cycle'},
     {
       load: createFallbackLoader(
         'basalTemperature',
         'wristTemperature',
         'temperature',
       ),
-      report: 'vitals',
+      destination: 'vitals',
     },
     MOOD,
   ],
   fitness: [
     CARDIO_FITNESS,
-    {load: createMetricLoader('walkingSpeed'), report: 'mobility'},
+    {load: createMetricLoader('walkingSpeed'), destination: 'mobility'},
     RESTING_HEART_RATE,
   ],
 };
@@ -102,7 +108,7 @@ const FOCUS_SIGNALS: Record<FocusId, readonly SignalDefinition[]> = {
 export async function loadSignals(core: Core): Promise<Signal[]> {
   const today = core.today();
   const range = daysEnding(today, SIGNAL_DAYS + WINDOW_DAYS);
-  const [focus, {pregnancy}] = await Promise.all([
+  const [focus, {pregnancy, tracksMenopause}] = await Promise.all([
     loadFocus(core),
     loadLifeStage(core),
   ]);
@@ -110,9 +116,10 @@ export async function loadSignals(core: Core): Promise<Signal[]> {
     ({isHiddenInPregnancy}) => !(pregnancy && isHiddenInPregnancy),
   );
   return Promise.all(
-    definitions.map(async ({load, report}) => ({
+    definitions.map(async ({load, destination}) => ({
       ...summariseSignal(await load(core, range), today, core.format),
-      report,
+      destination:
+        destination === 'cycle' && tracksMenopause ? 'menopause' : destination,
     })),
   );
 }

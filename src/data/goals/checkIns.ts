@@ -10,7 +10,7 @@ import type {Core} from '../core';
 import type {TaskOptions} from '../tasks';
 import {BREAKS} from './breaks';
 import {loadCardsFor, loadGoalCards} from './goalCards';
-import {GOALS} from './goals';
+import {loadAllGoals} from './goals';
 import {loadOffers, OFFER_ANSWERS} from './offers';
 
 export interface CurrentCheckIn extends CheckIn {
@@ -49,7 +49,7 @@ export async function loadPastCheckIns(
   core: Core,
   options?: TaskOptions,
 ): Promise<CheckIn[]> {
-  const goals = await core.records.list(GOALS);
+  const goals = await loadAllGoals(core);
   const from = goals.map(getStartDate).reduce(earlierOf, core.today());
   const {to} = getLastWeek(core.today(), core.calendar);
   const weeks = core.calendar.periodsIn({from, to}, 'week').reverse();

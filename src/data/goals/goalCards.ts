@@ -10,7 +10,7 @@ import type {Core} from '../core';
 import {loadFocus} from '../focus/focusPlan';
 import {splitTask, type TaskOptions} from '../tasks';
 import {BREAKS} from './breaks';
-import {GOALS, loadGoals} from './goals';
+import {loadGoal, loadGoals} from './goals';
 import {loadGoalSeries} from './goalSeries';
 
 /** A new goal reads this far back too, to tell whether its metric has a source. */
@@ -66,7 +66,7 @@ export async function loadGoalDetail(
   id: string,
   options?: TaskOptions,
 ): Promise<GoalDetail | undefined> {
-  const goal = await core.records.get(GOALS, id);
+  const goal = await loadGoal(core, id);
   if (!goal) {
     return undefined;
   }

@@ -3,7 +3,7 @@ import {getGoalId, type GoalKey} from '../../models/goal';
 import type {Core} from '../core';
 import {loadFocusPlan} from '../focus/focusPlan';
 import {loadFitContext, loadGoalFit} from './goalFit';
-import {GOALS} from './goals';
+import {loadGoal} from './goals';
 
 export async function loadGoalForm(
   core: Core,
@@ -14,6 +14,6 @@ export async function loadGoalForm(
   return {
     fit: await loadGoalFit(core, key, context),
     effort: context.maternityStage ? 'gentle' : plan.effort,
-    stored: await core.records.get(GOALS, getGoalId(key)),
+    stored: await loadGoal(core, getGoalId(key)),
   };
 }

@@ -1,6 +1,10 @@
 import {
+  applyMaternityRetirement,
+  isActiveWeightGoal,
+  isWeightLossGoal,
+} from '../../lib/goals/maternity';
+import {
   applyTarget,
-  getLatestTarget,
   isActive,
   markRestored,
   markRetired,
@@ -13,7 +17,7 @@ import {
   type GoalKey,
 } from '../../models/goal';
 import type {Core} from '../core';
-import {loadLifeStage} from '../cycle/lifeStage';
+import {loadStageIntervals} from '../cycle/lifeStage';
 import type {Collection} from '../storage/collection';
 
 export const GOALS: Collection<Goal> = {
@@ -24,11 +28,6 @@ export const GOALS: Collection<Goal> = {
   marksDeletions: true,
 };
 
-async function loadWeightGoals(core: Core): Promise<Goal[]> {
-  const goals = await core.records.list(GOALS);
-  return goals.filter(goal => goal.metric === 'weight' && isActive(goal));
-}
-
 export function retireGoals(core: Core, goals: readonly Goal[]): Promise<void> {
   return core.records.put(
     GOALS,
@@ -38,32 +37,41 @@ export function retireGoals(core: Core, goals: readonly Goal[]): Promise<void> {
 
 /** Retires every goal to lose weight. Resolves to whether there was one. */
 export async function retireWeightLossGoal(core: Core): Promise<boolean> {
-  const goals = (await loadWeightGoals(core)).filter(
-    goal => getLatestTarget(goal).weightStage?.direction === 'lose',
-  );
+  const goals = (await core.records.list(GOALS))
+    .filter(isActive)
+    .filter(isWeightLossGoal);
   await retireGoals(core, goals);
   return goals.length > 0;
 }
 
-/** Another app can record a pregnancy or lactation at any time, so each read checks for one. */
-async function retireUnsafeWeightGoals(core: Core): Promise<void> {
-  const goals = await loadWeightGoals(core);
-  const lifeStage = goals.length > 0 ? await loadLifeStage(core) : undefined;
-  if (lifeStage?.pregnancy) {
-    await retireGoals(core, goals);
-  } else if (lifeStage?.lactation) {
-    await retireWeightLossGoal(core);
-  }
+/**
+ * Every goal, retired ones included. Another app can record a pregnancy or lactation
+ * at any time, so its effect on weight goals is derived on each read.
+ */
+export async function loadAllGoals(core: Core): Promise<Goal[]> {
+  const goals = await core.records.list(GOALS);
+  const intervals = goals.some(isActiveWeightGoal)
+    ? await loadStageIntervals(core)
+    : [];
+  return goals.map(goal =>
+    applyMaternityRetirement(goal, intervals, core.today()),
+  );
+}
+
+export async function loadGoal(
+  core: Core,
+  id: string,
+): Promise<Goal | undefined> {
+  return (await loadAllGoals(core)).find(goal => goal.id === id);
 }
 
 /** The goals that are not retired. */
 export async function loadGoals(core: Core): Promise<Goal[]> {
-  await retireUnsafeWeightGoals(core);
-  return (await core.records.list(GOALS)).filter(isActive);
+  return (await loadAllGoals(core)).filter(isActive);
 }
 
 export async function loadRetiredGoals(core: Core): Promise<Goal[]> {
-  return (await core.records.list(GOALS)).filter(goal => !isActive(goal));
+  return (await loadAllGoals(core)).filter(goal => !isActive(goal));
 }
 
 export interface GoalInput extends GoalKey {
@@ -77,7 +85,7 @@ export async function saveGoal(
   core: Core,
   {target, liveActivityFromHour, ...key}: GoalInput,
 ): Promise<void> {
-  const stored = await core.records.get(GOALS, getGoalId(key));
+  const stored = await loadGoal(core, getGoalId(key));
   const goal = target ? applyTarget(stored, key, target, core.now()) : stored;
   if (!goal) {
     throw new Error(`target is required to create goal "${getGoalId(key)}"`);

@@ -64,19 +64,46 @@ export function getMeasureRange(
   return {from: laterOf(from, addDays(today, 1 - MAX_CHART_DAYS)), to: today};
 }
 
+function getFirstWeek(startedOn: LocalDate): DateRange {
+  return {from: startedOn, to: addDays(startedOn, WINDOW_DAYS - 1)};
+}
+
+/** The `USUAL_DAYS` before the plan, each with a full window, and the plan's first week. */
+export function getBaselineRange(
+  startedOn: LocalDate,
+  today: LocalDate,
+): DateRange {
+  return {
+    from: addDays(earlierOf(startedOn, today), -USUAL_DAYS - WINDOW_DAYS),
+    to: earlierOf(getFirstWeek(startedOn).to, today),
+  };
+}
+
+/** Compares with the time before the plan or, where recording began with it, its first week. */
 function describeChange(
   current: IndicatorReading,
-  before: IndicatorReading | undefined,
-  planDayCount: number,
+  {baseline, startedOn, today}: MeasureInput,
+  format: Formatter,
 ): string {
-  if (!before) {
-    return t('measure.noBaseline');
+  const beforePlan = readIndicator(
+    baseline,
+    daysBefore(startedOn, USUAL_DAYS),
+    format,
+  );
+  const comparableOn = addDays(startedOn, WINDOW_DAYS * (beforePlan ? 1 : 2));
+  if (today < comparableOn) {
+    return t('measure.justStarted', {date: format.date(comparableOn)});
   }
-  return planDayCount < WINDOW_DAYS
-    ? t('measure.justStarted')
-    : t(`measure.${compareReadings(current, before)}`, {
-        before: figureText(before.figure),
-      });
+  const earlier =
+    beforePlan ?? readIndicator(baseline, getFirstWeek(startedOn), format);
+  return earlier
+    ? t(`measure.${compareReadings(current, earlier)}`, {
+        before: figureText(earlier.figure),
+        reference: t(
+          `measure.reference.${beforePlan ? 'beforePlan' : 'firstWeek'}`,
+        ),
+      })
+    : t('measure.noBaseline');
 }
 
 /** Adds a vertical line with a tick, in place of the date ticks that would crowd it. */
@@ -101,18 +128,20 @@ function markPlanStart(chart: ChartModel, startedOn: LocalDate): ChartModel {
 interface MeasureInput {
   /** Covers `getMeasureRange`. */
   indicator: Indicator;
-  /** The same indicator over the `USUAL_DAYS` before `startedOn`. */
+  /** The same indicator over `getBaselineRange`. */
   baseline: Indicator;
-  caption: string;
+  /** `window` names the days that the figure covers. */
+  formatCaption(window: string): string;
   startedOn: LocalDate;
   today: LocalDate;
 }
 
 /** `undefined` if the last four weeks hold no data. */
 export function buildMainMeasure(
-  {indicator, baseline, caption, startedOn, today}: MeasureInput,
+  input: MeasureInput,
   format: Formatter,
 ): MainMeasure | undefined {
+  const {indicator, baseline, startedOn, today} = input;
   const recent = readIndicator(
     indicator,
     daysEnding(today, WINDOW_DAYS),
@@ -141,14 +170,14 @@ export function buildMainMeasure(
     format,
   );
   const chart = {...daily, y: indicator.axis ?? daily.y};
-  const change = describeChange(
-    current,
-    readIndicator(baseline, baselineRange, format),
-    daysBetween(startedOn, today),
-  );
+  const change = recent
+    ? describeChange(current, input, format)
+    : t('measure.stale');
   return {
     figure: current.figure,
-    caption: recent ? caption : t('measure.staleCaption', {name}),
+    caption: input.formatCaption(
+      t(`measure.window.${recent ? 'recent' : 'extended'}`),
+    ),
     color,
     text: [indicator.caveat, change, usual && t('measure.band')]
       .filter(isDefined)

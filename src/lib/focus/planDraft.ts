@@ -15,7 +15,12 @@ import {
   type GoalFit,
 } from '../goals/goalFit';
 import {USUAL_PERIODS} from '../goals/goalLimits';
-import {applyTarget, isActive, markRetired} from '../goals/targets';
+import {
+  applyTarget,
+  getLatestTarget,
+  isActive,
+  markRetired,
+} from '../goals/targets';
 import {findLossRestriction, type MaternityStage} from '../goals/weightTarget';
 import {clamp} from '../stats';
 import {FOCUS_GOALS} from './focusGoals';
@@ -73,10 +78,14 @@ function planGoal(
     return {id, fit, origin: 'plan'};
   }
   const {min, max} = getStepperRange(fit, units);
-  const setting = clamp(settings[fit.metric] ?? suggested, min, max);
+  // A refit keeps a final weight that is still ahead, instead of moving it down with the trend.
+  const finalKg =
+    predecessor && getLatestTarget(predecessor).weightStage?.finalKg;
+  const proposed =
+    finalKg !== undefined && finalKg <= max ? finalKg : suggested;
+  const setting = clamp(settings[fit.metric] ?? proposed, min, max);
   const isOwn =
-    setting !== suggested ||
-    addedKeys.some(({metric}) => metric === fit.metric);
+    setting !== proposed || addedKeys.some(({metric}) => metric === fit.metric);
   return {
     id,
     fit,

@@ -5,7 +5,12 @@ import {isDefined} from '../collections';
 import type {Formatter} from '../format/formatter';
 import {median} from '../stats';
 import {canFit, getSampleScale, type AmountFit} from './fitTarget';
-import {formatAmount, formatPeriodCount, getMetricName} from './goalText';
+import {
+  formatAmount,
+  formatPeriodCount,
+  getMetricName,
+  getPeriodUnit,
+} from './goalText';
 import {reachesTarget} from './periods';
 import {buildTargetChart} from './targetChart';
 
@@ -69,24 +74,16 @@ function describeOutlook(
     : undefined;
 }
 
-function describeStartingPoint(fit: AmountFit): string[] {
+function describeStartingPoint(fit: AmountFit): string {
   const {metric, baseline, state, hasSource} = fit;
   if (state.fault || state.access === 'denied' || state.access === 'notAsked') {
-    return [t('evidence.unreadable')];
+    return t('evidence.unreadable');
   }
-  const missing = formatPeriodCount(
-    metric,
-    baseline.unit,
-    baseline.missingCount,
+  const {missingCount, samples} = baseline;
+  return t(
+    hasSource || samples.length > 0 ? 'evidence.thinData' : 'evidence.noData',
+    {missingCount, unit: getPeriodUnit(metric, baseline.unit, missingCount)},
   );
-  return [
-    t(
-      hasSource || baseline.samples.length > 0
-        ? 'evidence.thinData'
-        : 'evidence.noData',
-      {missing},
-    ),
-  ];
 }
 
 function describeFitted(
@@ -146,7 +143,7 @@ export function buildAmountEvidence(
   const sentences = [
     ...(canFit(fit)
       ? describeFitted(fit, target, format)
-      : describeStartingPoint(fit)),
+      : [describeStartingPoint(fit)]),
     fit.measuresTimeInBed ? t('evidence.timeInBed') : undefined,
     fit.hasSource ? undefined : t(`noSource.${fit.metric}`),
   ];

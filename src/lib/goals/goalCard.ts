@@ -12,6 +12,7 @@ import {
   describeRunningPeriod,
   describeTarget,
   formatPeriodCount,
+  formatShortAmount,
   formatValueAndTarget,
   getGoalName,
   getPeriodUnit,
@@ -87,40 +88,56 @@ export function isProRata({metric}: Goal, {isPartial}: GoalPeriod): boolean {
   return isPartial && isSummed(metric);
 }
 
+function describeWeightProgress(
+  goal: Goal,
+  {value, target = goal.target, range}: GoalPeriod,
+  format: Formatter,
+): string {
+  const direction = getLatestTarget(goal).weightStage?.direction;
+  const key = direction === 'hold' ? 'hold' : 'weight';
+  const values = {
+    value: format.amount('mass', value),
+    target: format.amount('mass', target),
+    date: format.date(range.to),
+  };
+  if (value === undefined) {
+    return t(`progress.${key}Empty`, values);
+  }
+  return key === 'weight' && meetsWeightTarget(value, target, direction)
+    ? t('progress.weightReached', values)
+    : t(`progress.${key}`, values);
+}
+
 function describeProgress(
   goal: Goal,
   current: GoalPeriod,
   series: GoalSeries,
   format: Formatter,
 ): string {
-  const values = {
-    ...formatValueAndTarget(
-      goal.metric,
-      {value: current.value, target: current.target ?? goal.target},
-      format,
-    ),
-    running: describeRunningPeriod(goal),
-    date: format.date(current.range.to),
-  };
-  const hasValue = current.value !== undefined;
-  if (goal.metric === 'weight') {
-    const isHolding = getLatestTarget(goal).weightStage?.direction === 'hold';
-    const key = isHolding ? 'hold' : 'weight';
-    return t(hasValue ? `progress.${key}` : `progress.${key}Empty`, {
-      ...values,
-      value: format.amount('mass', current.value),
-    });
+  const {metric, period} = goal;
+  if (metric === 'weight') {
+    return describeWeightProgress(goal, current, format);
   }
-  if (hasValue) {
-    return t(
-      isProRata(goal, current) ? 'progress.proRata' : 'progress.amount',
-      {...values, unit: getPeriodUnit(goal.metric, goal.period, 1)},
-    );
+  if (current.value === undefined) {
+    const target = describeTarget(goal, format);
+    return series.unreadable.has(current.range.from)
+      ? target
+      : t('progress.empty', {target});
   }
-  const target = describeTarget(goal, format);
-  return series.unreadable.has(current.range.from)
-    ? target
-    : t('progress.empty', {target});
+  const progress = t(
+    isProRata(goal, current) ? 'progress.proRata' : 'progress.amount',
+    {
+      ...formatValueAndTarget(metric, current, format),
+      running: describeRunningPeriod(goal),
+      unit: getPeriodUnit(metric, period, 1),
+    },
+  );
+  return metric === 'sleep' && current.target !== goal.target
+    ? t('progress.raisedTonight', {
+        progress,
+        target: formatShortAmount(metric, goal.target, format),
+      })
+    : progress;
 }
 
 function selectRecentPeriods(

@@ -117,12 +117,13 @@ function offerFit(
 }
 
 function offerAdjustment(
-  {goal, periods}: GoalCard,
+  {goal, periods, current}: GoalCard,
   fit: AmountFit,
   {today, lastWeek, format}: OfferContext,
 ): Offer | undefined {
   const adjustment = proposeAdjustment(goal, periods, lastWeek, fit.limits);
-  if (!adjustment || (adjustment.kind === 'raise' && !fit.mayRise)) {
+  const mayRise = fit.mayRise && current.status !== 'paused';
+  if (!adjustment || (adjustment.kind === 'raise' && !mayRise)) {
     return undefined;
   }
   const {kind, value} = adjustment;

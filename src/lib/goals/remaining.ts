@@ -58,7 +58,7 @@ function describeSleep(
   const {goal, series, current} = card;
   const amount = formatAmount(
     'sleep',
-    goal.target - (current.value ?? 0),
+    (current.target ?? goal.target) - (current.value ?? 0),
     format,
   );
   if (goal.period === 'day') {

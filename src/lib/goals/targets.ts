@@ -4,6 +4,7 @@ import {
   type DatedTarget,
   type Goal,
   type GoalKey,
+  type GoalMetric,
 } from '../../models/goal';
 import {BASE_UNITS} from '../../models/measure';
 import type {Instant, LocalDate} from '../../models/time';
@@ -11,7 +12,14 @@ import {addDays, dayNumber} from '../calendar/dates';
 import {includesDate} from '../calendar/ranges';
 import {firstIndexFrom} from '../collections';
 
-export const DEFAULT_LIVE_ACTIVITY_HOUR = 17;
+export const DEFAULT_LIVE_ACTIVITY_HOURS: Record<GoalMetric, number> = {
+  steps: 17,
+  activeEnergy: 17,
+  sleep: 21,
+  exercise: 17,
+  water: 17,
+  weight: 8,
+};
 
 export function createGoal(
   {metric, period}: GoalKey,
@@ -24,7 +32,7 @@ export function createGoal(
     period,
     target: target.value,
     unit: BASE_UNITS[METRICS[metric].measure],
-    liveActivityFromHour: DEFAULT_LIVE_ACTIVITY_HOUR,
+    liveActivityFromHour: DEFAULT_LIVE_ACTIVITY_HOURS[metric],
     createdAt: new Date(now).toISOString(),
     targets: [target],
     origin: 'plan',
@@ -44,8 +52,7 @@ export function isActive(goal: Goal): boolean {
   return goal.retiredOn === undefined;
 }
 
-/** `undefined` before the goal started and while it was retired. */
-export function getDatedTargetOn(
+function findLatestTargetOn(
   goal: Goal,
   date: LocalDate,
 ): DatedTarget | undefined {
@@ -56,6 +63,26 @@ export function getDatedTargetOn(
     dayNumber(target.from),
   );
   return isRetired || nextIndex === 0 ? undefined : goal.targets[nextIndex - 1];
+}
+
+/**
+ * `undefined` before the goal started and while it was retired. A night belongs to the
+ * day of waking, so a nightly target that is raised on `date` applies from the next one.
+ */
+export function getDatedTargetOn(
+  goal: Goal,
+  date: LocalDate,
+): DatedTarget | undefined {
+  const target = findLatestTargetOn(goal, date);
+  const isNightly = goal.metric === 'sleep' && goal.period === 'day';
+  if (!isNightly || target?.from !== date) {
+    return target;
+  }
+  const previous = findLatestTargetOn(goal, addDays(date, -1)) ?? target;
+  const isRaise =
+    previous.value < target.value &&
+    previous.measuresTimeInBed === target.measuresTimeInBed;
+  return isRaise ? previous : target;
 }
 
 /** The target for a whole period, in the metric's base unit, as it stood on `date`. */

@@ -10,7 +10,7 @@ import {useFormat, useToday} from '../../contexts/CoreContext';
 import {useGoalForm, useSaveGoal} from '../../hooks/goals';
 import {draftGoal, type GoalEdits} from '../../lib/goals/goalDraft';
 import {canSetTarget} from '../../lib/goals/goalFit';
-import {DEFAULT_LIVE_ACTIVITY_HOUR, isActive} from '../../lib/goals/targets';
+import {DEFAULT_LIVE_ACTIVITY_HOURS, isActive} from '../../lib/goals/targets';
 import {getGoalId, type Goal, type GoalKey} from '../../models/goal';
 import {FitHeader} from './components/FitHeader';
 import {GoalKeyFields} from './components/GoalKeyFields';
@@ -36,7 +36,9 @@ export function GoalFormScreen({route}: Props): ReactElement {
   const stored = load.data?.stored;
   const save = useSaveGoal(stored);
   const hour =
-    chosenHour ?? stored?.liveActivityFromHour ?? DEFAULT_LIVE_ACTIVITY_HOUR;
+    chosenHour ??
+    stored?.liveActivityFromHour ??
+    DEFAULT_LIVE_ACTIVITY_HOURS[key.metric];
 
   function changeKey(nextKey: GoalKey): void {
     setKey(nextKey);

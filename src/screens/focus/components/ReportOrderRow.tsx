@@ -3,7 +3,12 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Animated, View, type GestureResponderEvent} from 'react-native';
+import {
+  Animated,
+  useWindowDimensions,
+  View,
+  type GestureResponderEvent,
+} from 'react-native';
 import {Icon, IconDisc} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
 import {REPORT_ICONS} from '../../../components/metricIcons';
@@ -13,6 +18,9 @@ import {clamp} from '../../../lib/stats';
 import {REPORT_IDS, REPORT_TONES, type ReportId} from '../../../models/report';
 
 const LAST_INDEX = REPORT_IDS.length - 1;
+
+/** At a font scale of 1. Below it, the longest report name needs the icon's space. */
+const MIN_WIDTH_FOR_ICON = 340;
 
 export interface RowDrag {
   fromIndex: number;
@@ -50,6 +58,8 @@ export function ReportOrderRow({
 }: Props): ReactElement {
   const {t} = useTranslation('focus');
   const name = getReportName(report);
+  const {width, fontScale} = useWindowDimensions();
+  const showsIcon = width / fontScale >= MIN_WIDTH_FOR_ICON;
   const [rowHeight, setRowHeight] = useState(1);
   const [dragOffset] = useState(() => new Animated.Value(0));
   const startY = useRef(0);
@@ -98,7 +108,8 @@ export function ReportOrderRow({
         className={`min-h-13 flex-row items-center rounded-lg ${isDragged ? 'bg-tint' : 'bg-card'}`}>
         <View
           testID={`drag-${report}`}
-          className="flex-row items-center gap-1 self-stretch pl-1 pr-2.5"
+          className={`flex-row items-center gap-1 self-stretch pl-1 ${showsIcon ? 'pr-2.5' : 'pr-1'}`}
+          hitSlop={{left: 6, right: 12}}
           onStartShouldSetResponder={() => true}
           onResponderTerminationRequest={() => false}
           onResponderGrant={startDrag}
@@ -106,10 +117,18 @@ export function ReportOrderRow({
           onResponderRelease={endDrag}
           onResponderTerminate={endDrag}>
           <Icon icon={GripVertical} color="muted" size={18} />
-          <IconDisc icon={REPORT_ICONS[report]} color={REPORT_TONES[report]} />
+          {showsIcon && (
+            <IconDisc
+              icon={REPORT_ICONS[report]}
+              color={REPORT_TONES[report]}
+            />
+          )}
         </View>
-
-        <Text variant="label" selectable={false} className="w-0 grow">
+        <Text
+          variant="label"
+          maxFontSizeMultiplier={1.5}
+          selectable={false}
+          className="w-0 grow">
           {name}
         </Text>
         <IconButton

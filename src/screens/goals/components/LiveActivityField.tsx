@@ -4,7 +4,6 @@ import {Card} from '../../../components/Card';
 import {Stepper} from '../../../components/forms/Stepper';
 import {Text} from '../../../components/Text';
 import {useFormat} from '../../../contexts/CoreContext';
-import {isSummed} from '../../../lib/goals/periods';
 import type {GoalMetric} from '../../../models/goal';
 
 const HOURS_PER_DAY = 24;
@@ -33,9 +32,13 @@ export function LiveActivityField({
     />
   );
   return (
-    <Card title={t('form.liveActivity')} aside={isSummed(metric) && stepper}>
+    <Card title={t('form.liveActivity')} aside={stepper}>
       <Text variant="small">
-        {t(isSummed(metric) ? 'form.liveActivityHint' : 'form.noLiveActivity')}
+        {t(
+          metric === 'sleep' || metric === 'weight'
+            ? `form.liveActivityHint_${metric}`
+            : 'form.liveActivityHint',
+        )}
       </Text>
     </Card>
   );

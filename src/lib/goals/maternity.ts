@@ -1,0 +1,36 @@
+import type {Goal} from '../../models/goal';
+import type {StageInterval} from '../../models/lifeStage';
+import type {LocalDate} from '../../models/time';
+import {laterOf} from '../calendar/dates';
+import {overlapsRange} from '../cycle/lifeStage';
+import {getLatestTarget, isActive, markRetired} from './targets';
+
+export function isActiveWeightGoal(goal: Goal): boolean {
+  return goal.metric === 'weight' && isActive(goal);
+}
+
+export function isWeightLossGoal(goal: Goal): boolean {
+  return getLatestTarget(goal).weightStage?.direction === 'lose';
+}
+
+/**
+ * Marks a weight goal as retired from the first pregnancy since its latest target, and a
+ * loss goal from the first lactation too. Ended intervals count, so only a new target
+ * restores it. `intervals` must be sorted by start.
+ */
+export function applyMaternityRetirement(
+  goal: Goal,
+  intervals: readonly StageInterval[],
+  today: LocalDate,
+): Goal {
+  const {from} = getLatestTarget(goal);
+  const conflict = intervals.find(
+    interval =>
+      (interval.kind === 'pregnancy' ||
+        (interval.kind === 'lactation' && isWeightLossGoal(goal))) &&
+      overlapsRange(interval, {from, to: today}),
+  );
+  return conflict && isActiveWeightGoal(goal)
+    ? markRetired(goal, laterOf(conflict.start, from))
+    : goal;
+}
