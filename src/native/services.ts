@@ -9,6 +9,7 @@ import {photoLibrary} from './photoLibrary';
 import {DatePicker, TimePicker} from './pickers';
 import appSupport from './specs/NativeAppSupport';
 import healthStore from './specs/NativeHealthStoreBridge';
+import systemModel from './specs/NativeSystemModel';
 import watchScheduler from './specs/NativeWatchScheduler';
 import {cacheStorage, recordStorage, secrets} from './storage';
 import {surfaceServices} from './surfaces';
@@ -30,6 +31,7 @@ export const nativeServices: Services = {
   photoLibrary,
   mapSnapshots,
   watchScheduler,
+  systemModel,
 };
 
 export const nativeViews: PlatformViews = {DatePicker, TimePicker, StreetMap};

@@ -9,6 +9,7 @@ import type {Permissions} from './permissions';
 import type {PhotoLibrary} from './photoLibrary';
 import type {KeyValueStorage, Secrets} from './storage';
 import type {SurfaceServices} from './surfaces';
+import type {SystemModel} from './systemModel';
 import type {WatchScheduler} from './watchScheduler';
 
 /** Everything outside the app's own code. Each entry hands its own set to `App`. */
@@ -30,4 +31,6 @@ export interface Services
   /** Undefined without a Mapbox token. */
   mapSnapshots?: MapSnapshots;
   watchScheduler: WatchScheduler;
+  /** Without it, summaries keep the app's own sentences. */
+  systemModel?: SystemModel;
 }

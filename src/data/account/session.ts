@@ -5,6 +5,7 @@ import {
   postSession,
 } from '../../api/account/accountApi';
 import {createApiClient} from '../../api/client';
+import {clearChat, setConsent} from '../assistant/chat';
 import type {Core} from '../core';
 import {listPendingRecords} from '../sync/collections';
 import {linkAccount, unlinkAccount} from '../sync/ownership';
@@ -60,6 +61,8 @@ export async function signOut(core: Core): Promise<void> {
 
 export async function deleteAccount(core: Core): Promise<void> {
   await callApi(core, deleteAccountData);
+  await clearChat(core);
+  await setConsent(core, false);
   await unlinkAccount(core, {stashesPending: false});
   await core.services.secrets.remove(TOKEN_SECRET_NAME);
 }

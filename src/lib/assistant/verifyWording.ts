@@ -33,3 +33,15 @@ export function isFaithfulWording(reply: string, facts: string): boolean {
     listFigures(reply).every(figure => knownFigures.has(figure))
   );
 }
+
+const DIRECTION =
+  /\b(more|less|fewer|higher|lower|above|below|within|same|not)\b/g;
+
+/** Whether `reply` keeps all of `source`'s figures and comparison words, in their order. */
+export function isFaithfulRewording(reply: string, source: string): boolean {
+  const listClaims = (text: string): string =>
+    [...listFigures(text), ...(plainText(text).match(DIRECTION) ?? [])].join();
+  return (
+    isFaithfulWording(reply, source) && listClaims(reply) === listClaims(source)
+  );
+}

@@ -1,10 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Settings from 'lucide-react-native/icons/settings';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {StageBanner} from '../cycle/components/StageBanner';
+import {SummaryCard} from '../assistant/components/SummaryCard';
 import {FocusCard} from '../focus/components/FocusCard';
 import {BreakBanner} from '../goals/components/BreakBanner';
 import {ReadinessCard} from '../plan/components/ReadinessCard';
@@ -14,14 +16,21 @@ import {ShortcutRow} from './components/ShortcutRow';
 import {WeeklyComparisonCard} from './components/WeeklyComparisonCard';
 
 export function TodayScreen(): ReactElement {
-  const {t} = useTranslation(['today', 'common']);
+  const {t} = useTranslation(['today', 'common', 'assistant']);
   const navigation = useNavigation();
   const actions = (
-    <IconButton
-      icon={Settings}
-      label={t('settings')}
-      onPress={() => navigation.navigate('Settings')}
-    />
+    <>
+      <IconButton
+        icon={MessageCircle}
+        label={t('assistant:title')}
+        onPress={() => navigation.navigate('Assistant')}
+      />
+      <IconButton
+        icon={Settings}
+        label={t('settings')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </>
   );
   return (
     <Screen title={t('common:tab.Today')} actions={actions} pullsToRefresh>
@@ -31,6 +40,7 @@ export function TodayScreen(): ReactElement {
       <ShortcutRow />
       <DayCard />
       <ReadinessCard placement="today" />
+      <SummaryCard />
       <WeeklyComparisonCard />
       <ReportCards />
     </Screen>

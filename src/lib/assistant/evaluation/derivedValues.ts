@@ -3,6 +3,7 @@ import type {SleepDay, SleepStage} from '../../../models/sleep';
 import type {Workout} from '../../../models/workout';
 import type {WorkoutSummary} from '../../../models/workoutSummary';
 import type {Calendar} from '../../calendar/calendar';
+import {getStageMinutes} from '../../reports/sections/sleepStages';
 import {computeSleepEfficiency} from '../../sleep/quality';
 import {getNightSpan} from '../../sleep/timing';
 
@@ -20,9 +21,7 @@ export function getNightValue(
 ): number | undefined {
   const stage = STAGES[id];
   if (stage) {
-    const {deep, core, rem} = night.main?.stageMin ?? {};
-    const minutes =
-      (deep ?? core ?? rem) === undefined ? undefined : night.main?.stageMin;
+    const minutes = getStageMinutes(night);
     return minutes && (minutes[stage] ?? 0);
   }
   switch (id) {

@@ -3,6 +3,7 @@ import type {Query} from '../../../models/query';
 import {addDays, weekdayOf, weekdaysFrom} from '../../calendar/dates';
 import {dayCount, sharedDays} from '../../calendar/ranges';
 import {groupBy, maxBy} from '../../collections';
+import {MIN_PACE_DISTANCE_M} from '../../reports/sections/workouts';
 import {getUnitRange} from '../parser/periodMath';
 import {
   getTraits,
@@ -20,9 +21,6 @@ import {
   type Observation,
   type QueryData,
 } from './observation';
-
-/** As in the Workouts report: a shorter run's pace is mostly GPS noise. */
-const MIN_PACE_DISTANCE_M = 1000;
 
 function selectRecord(
   {subject, statistic, threshold}: Query,

@@ -54,3 +54,16 @@ export function splitWords(text: string): string[] {
       .match(/(?:[\p{L}\p{N}]*\d[.,:/-](?=\d))*[\p{L}\p{N}]+|,(?! ?\d)/gu) ?? []
   );
 }
+
+/** Completes shortened wording, such as "this week than last" and "seven and a half hours". */
+export function expandEllipses(text: string): string {
+  return text
+    .replace(
+      /\b(this (week|month|year)\b.* (?:than|vs|versus|to|with|or|and|against)) (?:the )?last(?: 1)?$/,
+      '$1 last $2',
+    )
+    .replace(/\b(\d+) and a half\b/g, '$1.5')
+    .replace(/\bhalf an hour\b/g, '30 minutes')
+    .replace(/\b(?:a )?2 of (?=(day|week|month|year)s)/g, '2 ')
+    .replace(/\b([2-9])0 ([1-9]) (?=days)/g, '$1$2 ');
+}

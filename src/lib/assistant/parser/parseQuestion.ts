@@ -1,10 +1,12 @@
 import type {Units} from '../../../models/preferences';
 import {MAX_QUERY_COUNT, type Query, type Subject} from '../../../models/query';
 import type {LocalDate} from '../../../models/time';
+import {periodOf} from '../../calendar/ranges';
 import {isDefined} from '../../collections';
 import type {Formatter} from '../../format/formatter';
 import {getPeriodRange} from '../../reports/periods';
-import {getTraits} from '../subjects';
+import {getComparedWeeks} from '../../today/compareWeeks';
+import {getTraits, isIntermittent} from '../subjects';
 import {buildQueries, type Clause, type QueryContext} from './buildQueries';
 import {splitCondition} from './extractCondition';
 import {
@@ -204,6 +206,28 @@ function buildOpenQueries(
     }));
 }
 
+/** This week against last leads with the same complete weekdays of each, as Today's comparison does. */
+function addMatchedWeeks(
+  query: Query,
+  {today, weekStart}: QueryContext,
+): Query[] {
+  const {current, previous, isThisWeek} = getComparedWeeks(today, weekStart);
+  const wholeWeeks = [
+    {from: current.from, to: today},
+    periodOf(previous.from, 'week', weekStart),
+  ];
+  const comparesWeeks =
+    isThisWeek && JSON.stringify(query.ranges) === JSON.stringify(wholeWeeks);
+  return comparesWeeks &&
+    query.filters.length === 0 &&
+    !isIntermittent(query.subject)
+    ? [
+        {...query, ranges: [current, previous]},
+        {...query, expectedSign: undefined},
+      ]
+    : [query];
+}
+
 function buildFigureQueries(
   tokens: Token[],
   context: ParseContext & QueryContext,
@@ -234,7 +258,7 @@ function buildFigureQueries(
   if (queries.length === 0 || queries.length > MAX_QUERY_COUNT) {
     throw new UnclearQuestionError('unsupported');
   }
-  return queries;
+  return queries.length === 1 ? addMatchedWeeks(queries[0], context) : queries;
 }
 
 /** Every word must be accounted for. Otherwise the result is `unclear`, and no figure is given. */

@@ -112,7 +112,8 @@ function completeClause(clause: Token[], clauses: readonly Token[][]): Token[] {
 export function splitClauses(tokens: readonly Token[]): Token[][] {
   const isSeparator = (token: Token): boolean =>
     isKeyword(token, 'conjunction', 'alternative', 'versus', 'with') &&
-    !isKeyword(token, 'negation');
+    !isKeyword(token, 'negation') &&
+    !(token.text === 'than' && tokens[tokens.indexOf(token) + 1]?.isAmount);
   const clauses: Token[][] = [[]];
   tokens.forEach((token, index) => {
     const clause = clauses[clauses.length - 1];

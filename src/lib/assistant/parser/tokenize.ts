@@ -7,7 +7,7 @@ import {
   type Lexicon,
   type Meaning,
 } from './lexicon';
-import {splitWords, WORD_REPLACEMENTS} from './normalize';
+import {expandEllipses, splitWords, WORD_REPLACEMENTS} from './normalize';
 import {
   parseWeekday,
   PERIOD_RULES,
@@ -131,13 +131,16 @@ export function tokenize(
   const lexicon = createLexicon(customTags);
   const vocabulary = createVocabulary(lexicon);
   const uncorrectedWords = new Set(expandPhrases(UNCORRECTED_WORDS));
-  const words = splitWords(question)
+  const correctedWords = splitWords(question)
     .map(word =>
       uncorrectedWords.has(word) || uncorrectedWords.has(word.replace(/s$/, ''))
         ? word
         : correctSpelling(word, vocabulary),
     )
-    .flatMap(word => (WORD_REPLACEMENTS.get(word) ?? word).split(' '));
+    .map(word => WORD_REPLACEMENTS.get(word) ?? word);
+  const words = expandEllipses(correctedWords.join(' '))
+    .split(' ')
+    .filter(Boolean);
   const tokens: Token[] = [];
   for (let index = 0; index < words.length;) {
     const remainingWords = words.slice(index);

@@ -1,11 +1,9 @@
 import {textOf} from '../../../i18n';
-import type {Aggregate} from '../../../models/finding';
+import {MAX_BREAKDOWN_LENGTH, type Aggregate} from '../../../models/finding';
 import type {Query, Subject} from '../../../models/query';
 import {dayCount} from '../../calendar/ranges';
 import {isDefined} from '../../collections';
 import type {Formatter} from '../../format/formatter';
-import {describeChange} from '../../reports/comparison';
-import {subtractClockMinutes} from '../../sleep/timing';
 import {isMinimum, meetsThreshold} from '../evaluation/observation';
 import {
   getTraits,
@@ -14,6 +12,7 @@ import {
   isNightly,
   usesSingleReadings,
 } from '../subjects';
+import {describeDifference} from './describeDifference';
 import {
   describeFilter,
   describeRange,
@@ -75,13 +74,18 @@ function describeEvents(
       : t('answer.recordedOn', {quantity, when, days}),
     extent && t('answer.extent', {count: total, extent, meanExtent}),
     breakdown &&
-      t('answer.breakdown', {
-        list: format.list(
-          breakdown.map(
-            ({label, count}) => `${label} (${format.number(count)})`,
+      t(
+        breakdown.length < MAX_BREAKDOWN_LENGTH
+          ? 'answer.breakdown'
+          : 'answer.topBreakdown',
+        {
+          list: format.list(
+            breakdown.map(
+              ({label, count}) => `${label} (${format.number(count)})`,
+            ),
           ),
-        ),
-      }),
+        },
+      ),
   ];
 }
 
@@ -101,7 +105,13 @@ function describeAmounts(
   const {recordUnit, aggregation} = getTraits(subject);
   const quantity = formatQuantity(subject, total, format);
   if (range.from === range.to && recordUnit !== 'workout') {
-    return [t('answer.recorded', {quantity, when})];
+    return [
+      t(subject.id === 'sleep' ? 'answer.slept' : 'answer.recorded', {
+        quantity,
+        when,
+        value: formatValue(subject, total, format),
+      }),
+    ];
   }
   const includesToday = averagedCount < recordCount;
   const values = {
@@ -133,10 +143,16 @@ function describeAmounts(
       quantity,
     }),
     recordCount > 1
-      ? t('answer.thatAverages', {
-          ...values,
-          value: formatValue(subject, average, format),
-        })
+      ? t(
+          includesToday ||
+            (aggregation === 'occasional' && recordUnit === 'day')
+            ? 'answer.fullDaysAverage'
+            : 'answer.thatAverages',
+          {
+            ...values,
+            value: formatValue(subject, average, format),
+          },
+        )
       : undefined,
   ];
 }
@@ -145,12 +161,13 @@ export function describeAggregate(
   query: Query,
   aggregate: Aggregate,
   context: WordingContext,
+  when = describeSelection(aggregate, query.subject, context),
 ): Sentences {
   const {subject, rateUnit} = query;
   const {format} = context;
   const {aggregation} = getTraits(subject);
   const {range, average, averagedCount = 0, recordCount, rate} = aggregate;
-  const when = describeSelection(aggregate, subject, context);
+
   const noun = getSubjectNoun(subject);
   if (recordCount === 0) {
     return [t('missing.empty', {noun, when})];
@@ -158,12 +175,12 @@ export function describeAggregate(
   if (aggregation !== 'level') {
     const describe = aggregation === 'event' ? describeEvents : describeAmounts;
     return [
-      ...describe(query, aggregate, when, format),
       rate && rateUnit
         ? t(`answer.rate.${rateUnit}`, {
             quantity: formatQuantity(subject, rate, format),
           })
         : undefined,
+      ...describe(query, aggregate, when, format),
     ];
   }
   if (average === undefined) {
@@ -205,51 +222,6 @@ export function comparesTotals(
     aggregation !== 'daily' ||
     aggregates.every(({range}) => range.from === range.to)
   );
-}
-
-/** `sign` is 0 if the two values display alike. */
-export function describeDifference(
-  subject: Subject,
-  first: number,
-  second: number,
-  format: Formatter,
-): {sign: number; text: string} {
-  const {measure} = getTraits(subject);
-  const difference =
-    measure === 'clock' ? subtractClockMinutes(first, second) : first - second;
-  const change = describeChange(
-    difference,
-    measure === 'clock' ? 'duration' : measure,
-    format,
-  );
-  const isWorded = subject.id === 'workoutSpeed' || subject.id === 'mood';
-  if (
-    formatValue(subject, first, format) ===
-      formatValue(subject, second, format) ||
-    (change.direction === 'flat' && !isWorded)
-  ) {
-    return {sign: 0, text: t('difference.same')};
-  }
-  const sign = Math.sign(difference);
-  const direction = sign > 0 ? 'up' : 'down';
-  if (subject.id === 'workoutSpeed' || subject.id === 'mood') {
-    return {sign, text: t(`difference.${subject.id}.${direction}`)};
-  }
-  if (measure === 'clock') {
-    return {
-      sign,
-      text: t(`difference.clock.${direction}`, {
-        amount: format.difference('duration', difference),
-      }),
-    };
-  }
-  return {
-    sign,
-    text:
-      subject.id === 'bloodPressure'
-        ? t('difference.systolic', {change: change.text})
-        : change.text,
-  };
 }
 
 export function describeVerdict(

@@ -3,148 +3,28 @@ import type {QuestionPayload} from '../../../models/assistant';
 import type {FindingOf, QueryResult} from '../../../models/finding';
 import {ALL_TIME_START, type Query} from '../../../models/query';
 import {calendarIn} from '../../calendar/calendar';
-import {dayCount, oneDay} from '../../calendar/ranges';
+import {dayCount} from '../../calendar/ranges';
 import {createFormatter} from '../../format/formatter';
 import {joinSentences} from '../../reports/comparison';
-import {ranksByTotal} from '../evaluation/rank';
-import {getTraits, isNightly} from '../subjects';
+import {isNightly} from '../subjects';
 import {
-  describeAggregate,
   describeAggregates,
-  describeDifference,
-  describeExtent,
   describeVerdict,
   type Sentences,
 } from './describeAggregates';
+import {describeDifference} from './describeDifference';
 import {describeGoal} from './describeGoal';
+import {describeGroup, describeRecord} from './describeRanking';
 import {
-  describeFilter,
   describeRange,
   describeSelection,
   describeThreshold,
-  formatQuantity,
   formatRecordCount,
-  formatValue,
   getSubjectNoun,
   type WordingContext,
 } from './phrases';
 
 const t = textOf('assistant');
-
-function getSuperlative({subject, statistic}: Query): string {
-  const {measure, aggregation} = getTraits(subject);
-  const scales = {
-    clock: 'clock',
-    speed: 'speed',
-    duration: 'length',
-    distance: 'length',
-  } as const;
-  const scale =
-    aggregation !== 'event' && measure in scales
-      ? scales[measure as keyof typeof scales]
-      : 'level';
-  return t(
-    `superlative.${scale}.${statistic === 'lowest' ? 'lowest' : 'highest'}`,
-  );
-}
-
-function describeRecord(
-  query: Query,
-  finding: FindingOf<'record'>,
-  context: WordingContext,
-): Sentences {
-  const {subject, statistic, threshold} = query;
-  const {format} = context;
-  const {record, range, filter} = finding;
-  const {aggregation, recordUnit} = getTraits(subject);
-  const values = {
-    noun: getSubjectNoun(subject),
-    date: describeRange(oneDay(record.date), subject, context),
-    value: formatValue(subject, record.value, format, record.diastolic),
-    quantity: formatQuantity(subject, record.value, format),
-  };
-  const detail = [record.label, describeExtent(record, format)]
-    .filter(Boolean)
-    .join(', ');
-  const notes = [
-    record.isDayMean ? t('extreme.isDayMean') : undefined,
-    detail &&
-      t(recordUnit === 'workout' ? 'extreme.workout' : 'extreme.entry', {
-        detail,
-      }),
-  ];
-  if (statistic === 'highest' || statistic === 'lowest') {
-    const isDayAmount = aggregation !== 'level' && recordUnit === 'day';
-    return [
-      t(isDayAmount ? `extreme.${statistic}Day` : 'extreme.record', {
-        ...values,
-        superlative: getSuperlative(query),
-      }),
-      ...notes,
-      range.from === range.to
-        ? undefined
-        : t('extreme.among', {
-            records: formatRecordCount(subject, finding.recordCount, format),
-            when: describeSelection(finding, subject, context),
-          }),
-    ];
-  }
-  const scope = [
-    threshold &&
-      t('extreme.with', {
-        threshold: describeThreshold(subject, threshold, format),
-      }),
-    filter && describeFilter(filter, subject, format),
-    query.ranges[0].from === ALL_TIME_START || range.from === range.to
-      ? undefined
-      : describeRange(query.ranges[0], subject, context),
-  ];
-  const position = t(
-    statistic === 'first' ? 'extreme.first' : 'extreme.latest',
-  );
-  const recordNoun =
-    recordUnit === 'workout'
-      ? t(`sport.${subject.sport ?? 'other'}.session`, {count: 1})
-      : t(`record.${recordUnit}`, {count: 1});
-  const name =
-    threshold || recordUnit === 'workout'
-      ? recordNoun
-      : t('extreme.recordOf', values);
-  const what = [position, name, ...scope].filter(Boolean).join(' ');
-  return [
-    t(aggregation === 'event' ? 'extreme.event' : 'extreme.value', {
-      ...values,
-      what,
-    }),
-    ...notes,
-  ];
-}
-
-function describeGroup(
-  query: Query,
-  finding: FindingOf<'group'>,
-  context: WordingContext,
-): Sentences {
-  const {subject, statistic, groupBy = 'day'} = query;
-  const isClock =
-    getTraits(subject).measure === 'clock' || subject.id === 'workoutSpeed';
-  return [
-    ...describeAggregate(
-      {...query, statistic: ranksByTotal(query) ? 'total' : 'average'},
-      finding.group,
-      context,
-    ),
-    t('extreme.group', {
-      superlative: isClock
-        ? getSuperlative(query)
-        : t(
-            `superlative.level.${statistic === 'lowest' ? 'lowest' : 'highest'}`,
-          ),
-      unit: t(`unit.${groupBy}`),
-      when: describeSelection(finding, subject, context),
-    }),
-  ];
-}
 
 function describeCount(
   {subject, statistic, threshold}: Query,

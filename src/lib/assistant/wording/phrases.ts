@@ -32,6 +32,10 @@ export const capitalize = (text: string): string =>
 const decapitalize = (text: string): string =>
   text.replace(/^[A-Z](?=[a-z])/, letter => letter.toLowerCase());
 
+/** Whether a record starts on the day before its date. */
+const spansMidnight = (subject: Subject): boolean =>
+  isNightly(subject) && subject.id !== 'wakeTime';
+
 /** `resting heart rate`, `running distance`, `runs`. */
 export function getSubjectNoun({id, sport, tag}: Subject): string {
   if (tag) {
@@ -154,7 +158,7 @@ export function describeRange(
       ? t('when.unit', {name})
       : t('when.range', {range: context.format.range(range, 'withYear')});
   }
-  if (isNightly(subject)) {
+  if (spansMidnight(subject)) {
     return range.to === context.today
       ? t('when.lastNight')
       : t('when.night', {name});
@@ -185,22 +189,21 @@ export function describeThreshold(
   );
 }
 
-function describeWeekdays(
+export function nameWeekdays(
   weekdays: readonly Weekday[],
-  subject: Subject,
   format: Formatter,
 ): string {
   const isWeekend = (weekday: Weekday): boolean =>
     weekday === 0 || weekday === 6;
-  let days: string = t('filter.otherDays');
   if (weekdays.length === 1) {
-    days = t('filter.weekday', {weekday: format.weekday(weekdays[0], 'long')});
-  } else if (weekdays.every(isWeekend)) {
-    days = t('filter.weekends');
-  } else if (!weekdays.some(isWeekend)) {
-    days = t('filter.workingDays');
+    return t('filter.weekday', {weekday: format.weekday(weekdays[0], 'long')});
   }
-  return t(isNightly(subject) ? 'filter.nightsEnding' : 'filter.days', {days});
+  if (weekdays.every(isWeekend)) {
+    return t('filter.weekends');
+  }
+  return t(
+    weekdays.some(isWeekend) ? 'filter.otherDays' : 'filter.workingDays',
+  );
 }
 
 function describeCondition(
@@ -233,9 +236,12 @@ export function describeFilter(
   subject: Subject,
   format: Formatter,
 ): string {
-  return filter.kind === 'weekdays'
-    ? describeWeekdays(filter.weekdays, subject, format)
-    : describeCondition(filter, subject, format);
+  if (filter.kind === 'condition') {
+    return describeCondition(filter, subject, format);
+  }
+  return t(spansMidnight(subject) ? 'filter.nightsEnding' : 'filter.days', {
+    days: nameWeekdays(filter.weekdays, format),
+  });
 }
 
 export function describeSelection(
