@@ -59,6 +59,18 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
     expect(await figures(core, 'water')).toEqual({'2027-01-07': 750});
   });
 
+  test('an entry edited twice while the store fails counts once in the cached total', async () => {
+    const {core, store} = await open({}, [
+      sample('water', 500, '2027-01-07T08:00'),
+    ]);
+    await core.health.save(water('a', 250));
+    await figures(core, 'water');
+    store.set({failing: true});
+    await core.health.save(water('a', 300), water('a', 250));
+    await core.health.save(water('a', 330), water('a', 300));
+    expect(await figures(core, 'water')).toEqual({'2027-01-07': 830});
+  });
+
   test('an entry can move to another day, and be deleted', async () => {
     const {core} = await open();
     const [first, moved] = [

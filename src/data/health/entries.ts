@@ -116,6 +116,18 @@ export async function runErrand(
   }
 }
 
+/** An entry is in the journal or in the store as a whole, so its first reading decides. */
+async function selectStoredReadings(
+  {records}: HealthParts,
+  entryId: string,
+  readings: readonly Reading[],
+): Promise<Reading[]> {
+  const first = readings.at(0);
+  const journalRow =
+    first && (await records.get(journalOf(first.metric), entryId));
+  return journalRow ? [] : [...readings];
+}
+
 /**
  * Replaces an entry's readings, or deletes it if there are none. The journal is
  * written first, so the change holds whatever then happens to the store or the app.
@@ -134,7 +146,10 @@ export async function changeEntry(
   const dropped = unique(outdated.map(({metric}) => metric)).filter(
     metric => !wanted.some(reading => reading.metric === metric),
   );
-  const errand = {entryId, outdated, wanted};
+  const lastConfirmed = waiting
+    ? waiting.lastConfirmed
+    : await selectStoredReadings(parts, entryId, before);
+  const errand = {entryId, outdated, wanted, lastConfirmed};
   await parts.records.apply([
     ...dropped.map(metric => deleting(journalOf(metric), entryId)),
     ...wanted.map(reading =>

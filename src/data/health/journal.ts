@@ -40,6 +40,8 @@ const errandSchema = z.object({
   outdated: z.array(readingSchema),
   /** What the store should hold instead. None, for a deleted entry. */
   wanted: z.array(readingSchema),
+  /** The readings of the entry that the store last confirmed. */
+  lastConfirmed: z.array(readingSchema).optional(),
 });
 export type Errand = z.infer<typeof errandSchema>;
 
@@ -61,6 +63,8 @@ export interface JournalPart {
   unsettledIds: Set<string>;
   /** Where those samples would lie. */
   unsettled: Reading[];
+  /** The readings of those entries that the store last confirmed. */
+  lastConfirmed: Reading[];
 }
 
 /** Skips the key sort of `records.list`, which would dominate each read of a large journal. */
@@ -84,6 +88,8 @@ export async function readJournal(
         listUnsorted(records, ERRANDS),
       ])
     : [[], []];
+  const isRequested = (reading: Reading): boolean =>
+    reading.metric === logged && touchesSpan(reading, span);
   return {
     samples: rows
       .filter(row => touchesSpan(row, span))
@@ -98,9 +104,10 @@ export async function readJournal(
     unsettledIds: new Set(errands.map(({entryId}) => entryId)),
     unsettled: errands
       .flatMap(({outdated, wanted}) => [...outdated, ...wanted])
-      .filter(
-        reading => reading.metric === logged && touchesSpan(reading, span),
-      ),
+      .filter(isRequested),
+    lastConfirmed: errands
+      .flatMap(({lastConfirmed = []}) => lastConfirmed)
+      .filter(isRequested),
   };
 }
 

@@ -159,22 +159,23 @@ async function mergeJournalDays<T>(
   return overlaid({...stored, fault}, sortedByKey(days), range);
 }
 
-/** What the store still counts of entries for which the journal speaks. */
-async function unsettledTotals(
+/** The amounts that the store's totals still include of entries with a pending write. */
+async function readUnsettledTotals(
   parts: HealthParts,
   metric: MetricId,
-  {unsettled, unsettledIds}: JournalPart,
+  {unsettled, unsettledIds, lastConfirmed}: JournalPart,
 ): Promise<DayMap> {
   const times = extent(unsettled.map(({start}) => start));
-  const held = times
+  const samples = times
     ? await parts.reader
         .samples(metric, {start: times.min, end: times.max + 1})
         .catch((error: unknown) => void faultOf(error))
-    : undefined;
+    : [];
+  // During a store fault the totals are cached, and include what the store last confirmed.
   return totalByDay(
-    held?.filter(
+    samples?.filter(
       ({entryId}) => entryId !== undefined && unsettledIds.has(entryId),
-    ) ?? [],
+    ) ?? lastConfirmed,
     parts.calendar(),
   );
 }
@@ -217,7 +218,7 @@ async function readTotals(
   if (journal.samples.length + journal.unsettled.length === 0) {
     return stored;
   }
-  const doubled = await unsettledTotals(parts, metric, journal);
+  const doubled = await readUnsettledTotals(parts, metric, journal);
   const others = mapValues(stored.days, (day, date) => {
     const own = doubled.get(date)?.value;
     const value = day.value - (own ?? 0);

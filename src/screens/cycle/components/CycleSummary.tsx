@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessNote} from '../../../components/AccessNote';
 import {Card} from '../../../components/Card';
+import {HelpCard} from '../../../components/Help';
 import {Icon, IconDisc} from '../../../components/Icon';
 import {Loaded} from '../../../components/Loaded';
 import {useFormat, useToday} from '../../../contexts/CoreContext';
@@ -62,28 +63,10 @@ function PredictionCard({cycle}: Props): ReactElement {
 
 const CHEVRON = <Icon icon={ChevronRight} color="muted" size={18} />;
 
-/** The months since the last period where menopause applies, and otherwise the prediction. */
-function PeriodGapCard({cycle}: Props): ReactElement {
-  const navigation = useNavigation();
-  const load = useMenopause();
-  return (
-    <Loaded load={load} skeleton={[116]}>
-      {({gap, interval}) =>
-        gap && (interval || gap.meetsDefinition) ? (
-          <Card onPress={() => navigation.navigate('Menopause')}>
-            <PeriodGapHeadline gap={gap} trailing={CHEVRON} />
-          </Card>
-        ) : (
-          <PredictionCard cycle={cycle} />
-        )
-      }
-    </Loaded>
-  );
-}
-
 /** The first card of the Cycle screen, chosen by the current life stage. */
 export function CycleSummary({cycle}: Props): ReactElement {
   const navigation = useNavigation();
+  const menopauseLoad = useMenopause();
   const {pregnancy} = getLifeStageOn(cycle.intervals, useToday());
   if (pregnancy) {
     return (
@@ -92,9 +75,24 @@ export function CycleSummary({cycle}: Props): ReactElement {
       </Card>
     );
   }
-  return cycle.cycleDay === undefined && cycle.flowDays.size > 0 ? (
-    <PeriodGapCard cycle={cycle} />
-  ) : (
-    <PredictionCard cycle={cycle} />
+  return (
+    <Loaded load={menopauseLoad} skeleton={[116]}>
+      {({gap, interval, hasBleedingAfterMenopause}) => (
+        <>
+          {interval && hasBleedingAfterMenopause && (
+            <HelpCard topic="menopauseBleeding" />
+          )}
+          {cycle.cycleDay === undefined &&
+          gap &&
+          (interval || gap.meetsDefinition) ? (
+            <Card onPress={() => navigation.navigate('Menopause')}>
+              <PeriodGapHeadline gap={gap} trailing={CHEVRON} />
+            </Card>
+          ) : (
+            <PredictionCard cycle={cycle} />
+          )}
+        </>
+      )}
+    </Loaded>
   );
 }
