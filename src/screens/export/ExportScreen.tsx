@@ -16,7 +16,7 @@ import {EMPTY_PERSON_DETAILS} from '../../models/document';
 import type {PeriodId, ReportId} from '../../models/report';
 import {
   EXPORT_SUBJECTS,
-  type DocumentFormat,
+  type DocumentExportOptions,
   type ExportSubject,
 } from '../../models/reportExport';
 import type {DateRange} from '../../models/time';
@@ -42,13 +42,7 @@ export function ExportScreen({
   const today = useToday();
   const setup = useExportSetup();
   const control = useDocumentExport();
-  const [subject, setSubject] = useState(params.subject ?? 'reports');
-  const [selectedIds, setSelectedIds] = useState(params.reportIds);
-  const [period, setPeriod] = useState(
-    () => parseCustomRange(params, today) ?? params.period ?? '30d',
-  );
-  const [format, setFormat] = useState<DocumentFormat>('pdf');
-  const [person, setPerson] = useState(EMPTY_PERSON_DETAILS);
+  const [changes, setChanges] = useState<Partial<DocumentExportOptions>>({});
 
   if (setup.data?.isPremium === false) {
     return (
@@ -58,19 +52,31 @@ export function ExportScreen({
     );
   }
 
-  const reportIds =
-    selectedIds ?? setup.data?.reportOrder.slice(0, DEFAULT_REPORT_COUNT) ?? [];
+  function changeOptions(change: Partial<DocumentExportOptions>): void {
+    // A pending job would otherwise share a report that has just been deselected.
+    control.cancelJob();
+    setChanges(previous => ({...previous, ...change}));
+  }
+
+  const options: DocumentExportOptions = {
+    subject: params.subject ?? 'reports',
+    reportIds:
+      params.reportIds ??
+      setup.data?.reportOrder.slice(0, DEFAULT_REPORT_COUNT) ??
+      [],
+    period: parseCustomRange(params, today) ?? params.period ?? '30d',
+    format: 'pdf',
+    person: EMPTY_PERSON_DETAILS,
+    ...changes,
+  };
+  const {subject, reportIds, period, format, person} = options;
   const kind = subject === 'reports' ? format : subject;
   const hasSelection = subject !== 'reports' || reportIds.length > 0;
   const hasTypedText = `${person.name}${person.note}`.trim() !== '';
   const footer = (
     <ExportActions
       control={control}
-      input={
-        hasSelection
-          ? {kind, subject, format, reportIds, period, person}
-          : undefined
-      }
+      input={hasSelection ? {...options, kind} : undefined}
       printable={format === 'pdf'}
       shareLabel={t(`format.${format}.share`)}
     />
@@ -88,24 +94,33 @@ export function ExportScreen({
                 label: t(`subject.${value}`),
               }))}
               value={subject}
-              onChange={setSubject}
+              onChange={value => changeOptions({subject: value})}
             />
             {subject === 'reports' && (
               <ReportSelectionCard
                 order={reportOrder}
                 selectedIds={reportIds}
-                onChange={setSelectedIds}
+                onChange={value => changeOptions({reportIds: value})}
               />
             )}
             {subject === 'tags' && <TagsSummaryCard period={period} />}
             {subject === 'diagnoses' ? (
               <DiagnosesSummaryCard />
             ) : (
-              <PeriodCard value={period} onChange={setPeriod} />
+              <PeriodCard
+                value={period}
+                onChange={value => changeOptions({period: value})}
+              />
             )}
-            <FormatCard value={format} onChange={setFormat} />
+            <FormatCard
+              value={format}
+              onChange={value => changeOptions({format: value})}
+            />
             <Card title={t('person.title')} aside={t('person.optional')}>
-              <PersonFields value={person} onChange={setPerson} />
+              <PersonFields
+                value={person}
+                onChange={value => changeOptions({person: value})}
+              />
             </Card>
           </>
         )}
