@@ -82,7 +82,9 @@ export const mealItemSchema = z.object({
   /** The food table's description, or a dish's ingredients. */
   source: z.string().optional(),
   /** What the user should check. */
-  doubt: z.enum(['match', 'amount', 'label', 'estimate']).optional(),
+  doubt: z
+    .enum(['match', 'amount', 'cookedWeight', 'label', 'estimate'])
+    .optional(),
 });
 export type MealItem = z.infer<typeof mealItemSchema>;
 export type Doubt = NonNullable<MealItem['doubt']>;

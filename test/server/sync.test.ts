@@ -22,6 +22,7 @@ import {toPlanWeek} from '../../src/lib/plan/schedule';
 import {buildWeeks, createPlan} from '../support/trainingPlan';
 import {connectPhone, signInPhone} from './support/phones';
 import {createEmail, setUpServer} from './support/server';
+import {saveFoodGoal} from '../../src/data/meals/foodGoals';
 
 const server = setUpServer();
 const DATE = '2027-01-05';
@@ -65,6 +66,7 @@ test('a second phone receives the focus, goals, breaks, tags and training plan',
     end: DATE,
     reason: 'ill',
   });
+  await saveFoodGoal(first.core, {group: 'fruit', period: 'day', servings: 2});
   const plan = createPlan();
   const [week] = buildWeeks({plan});
   await first.core.records.put(TRAINING_PLAN, plan);

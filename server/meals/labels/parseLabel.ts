@@ -8,7 +8,7 @@ import {
 } from '../../../src/models/meal';
 import {createItem, resizeComposition} from '../text/composition';
 import {hasMatchingUnits, readEnergyRow, type Energy} from './energy';
-import {findNumbers, isClose, normaliseLine} from './labelText';
+import {findNumbers, isClose, isLabelLine, normaliseLine} from './labelText';
 import {
   computeNutrientKcal,
   readNutrientRows,
@@ -22,7 +22,7 @@ const HEADER_LINE_COUNT = 5;
 const WEIGHT_SUFFIX = ' ?(g|ml)';
 const SERVING_WORD =
   /serv(ing|\.)|portion|porci|porcao|porzion|portie|racion|\b(per|each|pro|par|pour)\b/;
-const PACK_WORD = /net|peso|poids/;
+const PACK_WORD = /\bnet|peso|poids/;
 
 /** The column to use, and the weight that its figures are for. */
 interface Column {
@@ -36,13 +36,17 @@ interface Column {
 function listWeights(lines: readonly string[], energyIndex: number): number[] {
   const isServingLine = (line: string): boolean => SERVING_WORD.test(line);
   const headerStart = Math.max(0, energyIndex - HEADER_LINE_COUNT);
+  const header = lines.slice(headerStart, energyIndex);
+  // A weight above the first heading is the pack's.
+  const isHeading = (line: string): boolean =>
+    isServingLine(line) || isLabelLine(line) || line.includes('100');
   return [
     ...lines.slice(0, headerStart).filter(isServingLine),
-    ...lines.slice(headerStart, energyIndex),
+    ...header.slice(Math.max(0, header.findIndex(isHeading))),
     lines[energyIndex].split(/\d+ ?k[jc]|calories/)[0],
     ...lines
       .slice(energyIndex + 1)
-      .filter(line => /serving ?size|portion ?(=|de|:|\()/.test(line)),
+      .filter(line => /(serving|portion) ?(size|is|of|de|[=:(])/.test(line)),
   ]
     .filter(line => !PACK_WORD.test(line))
     .map(line => line.split(/fat|sodium|carb|protein|sugar/)[0])

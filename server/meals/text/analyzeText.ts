@@ -11,6 +11,7 @@ import {
   type MealItem,
 } from '../../../src/models/meal';
 import {createItem, resizeComposition} from './composition';
+import {getLexicon, stemName} from './lexicon';
 import {
   createMention,
   getDefaultGrams,
@@ -21,7 +22,12 @@ import {splitPhrases, type Phrase} from './phrases';
 import {computeGrams} from './portions';
 import {isNameToken, tokenise, type Token} from './tokens';
 
-const MAX_PLAUSIBLE = {grams: 2000, kcal: 1500, unlistedPieceCount: 4};
+const MAX_PLAUSIBLE = {
+  grams: 2000,
+  kcal: 1500,
+  dryGrams: 125,
+  unlistedPieceCount: 4,
+};
 /** Words before a food that belong in its name. */
 const DESCRIPTIVE_WORD =
   /(ed|roast|raw|dry|diet|red|green|white|brown|black|wholemeal|baby|spicy|vanilla|sugarfree|zero)$/;
@@ -42,13 +48,27 @@ function createName(tokens: readonly Token[]): string {
 }
 
 function findDoubt(
-  {food, quantity, isExact}: Mention,
+  {food, quantity, tokens, isExact}: Mention,
   {grams = 0, kcal}: MealItem,
 ): Doubt | undefined {
   if (!isExact) {
     return 'match';
   }
   const {count = 1, unit, measure} = quantity;
+  const hasDryForm = getLexicon().findFood(
+    stemName(`dry ${food.name.split(' ').at(-1)}`),
+  );
+  const statesPreparation = tokens.some(({text}) =>
+    /cooked|boiled|steamed|dry|dried|raw/.test(text),
+  );
+  if (
+    hasDryForm &&
+    measure &&
+    !statesPreparation &&
+    grams <= MAX_PLAUSIBLE.dryGrams
+  ) {
+    return 'cookedWeight';
+  }
   const countsUnlistedPieces =
     !unit &&
     !measure &&

@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
-import {maxBy} from '../../../src/lib/collections';
+import {groupBy, maxBy, unique} from '../../../src/lib/collections';
+import {memoize} from '../../../src/lib/memoize';
 import {
   NUTRIENTS,
   type FoodGroup,
@@ -118,16 +119,21 @@ function scoreRow({stems}: TableRow): number {
   );
 }
 
+const indexByHeadStem = memoize((table: FoodTable) =>
+  groupBy([...table.values()], ({headStems}) => headStems[0]),
+);
+
 /** The best row that has all of `stems`, and whose own name has no other word. */
 export function searchFoodTable(
   table: FoodTable,
   stems: readonly string[],
 ): TableRow | undefined {
-  const candidates = [...table.values()].filter(
-    row =>
-      row.headStems.length > 0 &&
-      row.headStems.every(stem => stems.includes(stem)) &&
-      stems.every(stem => row.stems.includes(stem)),
-  );
+  const candidates = unique(stems)
+    .flatMap(stem => indexByHeadStem(table).get(stem) ?? [])
+    .filter(
+      row =>
+        row.headStems.every(stem => stems.includes(stem)) &&
+        stems.every(stem => row.stems.includes(stem)),
+    );
   return maxBy(candidates, scoreRow);
 }

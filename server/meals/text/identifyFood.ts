@@ -126,7 +126,7 @@ export function identifyFood(
   hasLaterFilling: boolean,
 ): FoodMatch | undefined {
   const nameTokens = tokens.filter(isNameToken);
-  const foods = unique(listFoods(tokens));
+  const foods = unique(listFoods(tokens).reverse()).reverse();
   const head = foods.at(-1);
   const hasUnknownWord = nameTokens.some(({type}) => type === 'unknown');
   const isUnlistedVariety =

@@ -1,5 +1,5 @@
 import {identifyFood, type FoodMatch} from './identifyFood';
-import type {Food} from './lexicon';
+import {getLexicon, type Food} from './lexicon';
 import type {Phrase} from './phrases';
 import {getServingGrams, getSideGrams} from './portions';
 import {readQuantity, type Quantity} from './quantity';
@@ -12,6 +12,7 @@ export interface Mention extends Phrase, FoodMatch {
 }
 
 const MILK_IN_HOT_DRINK_GRAMS = 30;
+const MAX_DRY_OATS_GRAMS = 90;
 const MAX_SPREAD_GRAMS = 20;
 const UNCOUNTED_PLURAL_COUNT = 2;
 
@@ -24,6 +25,15 @@ export function createMention(
     return undefined;
   }
   const quantity = readQuantity(phrase.tokens);
+  const {measure} = quantity;
+  // `40 g porridge` is the weight of the dry oats.
+  if (
+    /^(porridge|oatmeal)$/.test(match.food.name) &&
+    measure?.unit === 'g' &&
+    measure.value <= MAX_DRY_OATS_GRAMS
+  ) {
+    return {...phrase, ...match, quantity, food: getLexicon().getFood('oats')};
+  }
   // In `3 egg omelette`, the first food is the unit of the second.
   const countsEggs =
     phrase.tokens.find(isNameToken)?.text.startsWith('egg') &&

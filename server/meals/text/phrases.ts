@@ -140,13 +140,16 @@ function isCompoundName(left: Phrase, right: Phrase): boolean {
   );
 }
 
-/** Joins compound names, and a lone amount (`milk, 200 ml`) to the food before it. */
+/** Joins compound names, and a lone amount or adjective (`milk, 200 ml`, `pasta, dry`) to the food before it. */
 function joinPhrases(phrases: readonly Phrase[]): Phrase[] {
   const joined: Phrase[] = [];
   for (const phrase of phrases) {
     const previous = joined.at(-1);
     if (!phrase.tokens.some(isNameToken)) {
-      if (phrase.tokens.some(({type}) => type === 'number')) {
+      if (
+        phrase.tokens.some(({type}) => type === 'number') ||
+        phrase.connector === 'comma'
+      ) {
         previous?.tokens.push(...phrase.tokens);
       }
     } else if (previous && isCompoundName(previous, phrase)) {

@@ -14,11 +14,22 @@ export interface Quantity {
 
 const CONTAINER_UNITS = ['can', 'bottle', 'glass', 'pot', 'pack'];
 
-/** Joins `half a dozen` and `three quarters of a` into one number, and reads a lone article as 1. */
+/** Joins `twenty five`, `half a dozen` and `three quarters of a` into one number, and reads a lone article as 1. */
 function mergeNumbers(tokens: readonly Token[]): Token[] {
   const merged: Token[] = [];
   for (const token of tokens.filter(({text}) => text !== 'of')) {
     const previous = merged.at(-1);
+    if (
+      token.type === 'number' &&
+      previous?.type === 'number' &&
+      previous.text.endsWith('ty')
+    ) {
+      merged[merged.length - 1] = {
+        ...token,
+        value: previous.value + token.value,
+      };
+      continue;
+    }
     if (token.type !== 'multiplier' && token.type !== 'article') {
       merged.push(token);
       continue;

@@ -50,6 +50,8 @@ function splitWords(text: string): string[] {
     .replace(/\bw\/o\b/g, ' without ')
     .replace(/\bw(\/|\b)/g, ' with ')
     .replace(/[&+]/g, ' and ')
+    .replace(/\((?=\d)/g, ' with ')
+    .replace(/% fat\b/g, '%')
     .replace(/(fl\.?|fluid) ?(oz|ounces?)\b/g, 'floz')
     .replace(/\b(sugar[ -]free|zero sugar|no added sugar)\b/g, 'sugarfree')
     .replace(/[×*]/g, ' x ')
@@ -65,7 +67,7 @@ function splitWords(text: string): string[] {
     )
     .replace(/(?<![a-z])(tbsp|tsp|oz|lbs?|g|ml|dr|approx)\./g, '$1')
     .replace(/[;:\n/]|\.(?!\d)/g, ',');
-  return normalised.match(/7up|\d*\.?\d+%?|\p{L}+|,/gu) ?? [];
+  return normalised.match(/7up|v8|\d*\.?\d+%?|\p{L}+|,/gu) ?? [];
 }
 
 function classifyWord(word: string): Meaning {

@@ -93,7 +93,7 @@ test('a byte order mark, indentation and CRLF are accepted', () => {
   const indented = JSON.stringify(JSON.parse(createFile([WATER])), null, 2);
   expect(
     parseJournal(`\uFEFF${indented.replaceAll('\n', '\r\n')}\r\n`),
-  ).toEqual({ok: true, value: {entries: [WATER], records: {}}});
+  ).toEqual({ok: true, value: {entries: [WATER], meals: [], records: {}}});
 });
 
 test.each([

@@ -16,7 +16,7 @@ import {WOMENS_HEALTH_COLLECTIONS} from '../cycle/collections';
 import {StoreError} from '../health/faults';
 import {journalEntries, journalOf} from '../health/journal';
 import {loadOwnSamples} from '../log/ownEntries';
-import {MEALS} from '../meals/collections';
+import {listMealRecords, listMissingMeals} from '../meals/mealRecords';
 import type {Collection} from '../storage/collection';
 import {saving, type RecordChange} from '../storage/records';
 import {breathe} from '../tasks';
@@ -24,10 +24,8 @@ import {breathe} from '../tasks';
 const t = textOf('log');
 
 /** Health records that are neither readings nor synced, so that the file is their only copy. */
-const BACKED_UP_COLLECTIONS: readonly Collection<unknown>[] = [
-  ...WOMENS_HEALTH_COLLECTIONS,
-  MEALS,
-];
+const BACKED_UP_COLLECTIONS: readonly Collection<unknown>[] =
+  WOMENS_HEALTH_COLLECTIONS;
 const WRITE_BATCH_SIZE = 200;
 
 export interface RestoreCounts {
@@ -39,7 +37,8 @@ export interface RestoreCounts {
 /** The changes that restore one entry or record. They are always written together. */
 type RestoreItem = RecordChange[];
 
-async function loadJournal({records}: Core): Promise<JournalContent> {
+async function loadJournal(core: Core): Promise<JournalContent> {
+  const {records} = core;
   const collections = await Promise.all(
     BACKED_UP_COLLECTIONS.map(
       async collection =>
@@ -48,12 +47,13 @@ async function loadJournal({records}: Core): Promise<JournalContent> {
   );
   return {
     entries: await journalEntries(records),
+    meals: await listMealRecords(core),
     records: Object.fromEntries(collections),
   };
 }
 
-function countItems({entries, records}: JournalContent): number {
-  return entries.length + Object.values(records).flat().length;
+function countItems({entries, meals, records}: JournalContent): number {
+  return entries.length + meals.length + Object.values(records).flat().length;
 }
 
 export async function countJournalItems(core: Core): Promise<number> {
@@ -157,6 +157,7 @@ export async function restoreJournal(
   }
   const items = [
     ...(await listMissingEntries(core, content.value.entries)),
+    ...(await listMissingMeals(core, content.value.meals)),
     ...(await listMissingRecords(core, recordChanges)),
   ];
   for (const batch of chunk(items, WRITE_BATCH_SIZE)) {

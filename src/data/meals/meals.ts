@@ -1,17 +1,26 @@
 import {groupBy, mapValues, sortedByKey} from '../../lib/collections';
-import {roundAmounts} from '../../lib/meals/amounts';
+import {getEntryTime} from '../../lib/log/entries';
+import {addAmounts, roundAmounts} from '../../lib/meals/amounts';
 import {createMealEntry, rebuildMeal} from '../../lib/meals/mealEntry';
 import {sumServings} from '../../lib/meals/servings';
 import type {DayMap} from '../../models/days';
 import {mealSchema, type Meal, type Servings} from '../../models/meal';
 import type {Entry} from '../../models/sample';
+import type {LocalDate} from '../../models/time';
 import type {Core} from '../core';
-import {MEALS} from './collections';
+import {breathe} from '../tasks';
+import {getMealCollection, MEAL_MONTHS, type MealMonth} from './collections';
+import {buildMealChanges, findMealRecord, listMealRecords} from './mealRecords';
 
 const RECENT_MEAL_COUNT = 6;
+const RECENT_MONTH_COUNT = 2;
+const SERVINGS_CACHE = 'mealServings';
 
 export async function loadMeal(core: Core, entry: Entry): Promise<Meal> {
-  return (await core.records.get(MEALS, entry.id)) ?? rebuildMeal(entry);
+  return (
+    (await findMealRecord(core, entry.id, getEntryTime(entry))) ??
+    rebuildMeal(entry)
+  );
 }
 
 /** Saving an id again replaces that meal. To edit, also give the meal as it was. */
@@ -28,17 +37,20 @@ export async function saveMeal(
     createMealEntry(record, core.format),
     original && createMealEntry(original, core.format),
   );
-  await core.records.put(MEALS, record);
+  await core.records.apply([
+    ...(original ? buildMealChanges(core, 'delete', original) : []),
+    ...buildMealChanges(core, 'save', record),
+  ]);
 }
 
 export async function deleteMeal(core: Core, meal: Meal): Promise<void> {
-  await core.records.remove(MEALS, meal.id);
+  await core.records.apply(buildMealChanges(core, 'delete', meal));
   await core.health.remove(createMealEntry(meal, core.format));
 }
 
 /** Newest first, without repeats of the same foods. */
 export async function loadRecentMeals(core: Core): Promise<Meal[]> {
-  const meals = (await core.records.list(MEALS)).sort(
+  const meals = (await listMealRecords(core, RECENT_MONTH_COUNT)).sort(
     (a, b) => b.eatenAt - a.eatenAt,
   );
   const repeats = groupBy(meals, ({items}) =>
@@ -49,14 +61,48 @@ export async function loadRecentMeals(core: Core): Promise<Meal[]> {
     .map(([newest]) => newest);
 }
 
-/** Each day with a meal, in date order. */
-export async function loadServingDays(core: Core): Promise<DayMap<Servings>> {
-  const mealsByDate = groupBy(await core.records.list(MEALS), ({eatenAt}) =>
-    core.calendar.dateOf(eatenAt),
+interface CachedMonth {
+  revision: string;
+  days: [LocalDate, Servings][];
+}
+
+async function loadMonthServings(
+  core: Core,
+  {month, revision}: MealMonth,
+): Promise<CachedMonth['days']> {
+  const [cached] = await core.cache.read<CachedMonth>(SERVINGS_CACHE, [month]);
+  if (cached?.revision === revision) {
+    return cached.days;
+  }
+  await breathe();
+  const mealsByDate = groupBy(
+    await core.records.list(getMealCollection(month)),
+    ({eatenAt}) => core.calendar.dateOf(eatenAt),
   );
-  return sortedByKey(
-    mapValues(mealsByDate, meals =>
+  const days = [
+    ...mapValues(mealsByDate, meals =>
       roundAmounts(sumServings(meals.flatMap(({items}) => items))),
     ),
-  );
+  ];
+  // A failed write only means that the month is summed again.
+  await core.cache
+    .write([{folder: SERVINGS_CACHE, name: month, value: {revision, days}}])
+    .catch(() => undefined);
+  return days;
+}
+
+/** Each day with a meal, in date order. */
+export async function loadServingDays(core: Core): Promise<DayMap<Servings>> {
+  const days = new Map<LocalDate, Servings>();
+  for (const month of await core.records.list(MEAL_MONTHS)) {
+    for (const [date, servings] of await loadMonthServings(core, month)) {
+      // A local day can span two UTC months.
+      const earlier = days.get(date);
+      days.set(
+        date,
+        earlier ? roundAmounts(addAmounts([earlier, servings])) : servings,
+      );
+    }
+  }
+  return sortedByKey(days);
 }

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {textOf} from '../../i18n';
+import {mealSchema} from '../../models/meal';
 import {entrySchema, type Entry} from '../../models/sample';
 import {groupBy} from '../collections';
 import type {Parsed} from '../input/parseAmount';
@@ -18,6 +19,7 @@ const headerSchema = z.object({
 
 const contentSchema = z.object({
   entries: z.array(entrySchema.refine(isValidEntry)),
+  meals: z.array(mealSchema).default([]),
   /** Unvalidated values by collection name. */
   records: z.record(z.string(), z.array(z.unknown())),
 });

@@ -1,12 +1,19 @@
 import {addDays} from '../../../lib/calendar/dates';
 import {dayCount} from '../../../lib/calendar/ranges';
 import {
+  createFoodGoalSection,
+  createFoodGroupSection,
+} from '../../../lib/meals/reportSections';
+import {
   createBedtimeCaffeineStat,
   createMacronutrientSection,
 } from '../../../lib/reports/sections/nutrition';
 import {createReadingsReducer} from '../../../lib/reports/readingReducers';
 import {SLEEP_DAYS} from '../../../lib/sleep/sleepDays';
+import {MACRONUTRIENTS} from '../../../models/meal';
 import type {ReportStat} from '../../../models/report';
+import {loadFoodGoalCards} from '../../meals/foodGoals';
+import {loadServingDays} from '../../meals/meals';
 import {
   defineMetricSection,
   defineSection,
@@ -18,7 +25,7 @@ import {
 import type {ReportReader} from '../reader';
 import {readIsPregnant} from '../sharedReads';
 
-const MACRONUTRIENTS = ['carbohydrates', 'protein', 'fat'] as const;
+const MACRONUTRIENT_IDS = MACRONUTRIENTS.map(({id}) => id);
 
 /** Hidden in pregnancy, where caffeine's half-life is far longer than the estimate assumes. */
 async function readBedtimeCaffeine(
@@ -45,7 +52,7 @@ async function readBedtimeCaffeine(
 }
 
 const MACRONUTRIENT_SECTION = defineSection(
-  reader => reader.readFigures(MACRONUTRIENTS),
+  reader => reader.readFigures(MACRONUTRIENT_IDS),
   createMacronutrientSection,
 );
 const ENERGY = defineMetricSection('dietaryEnergy', INTAKE_OPTIONS);
@@ -61,7 +68,7 @@ const CAFFEINE = defineMetricSection(
 export const NUTRITION_REPORT: ReportDefinition = {
   kinds: [
     'dietaryEnergy',
-    ...MACRONUTRIENTS,
+    ...MACRONUTRIENT_IDS,
     'water',
     'fibre',
     'sugar',
@@ -72,6 +79,8 @@ export const NUTRITION_REPORT: ReportDefinition = {
   sections: [
     ENERGY,
     MACRONUTRIENT_SECTION,
+    defineSection(({core}) => loadServingDays(core), createFoodGroupSection),
+    defineSection(({core}) => loadFoodGoalCards(core), createFoodGoalSection),
     defineMetricSection('water', INTAKE_OPTIONS),
     FIBRE,
     SUGAR,

@@ -1,8 +1,8 @@
 import {textOf} from '../../../i18n';
 import type {DayMap} from '../../../models/days';
+import {MACRONUTRIENTS} from '../../../models/meal';
 import type {ReportStat} from '../../../models/report';
 import type {SleepDay} from '../../../models/sleep';
-import type {ColorName} from '../../../models/tone';
 import {addDays} from '../../calendar/dates';
 import {createMultiSeriesChart} from '../../charts/multiSeriesChart';
 import {figureText} from '../../format/numbers';
@@ -26,29 +26,23 @@ import {
   type SectionResult,
 } from '../scope';
 
-const MACRONUTRIENTS: Record<string, {kcalPerGram: number; color: ColorName}> =
-  {
-    carbohydrates: {kcalPerGram: 4, color: 'nutrition'},
-    protein: {kcalPerGram: 4, color: 'water'},
-    fat: {kcalPerGram: 9, color: 'body'},
-  };
 const NOON_MIN = 12 * 60;
 
 const t = textOf('reports');
 
-/** Grams a day, and each one's share of the energy of the three. */
+/** Grams a day, and each one's share of the energy of the three. `figures` are in the order of `MACRONUTRIENTS`. */
 export function createMacronutrientSection(
   figures: readonly DailyFigure[],
   scope: ReportScope,
 ): SectionResult | undefined {
   const {range, format} = scope;
-  const nutrients = figures.flatMap(figure => {
+  const nutrients = figures.flatMap((figure, index) => {
     const series = createSeries(figure, range);
     const completeDays = listCompleteDays(figure, scope);
     const basis =
       completeDays.length > 0 ? completeDays : [...series.days.values()];
     const grams = mean(basis.map(({value}) => value));
-    const {kcalPerGram, color} = MACRONUTRIENTS[figure.id];
+    const {kcalPerGram, color} = MACRONUTRIENTS[index];
     const headline = createMeanHeadline(figure, completeDays, scope);
     return grams ? [{series, color, headline, kcal: grams * kcalPerGram}] : [];
   });
