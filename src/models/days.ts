@@ -44,6 +44,8 @@ export interface ReadState {
 
 export interface DaySeries<T = DaySummary> extends ReadState {
   days: DayMap<T>;
+  /** The store's first recorded day, which can precede the range that was read. */
+  firstStoredDate?: LocalDate;
   /**
    * Days that could not be read in full. They are unknown, not empty: what
    * `days` holds for one may be shown, but not averaged or counted as a miss.

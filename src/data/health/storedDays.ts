@@ -87,12 +87,14 @@ export async function storedDays<T>(
     state.readableFrom && state.readableFrom > range.from
       ? state.readableFrom
       : undefined;
+  const firstStoredDate =
+    log?.firstStart === undefined ? undefined : calendar.dateOf(log.firstStart);
   const recorded =
-    log?.firstStart === undefined
+    firstStoredDate === undefined
       ? undefined
       : sharedDays(range, {
           from: laterOf(
-            addDays(calendar.dateOf(log.firstStart), -view.reachDays),
+            addDays(firstStoredDate, -view.reachDays),
             readableFrom ?? range.from,
           ),
           to: calendar.dateOf(parts.clock.now()),
@@ -119,6 +121,7 @@ export async function storedDays<T>(
     readableFrom,
     fault,
     days,
+    firstStoredDate,
     unreadable: new Set([...hidden, ...unreadable]),
   };
 }

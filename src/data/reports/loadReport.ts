@@ -36,7 +36,9 @@ export async function loadLeadSection(
   sections: readonly SectionDefinition[],
 ): Promise<SectionResult | undefined> {
   for (const readSection of sections) {
-    const section = await reader.runInTurn(await readSection(reader));
+    const buildSection = await readSection(reader);
+    await breathe(reader.signal);
+    const section = buildSection();
     if (section?.summary) {
       return section;
     }
@@ -55,20 +57,21 @@ async function readReport(
   leadSectionId?: string,
 ): Promise<Report> {
   const definitions = await listSections(reader, id);
-  const sections = await Promise.all(
-    definitions.map(async readSection =>
-      reader.runInTurn(await readSection(reader)),
-    ),
+  const builders = await Promise.all(
+    definitions.map(readSection => readSection(reader)),
   );
-  const states = listStates(reader, id);
-  await breathe(reader.signal);
+  const sections: (SectionResult | undefined)[] = [];
+  for (const buildSection of builders) {
+    await breathe(reader.signal);
+    sections.push(buildSection());
+  }
   const requestedLead = sections.find(
     section => section && section.id === leadSectionId,
   );
   return assembleReport(
     id,
     unique([requestedLead, ...sections]).filter(isDefined),
-    states,
+    listStates(reader, id),
     reader.scope,
   );
 }

@@ -19,10 +19,7 @@ import type {Core} from '../core';
 import {BREAKS} from '../goals/breaks';
 import {GOALS} from '../goals/goals';
 import {tagsByDay} from '../tags/dayTags';
-import {breathe, createQueue, loadOnce, type TaskOptions} from '../tasks';
-
-/** Concurrent reads hide the bridge's latency, but their work adds up within one frame. */
-const MAX_CONCURRENT_RANGE_DAYS = 31;
+import {loadOnce, type TaskOptions} from '../tasks';
 
 /** The reads behind the sections of one range. */
 export interface ReportReader {
@@ -42,14 +39,12 @@ export interface ReportReader {
     reducer: DayReducer<T>,
     range?: DateRange,
   ): Promise<DaySeries<T>>;
-  /** Runs `read` as a part of the load's progress. Reads of a long range run one at a time. */
+  /** Runs `read` as a part of the load's progress. */
   runRead<Value>(read: (task: TaskOptions) => Promise<Value>): Promise<Value>;
   /** Runs `load` once, however many sections ask for it. */
   loadShared<Value>(
     load: (reader: ReportReader) => Promise<Value>,
   ): Promise<Value>;
-  /** Runs `build` after earlier builds, and lets the screen draw between them. */
-  runInTurn<Result>(build: () => Result): Promise<Result>;
   getState(kind: DataKind): KindState | undefined;
 }
 
@@ -99,7 +94,6 @@ export async function createReportReader(
   const sharedLoads = new Map<unknown, Promise<unknown>>();
   const figureLoads = new Map<string, Promise<DailyFigure>>();
   const createSubtask = createSubtaskFactory(task);
-  const enqueue = createQueue();
   const historyRange = {
     from: addDays(range.from, -Math.max(USUAL_DAYS, dayCount(range))),
     to: range.to,
@@ -111,9 +105,7 @@ export async function createReportReader(
     historyRange,
     async runRead(read) {
       const subtask = createSubtask();
-      const value = await (dayCount(range) > MAX_CONCURRENT_RANGE_DAYS
-        ? enqueue(() => read(subtask))
-        : read(subtask));
+      const value = await read(subtask);
       subtask.onProgress?.(1);
       return value;
     },
@@ -139,11 +131,6 @@ export async function createReportReader(
       ),
     loadShared: <Value>(load: (shared: ReportReader) => Promise<Value>) =>
       loadOnce(sharedLoads, load, () => load(reader)) as Promise<Value>,
-    runInTurn: build =>
-      enqueue(async () => {
-        await breathe(task.signal);
-        return build();
-      }),
     getState: kind => states.get(kind),
   };
   return reader;

@@ -9,7 +9,7 @@ import {mean, percentile} from '../stats';
 /** The part of a read that rules need. */
 export type Days<T = {value: number}> = Pick<
   DaySeries<T>,
-  'days' | 'unreadable'
+  'days' | 'unreadable' | 'firstStoredDate'
 >;
 
 export interface DayValue {

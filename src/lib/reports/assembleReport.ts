@@ -14,7 +14,7 @@ import {formatRangeLength} from './comparison';
 import {getReportName} from './names';
 import type {ReportScope, SectionResult} from './scope';
 
-const MIN_OVERVIEW_ROWS = 3;
+const MIN_OVERVIEW_ROWS = 2;
 
 const t = textOf('reports');
 
@@ -38,13 +38,30 @@ function explainMarks(block: ReportBlock): ReportBlock {
   return {...block, legend: [...(block.legend ?? []), ...marks]};
 }
 
+/** Whether the section's headline already states the only day that its chart would draw. */
+function isSingleDay({headline, series = []}: SectionResult): boolean {
+  return (
+    headline !== undefined &&
+    series.length > 0 &&
+    series.every(({days}) => days.size === 1)
+  );
+}
+
 /** The lead section also gets its sentence and the legend of the marks. */
-function finishSection(
-  {leadSentence, series: _series, ...section}: SectionResult,
-  isLead: boolean,
-): ReportSection {
+function finishSection(result: SectionResult, isLead: boolean): ReportSection {
+  const {
+    leadSentence,
+    series: _series,
+    overviewText: _overviewText,
+    ...section
+  } = result;
   if (!isLead) {
-    return section;
+    return isSingleDay(result)
+      ? {
+          ...section,
+          blocks: section.blocks.filter(({kind}) => kind !== 'chart'),
+        }
+      : section;
   }
   const blocks = section.blocks.map(explainMarks);
   if (leadSentence) {
@@ -53,22 +70,24 @@ function finishSection(
   return {...section, blocks};
 }
 
-/** In a report of many figures, inserts a table of their headlines after the lead's own sections. */
+/** Inserts a table of the other figures that changed, after the lead's own sections. */
 function insertOverview(
   sections: readonly SectionResult[],
   range: DateRange,
 ): readonly SectionResult[] {
-  const figures = sections.flatMap(({title, headline, summary}, index) =>
-    headline?.change && summary && index > 0
+  const figures = sections.slice(1).filter(({summary}) => summary);
+  const rows = figures.flatMap(({title, headline, overviewText}) =>
+    headline?.change && headline.change.direction !== 'flat'
       ? [
-          {
-            index,
-            cells: [title, figureText(headline.figure), headline.change.text],
-          },
+          [
+            title,
+            overviewText ?? figureText(headline.figure),
+            headline.change.text,
+          ],
         ]
       : [],
   );
-  if (figures.length < MIN_OVERVIEW_ROWS) {
+  if (rows.length < MIN_OVERVIEW_ROWS) {
     return sections;
   }
   const overview: SectionResult = {
@@ -83,11 +102,11 @@ function insertOverview(
           t('overview.value'),
           t('overview.change'),
         ],
-        rows: figures.map(({cells}) => cells),
+        rows,
       },
     ],
   };
-  const {index} = figures[0];
+  const index = sections.indexOf(figures[0]);
   return [...sections.slice(0, index), overview, ...sections.slice(index)];
 }
 

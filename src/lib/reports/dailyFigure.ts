@@ -2,8 +2,9 @@ import {METRICS, type DataKind, type MetricId} from '../../models/catalogue';
 import type {DaySummary} from '../../models/days';
 import type {Measure} from '../../models/measure';
 import type {ReportSeries} from '../../models/report';
-import type {DateRange} from '../../models/time';
+import type {DateRange, LocalDate} from '../../models/time';
 import type {Tone} from '../../models/tone';
+import {earlierOf} from '../calendar/dates';
 import {metricName} from '../health/names';
 import {
   growsThroughDay,
@@ -27,7 +28,7 @@ export interface DailyFigure extends Days<DaySummary> {
 
 export function createMetricFigure(
   metric: MetricId,
-  {days, unreadable}: Days<DaySummary>,
+  {days, unreadable, firstStoredDate}: Days<DaySummary>,
 ): DailyFigure {
   const {measure, tone} = METRICS[metric];
   return {
@@ -39,7 +40,17 @@ export function createMetricFigure(
     isTotal: growsThroughDay(metric),
     days,
     unreadable,
+    firstStoredDate,
   };
+}
+
+/** The figure's first record in the store or the journal. `days` must not be empty. */
+export function getFirstRecordDate({
+  days,
+  firstStoredDate,
+}: DailyFigure): LocalDate {
+  const [firstReadDate] = days.keys();
+  return earlierOf(firstReadDate, firstStoredDate ?? firstReadDate);
 }
 
 /** The days that an average may use: recorded, read in full and no longer growing. */

@@ -31,6 +31,10 @@ export interface FigureOptions extends Pick<
   extraLegend?: readonly LegendItem[];
   /** Follows the sentence on the change from the previous period. */
   changeDetail?: string;
+  /** For a figure that is expected to leave its earlier range, such as weight in pregnancy. */
+  hidesUsualRange?: boolean;
+  /** The value that is set against the usual range, in place of the mean. */
+  statusValue?: number;
   /** Small print that says what the figure is. */
   note?: string;
 }
@@ -96,6 +100,8 @@ export function createFigureSection(
     extraLegend = [],
     note,
     changeDetail,
+    hidesUsualRange = options.aggregation === 'total',
+    statusValue,
     ...look
   } = options;
   const series = createSeries(figure, range);
@@ -107,7 +113,7 @@ export function createFigureSection(
   const completeDays = listCompleteDays(figure, scope);
   const input = {figure, days: series.days, completeDays, scope};
   const average = mean(completeDays.map(({value}) => value));
-  const usual = isSummed ? undefined : usualRange(figure, range.from);
+  const usual = hidesUsualRange ? undefined : usualRange(figure, range.from);
   const goalOn = createGoalLookup(
     scope.goals,
     id,
@@ -137,14 +143,21 @@ export function createFigureSection(
       headline,
       !isSummed && average !== undefined,
     ),
+    overviewText: isTotal
+      ? t(isSummed ? 'summary.inTotal' : 'summary.daily', {
+          subject: figureText(headline.figure),
+        })
+      : undefined,
     status:
       usual && average !== undefined
-        ? t(`usual.${compareWithUsual(average, usual, measure, format)}`)
+        ? t(
+            `usual.${compareWithUsual(statusValue ?? average, usual, measure, format)}`,
+          )
         : undefined,
     leadSentence: joinSentences(
       explainChange(headline.change, range),
       headline.change && changeDetail,
-      isSummed ? undefined : explainUsualRange(usual, input),
+      hidesUsualRange ? undefined : explainUsualRange(usual, input),
     ),
     blocks: [
       {kind: 'chart', chart, legend: [...extraLegend, ...legend]},

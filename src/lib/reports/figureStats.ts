@@ -1,17 +1,13 @@
 import {textOf} from '../../i18n';
 import type {DayMap} from '../../models/days';
 import type {ReportStat} from '../../models/report';
+import {laterOf} from '../calendar/dates';
 import {dayCount, includesDate} from '../calendar/ranges';
 import {maxBy} from '../collections';
 import type {Figure} from '../format/numbers';
-import type {DayValue} from '../health/series';
-import type {DailyFigure} from './dailyFigure';
-import {
-  createGoalLookup,
-  getLastDate,
-  sumDays,
-  type ReportScope,
-} from './scope';
+import {latestOf, recordedIn, type DayValue} from '../health/series';
+import {getFirstRecordDate, type DailyFigure} from './dailyFigure';
+import {createGoalLookup, sumDays, type ReportScope} from './scope';
 import {createRatioFigure, formatRangeDate} from './statBlocks';
 
 export interface StatInput {
@@ -24,6 +20,8 @@ export interface StatInput {
 
 /** Returns undefined when the stat would add nothing to the headline. */
 export type StatBuilder = (input: StatInput) => ReportStat | undefined;
+
+type Edge = 'min' | 'max';
 
 const MIN_WEEKLY_RATE_DAYS = 14;
 
@@ -49,41 +47,61 @@ function createDayStat(
   );
 }
 
+/** Undefined with under two `candidates`. */
 function createExtremeStat(
-  edge: 'min' | 'max',
+  label: string,
+  edge: Edge,
+  candidates: readonly DayValue[],
   input: StatInput,
-  label: string = t(
-    `stat.${input.figure.kind === 'sleep' ? 'night' : 'day'}.${edge}`,
-  ),
 ): ReportStat | undefined {
   const sign = edge === 'max' ? 1 : -1;
-  const day = maxBy(input.completeDays, ({value}) => sign * value);
-  return input.completeDays.length < 2
-    ? undefined
-    : createDayStat(label, day, input);
+  const day = maxBy(candidates, ({value}) => sign * value);
+  return candidates.length < 2 ? undefined : createDayStat(label, day, input);
+}
+
+/** A total that is still growing can already be the highest, but not the lowest. */
+function createExtremeDayStat(
+  edge: Edge,
+  input: StatInput,
+): ReportStat | undefined {
+  const {figure, completeDays, scope} = input;
+  return createExtremeStat(
+    t(`stat.${figure.kind === 'sleep' ? 'night' : 'day'}.${edge}`),
+    edge,
+    edge === 'max' ? recordedIn(figure, scope.range) : completeDays,
+    input,
+  );
 }
 
 function createExtremeReadingStat(
-  edge: 'min' | 'max',
+  edge: Edge,
   input: StatInput,
 ): ReportStat | undefined {
-  const completeDays = [...input.days].map(([date, day]) => ({
-    date,
-    value: day[edge] ?? day.value,
-  }));
-  return createExtremeStat(edge, {...input, completeDays}, t(`stat.${edge}`));
+  const readings = [...input.days].flatMap(
+    ([date, {value, min = value, max = value}]) =>
+      min === max
+        ? [{date, value: min}]
+        : [
+            {date, value: min},
+            {date, value: max},
+          ],
+  );
+  return createExtremeStat(t(`stat.${edge}`), edge, readings, input);
 }
 
 export const STATS = {
-  lowestDay: input => createExtremeStat('min', input),
-  highestDay: input => createExtremeStat('max', input),
+  lowestDay: input => createExtremeDayStat('min', input),
+  highestDay: input => createExtremeDayStat('max', input),
   lowestReading: input => createExtremeReadingStat('min', input),
   highestReading: input => createExtremeReadingStat('max', input),
-  latest(input) {
-    const date = getLastDate(input.days) ?? input.scope.range.to;
-    const day = input.days.size > 1 ? input.days.get(date) : undefined;
-    return createDayStat(t('stat.latest'), day && {date, ...day}, input);
-  },
+  latest: input =>
+    input.days.size < 2
+      ? undefined
+      : createDayStat(
+          t('stat.latest'),
+          latestOf({...input.figure, days: input.days}),
+          input,
+        ),
   total: input =>
     input.days.size < 2
       ? undefined
@@ -101,11 +119,9 @@ export const STATS = {
   }),
   /** Per 7 days, from the figure's first record or the start of the range, whichever is later. */
   weeklyRate({figure, days, scope}) {
-    const [firstDate] = figure.days.keys();
-    const coveredDays = Math.min(
-      dayCount(scope.range),
-      dayCount({from: firstDate, to: scope.range.to}),
-    );
+    const {range} = scope;
+    const from = laterOf(range.from, getFirstRecordDate(figure));
+    const coveredDays = dayCount({from, to: range.to});
     const total = sumDays(days);
     return coveredDays < MIN_WEEKLY_RATE_DAYS
       ? undefined
@@ -115,6 +131,10 @@ export const STATS = {
             figure.measure,
             (7 * total) / coveredDays,
           ),
+          note:
+            from > range.from
+              ? t('stat.since', {date: formatRangeDate(from, scope)})
+              : undefined,
         };
   },
   weeklyGoal({figure, scope: {goals, range, format}}) {

@@ -6,9 +6,10 @@ import {dayCount} from '../calendar/ranges';
 import {averageIn, latestOf, type DayValue} from '../health/series';
 import {mean} from '../stats';
 import {describeChange, formatRangeLength, isComparable} from './comparison';
-import type {DailyFigure} from './dailyFigure';
+import {getFirstRecordDate, type DailyFigure} from './dailyFigure';
 import {getPreviousRange} from './periods';
 import {selectDays, sumDays, type ReportScope} from './scope';
+import {formatRangeDate} from './statBlocks';
 
 /** Records must begin within this share of the previous period for its total to be compared. */
 const MAX_UNCOVERED_SHARE = 0.1;
@@ -30,8 +31,9 @@ function getCaptionKey({
 export function createMeanHeadline(
   figure: DailyFigure,
   completeDays: readonly DayValue[],
-  {range, today, format}: ReportScope,
+  scope: ReportScope,
 ): Headline {
+  const {range, today, format} = scope;
   const {measure, isTotal} = figure;
   const count = completeDays.length;
   const average = mean(completeDays.map(({value}) => value));
@@ -56,7 +58,7 @@ export function createMeanHeadline(
     caption:
       isTotal && date === today
         ? t('caption.soFar')
-        : t('caption.on', {date: format.date(date, 'withWeekday')}),
+        : t('caption.on', {date: formatRangeDate(date, scope)}),
     change,
   };
 }
@@ -70,9 +72,8 @@ function compareTotals(
   {range, format}: ReportScope,
 ): Change | undefined {
   const previous = getPreviousRange(range);
-  const [firstDate] = figure.days.keys();
   const isCovered =
-    daysBetween(previous.from, firstDate) <=
+    daysBetween(previous.from, getFirstRecordDate(figure)) <=
       dayCount(previous) * MAX_UNCOVERED_SHARE &&
     ![...figure.unreadable].some(date => date >= previous.from);
   const difference = sumRange(figure, range) - sumRange(figure, previous);

@@ -29,6 +29,8 @@ export interface ReportScope {
 export interface SectionResult extends ReportSection {
   /** Shown under the chart, only when the section leads its report. */
   leadSentence?: string;
+  /** Its cell in the overview table, if the headline's figure alone would be ambiguous. */
+  overviewText?: string;
   /** The section's part of `Report.series`. Empty ones are dropped. */
   series?: ReportSeries[];
 }

@@ -2,7 +2,7 @@ import {textOf} from '../../i18n';
 import type {DayMap} from '../../models/days';
 import type {Measure, ValueRange} from '../../models/measure';
 import type {ReportBlock, ReportStat} from '../../models/report';
-import type {LocalDate} from '../../models/time';
+import type {DateRange, LocalDate} from '../../models/time';
 import {yearOf} from '../calendar/dates';
 import {dayCount} from '../calendar/ranges';
 import {groupBy, isDefined} from '../collections';
@@ -16,15 +16,27 @@ const MAX_YEARLESS_RANGE_DAYS = 200;
 
 const t = textOf('reports');
 
+function isYearAmbiguous(range: DateRange): boolean {
+  return (
+    dayCount(range) > MAX_YEARLESS_RANGE_DAYS &&
+    yearOf(range.from) !== yearOf(range.to)
+  );
+}
+
 /** A day of the report's range, with its year only where the range leaves that unclear. */
 export function formatRangeDate(
   date: LocalDate,
   {range, format}: ReportScope,
 ): string {
-  const needsYear =
-    dayCount(range) > MAX_YEARLESS_RANGE_DAYS &&
-    yearOf(range.from) !== yearOf(range.to);
-  return format.date(date, needsYear ? 'withYear' : 'withWeekday');
+  return format.date(date, isYearAmbiguous(range) ? 'withYear' : 'withWeekday');
+}
+
+/** As `formatRangeDate`, for several days. */
+export function formatSubrange(
+  subrange: DateRange,
+  {range, format}: ReportScope,
+): string {
+  return format.range(subrange, isYearAmbiguous(range) ? 'withYear' : 'short');
 }
 
 /** `3 of 7`. */

@@ -1,5 +1,6 @@
 import {MG_DL_PER_MMOL_L} from '../../models/catalogue/body';
 import type {ValueRange} from '../../models/measure';
+import type {DateRange, LocalDate} from '../../models/time';
 import {sum} from '../stats';
 import {
   BIN_FLOORS_MG_DL,
@@ -34,6 +35,19 @@ export interface GlucoseSummary {
   /** Percentages. They need 70% coverage and 14 days. */
   gmi?: number;
   variation?: number;
+}
+
+/**
+ * The part of `range` over which coverage is measured. With `MIN_GMI_DAYS` or more
+ * `recordedDates` it is their span, so that one sensor's wear counts in any longer range.
+ */
+export function getGlucoseWindow(
+  range: DateRange,
+  recordedDates: readonly LocalDate[],
+): DateRange {
+  return recordedDates.length < MIN_GMI_DAYS
+    ? range
+    : {from: recordedDates[0], to: recordedDates[recordedDates.length - 1]};
 }
 
 /** Each band's limits in whole mg/dL. */

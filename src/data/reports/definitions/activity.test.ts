@@ -152,3 +152,68 @@ test.each([
     exercise.chart.layers.flatMap(({bars = []}) => bars).map(({high}) => high),
   ).toEqual(expected);
 });
+
+test('today is the highest day once it has passed the others', async () => {
+  const {steps} = await readActivity({
+    samples: createSteps([8000, 6000, 9000], '2027-01-07'),
+  });
+  expect(steps.stats['Highest day']).toBe('9,000');
+});
+
+test('a sum is compared with a previous period whose first weeks had no event', async () => {
+  const samples = [
+    sample('exercise', 10, '2026-01-01T09:00'),
+    sample('exercise', 20, '2026-09-20T09:00'),
+    sample('exercise', 50, '2026-12-20T09:00'),
+  ];
+  expect((await readActivity({samples}, '3m')).exercise.change).toBe(
+    '30 min more',
+  );
+});
+
+test('a weekly average that starts inside the period names its first day', async () => {
+  const samples = [sample('exercise', 60, '2026-12-25T09:00')];
+  const {stats, statNotes} = (await readActivity({samples}, '30d')).exercise;
+  expect([stats['Weekly average'], statNotes['Weekly average']]).toEqual([
+    '30 min',
+    'since Fri 25 Dec',
+  ]);
+});
+
+test('a period too long for steps by hour says so', async () => {
+  const {weekdays} = await readActivity(
+    {samples: createSteps(Array(14).fill(5000))},
+    '6m',
+  );
+  expect(weekdays.text).toContain('For steps by hour');
+});
+
+test('the overview tells daily averages from totals, and omits unchanged figures', async () => {
+  const createFortnight = (metric, previous, current) =>
+    createDailySamples(metric, [
+      ...Array(7).fill(previous),
+      ...Array(7).fill(current),
+    ]);
+  const {overview} = await readActivity({
+    samples: [
+      ...createFortnight('steps', 5000, 6000),
+      ...createFortnight('activeEnergy', 400, 450),
+      ...createFortnight('exercise', 10, 20),
+      ...createFortnight('floors', 5, 5),
+    ],
+  });
+  expect(overview.rows).toEqual([
+    ['Active energy', '450 kcal a day', '50 kcal more'],
+    ['Exercise', '140 min in total', '70 min more'],
+  ]);
+});
+
+test('a lower card with a single recorded day has no chart', async () => {
+  const {floors} = await readActivity({
+    samples: [
+      ...createSteps([5000]),
+      sample('floors', 4, `${YESTERDAY}T09:00`),
+    ],
+  });
+  expect([floors.figure, floors.chart]).toEqual(['4 floors', undefined]);
+});

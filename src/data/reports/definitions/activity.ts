@@ -1,3 +1,4 @@
+import {textOf} from '../../../i18n';
 import {dayCount} from '../../../lib/calendar/ranges';
 import {listCompleteDays} from '../../../lib/reports/dailyFigure';
 import {
@@ -42,7 +43,17 @@ export const ACTIVITY_REPORT: ReportDefinition = {
   sections: [
     STEPS,
     defineSection(readHourlySteps, createHourlySection),
-    defineSection(reader => reader.readFigure('steps'), createWeekdaySection),
+    defineSection(
+      reader => reader.readFigure('steps'),
+      (steps, scope) =>
+        createWeekdaySection(
+          steps,
+          scope,
+          dayCount(scope.range) > MAX_INTRADAY_DAYS
+            ? textOf('reports')('activity.hoursLimit')
+            : undefined,
+        ),
+    ),
     defineMetricSection('distance', TOTAL_OPTIONS),
     ACTIVE_ENERGY,
     defineMetricSection('exercise', {

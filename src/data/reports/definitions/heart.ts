@@ -1,3 +1,4 @@
+import {getPreviousRange} from '../../../lib/reports/periods';
 import {
   createHeartEventsSection,
   createHeartRangeSection,
@@ -21,7 +22,8 @@ export const RESTING_RATE = defineMetricSection(
   LEVEL_OPTIONS,
 );
 export const DAILY_RANGE = defineSection(
-  reader => reader.readFigure('heartRate', reader.scope.range),
+  ({readFigure, scope: {range}}) =>
+    readFigure('heartRate', {...range, from: getPreviousRange(range).from}),
   createHeartRangeSection,
 );
 export const VARIABILITY = defineMetricSection('hrv', LEVEL_OPTIONS);

@@ -33,12 +33,10 @@ async function readEpisodes(
   reader: ReportReader,
   symptom: (typeof COUNTED_SYMPTOMS)[number],
 ): Promise<DailyFigure> {
-  const {days, unreadable} = await reader.reduceDays(
-    createEpisodeReducer(symptom),
-  );
-  const presentDays = pluckDays(days, ({value}) => value || undefined);
+  const series = await reader.reduceDays(createEpisodeReducer(symptom));
+  const presentDays = pluckDays(series.days, ({value}) => value || undefined);
   return {
-    ...createMetricFigure(symptom, {days: presentDays, unreadable}),
+    ...createMetricFigure(symptom, {...series, days: presentDays}),
     measure: 'count',
     isTotal: true,
   };

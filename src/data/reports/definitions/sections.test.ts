@@ -9,6 +9,16 @@ import {DOSE} from '../../../models/categories';
 const PREGNANCY = {id: 'stage', kind: 'pregnancy', start: '2026-10-01'};
 
 describe('heart', () => {
+  test('without a resting rate, periods are compared by the daily lowest', async () => {
+    const samples = createDailySamples('heartRate', [
+      ...Array(7).fill(58),
+      ...Array(7).fill(55),
+    ]);
+    expect((await readSections('heart', {samples})).heartRate.text).toBe(
+      'A day’s lowest is 3 bpm lower than in the 7 days before.',
+    );
+  });
+
   test('the mean covers every page of Health Connect’s records', async () => {
     const samples = Array.from({length: 1440}, (_, minute) => {
       const start = at('2027-01-06T00:00') + minute * 60_000;
@@ -135,6 +145,23 @@ describe('body', () => {
     expect(
       (await readSections('body', {samples, interval: PREGNANCY})).weight.stats,
     ).not.toHaveProperty('BMI');
+  });
+
+  test('weight in pregnancy is not set against the usual range', async () => {
+    const rising = Array.from({length: 30}, (_, index) => 60 + index / 10);
+    const {weight} = await readSections('body', {
+      samples: createDailySamples('weight', rising),
+      interval: PREGNANCY,
+    });
+    expect(weight.status).toBeUndefined();
+  });
+
+  test('the weekly rate names the days that it comes from', async () => {
+    const {weight} = await readSections('body', {
+      samples: createDailySamples('weight', Array(10).fill(80), '2026-12-20'),
+      period: '3m',
+    });
+    expect(weight.statNotes['Per week']).toBe('11 to 20 Dec');
   });
 
   test('two weigh-ins are drawn without a trend', async () => {

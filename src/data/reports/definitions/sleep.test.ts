@@ -37,7 +37,7 @@ test('a nap adds to the total but not to the night', async () => {
     sample('sleep', unspecified, '2027-01-07T15:00', '2027-01-07T15:40'),
   ]);
   expect([sleep.figure, lastNight.aside, naps.stats['Average length']]).toEqual(
-    ['7 h 10 min', '6 h 30 min asleep, to Thu 7 Jan', '40 min'],
+    ['7 h 10 min', '6 h 30 min asleep, waking on Thu 7 Jan', '40 min'],
   );
 });
 
@@ -134,4 +134,14 @@ test('longer nights with the same wake time are put down to the bedtime', async 
   expect((await readSleep(nights)).sleep.text).toMatch(
     /^That is 30 min more than in the 7 days before\. Most of the gain is an earlier bedtime\./,
   );
+});
+
+test('the mean bedtime counts each night’s seconds', async () => {
+  const nights = [0, 1, 2]
+    .map(daysAgo => createNight(daysAgo, 450))
+    .map((night, index) => ({
+      ...night,
+      start: night.start + [50, 50, 80][index] * 1000,
+    }));
+  expect((await readSleep(nights)).timing.stats.Bedtime).toBe('23:01');
 });

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {phoneWith, sample} from '../../../../test/support/phone';
+import {at, NOW, phoneWith, sample} from '../../../../test/support/phone';
 import {createDailySamples, readReport} from '../../../../test/support/reports';
 import {INTENSITY} from '../../../models/categories';
 
@@ -77,6 +77,34 @@ test('a few glucose readings are counted, not timed', async () => {
   expect(`${glucoseRange.figure} ${glucoseRange.caption}`).toBe(
     '3 of 5 readings in range',
   );
+});
+
+test('14 days of a sensor give time in range within a 30-day period', async () => {
+  const quarterHourMs = 15 * 60_000;
+  const samples = Array.from({length: 14 * 96}, (_, index) => {
+    const start = at('2026-12-15T00:00') + index * quarterHourMs;
+    return {
+      ...sample('glucose', index % 4 === 0 ? 11 : 6, NOW),
+      start,
+      end: start,
+    };
+  });
+  const {core} = await phoneWith({samples});
+  expect(
+    (await readReport(core, 'vitals', '30d')).byId.glucoseRange,
+  ).toMatchObject({
+    figure: '75%',
+    aside: '15 to 28 Dec 2026',
+    stats: {GMI: '6.4%'},
+  });
+});
+
+test('several readings of one day give a lowest and a highest', async () => {
+  const {glucose} = await readVitals([
+    sample('glucose', 5.2, '2027-01-05T07:00'),
+    sample('glucose', 7.1, '2027-01-05T14:00'),
+  ]);
+  expect(glucose.stats).toEqual({Lowest: '5.2 mmol/L', Highest: '7.1 mmol/L'});
 });
 
 test('a symptom logged as not present is no symptom day', async () => {

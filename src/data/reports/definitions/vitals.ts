@@ -1,4 +1,3 @@
-import {dayCount} from '../../../lib/calendar/ranges';
 import {mapValues} from '../../../lib/collections';
 import {getLifeStageOn} from '../../../lib/cycle/lifeStage';
 import {getPregnancyContext} from '../../../lib/help/helpRules';
@@ -16,6 +15,7 @@ import {
 import {createMoodSection} from '../../../lib/reports/sections/mood';
 import {createSymptomsSection} from '../../../lib/reports/sections/symptoms';
 import {pairPressures} from '../../../lib/vitals/bloodPressure';
+import {getGlucoseWindow} from '../../../lib/vitals/glucose';
 import {GLUCOSE_DAYS} from '../../../lib/vitals/glucoseDays';
 import {SYMPTOM_IDS} from '../../../models/catalogue/symptoms';
 import {
@@ -49,20 +49,22 @@ async function readPressures(reader: ReportReader): Promise<PressureInput> {
   return {days, helpContext: getPregnancyContext(lifeStage)};
 }
 
-/** Of a long range, only the last `MAX_INTRADAY_DAYS` recorded days are read sample by sample. */
+/** Only the last `MAX_INTRADAY_DAYS` recorded days are read sample by sample. */
 async function readGlucose(reader: ReportReader): Promise<GlucoseInput> {
   const {range} = reader.scope;
-  let window = range;
-  if (dayCount(range) > MAX_INTRADAY_DAYS) {
-    const {days} = await reader.readFigure('glucose');
-    const dates = [...selectDays(days, range).keys()].slice(-MAX_INTRADAY_DAYS);
-    window = {from: dates.at(0) ?? range.to, to: dates.at(-1) ?? range.to};
-  }
+  const figure = await reader.readFigure('glucose');
+  const dates = [...selectDays(figure.days, range).keys()];
+  const window = getGlucoseWindow(range, dates.slice(-MAX_INTRADAY_DAYS));
   const [{days}, isPregnant] = await Promise.all([
     reader.reduceDays(GLUCOSE_DAYS, window),
     readIsPregnant(reader),
   ]);
-  return {window, days: [...days.values()], isPregnant};
+  return {
+    window,
+    isTruncated: dates.length > MAX_INTRADAY_DAYS,
+    days: [...days.values()],
+    isPregnant,
+  };
 }
 
 const GLUCOSE_SECTIONS = [

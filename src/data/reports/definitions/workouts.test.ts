@@ -1,5 +1,6 @@
 import {expect, test, vi} from 'vitest';
 import {phoneWith, sample, workout} from '../../../../test/support/phone';
+import {readSections} from '../../../../test/support/reports';
 import {datesIn} from '../../../lib/calendar/ranges';
 import {loadReport} from '../loadReport';
 
@@ -46,4 +47,14 @@ test('a failed heart rate read is reported, and gives no load or fitness', async
   const {series, states} = await loadReport(core, 'workouts', WEEK);
   expect(states[0].state.fault).toBe('failed');
   expect(series.filter(({id}) => id.startsWith('training'))).toEqual([]);
+});
+
+test('a run at vehicle speed is not the fastest run', async () => {
+  const {bests} = await readSections('workouts', {
+    workouts: [
+      workout('run', '2027-01-04T08:00', 30, {distanceM: 5000}),
+      workout('run', '2027-01-05T08:00', 5, {distanceM: 5000}),
+    ],
+  });
+  expect(bests.rows).toContainEqual(['Fastest run', '6:00/km', 'Mon 4 Jan']);
 });

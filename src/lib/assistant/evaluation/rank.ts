@@ -5,6 +5,7 @@ import {dayCount, sharedDays} from '../../calendar/ranges';
 import {groupBy, maxBy} from '../../collections';
 import {MIN_PACE_DISTANCE_M} from '../../reports/sections/workouts';
 import {getUnitRange} from '../parser/periodMath';
+import {isRankableRun} from '../../workouts/rankableRun';
 import {
   getTraits,
   isGrowing,
@@ -41,7 +42,7 @@ function selectRecord(
   const isRunPace = subject.id === 'workoutSpeed' && subject.sport === 'run';
   return maxBy(
     candidates.filter(
-      ({distanceM = 0}) => !isRunPace || distanceM >= MIN_PACE_DISTANCE_M,
+      ({distanceM = 0, value}) => !isRunPace || isRankableRun(distanceM, value),
     ),
     each =>
       (isUpperLimit ? -1 : 1) *

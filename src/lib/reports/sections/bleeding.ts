@@ -67,14 +67,12 @@ export function createBleedingSection(
         : []),
       ...createStatBlocks([
         {
-          label: t('bleeding.flow'),
+          label: t('bleeding.flowLogged'),
           figure: createDaysFigure(flow.size, scope),
-          note: t('bleeding.logged'),
         },
         {
-          label: metricName('spotting'),
+          label: t('bleeding.spottingLogged'),
           figure: createDaysFigure(spotting.size, scope),
-          note: t('bleeding.logged'),
         },
         gap && {
           label: t('bleeding.since'),

@@ -27,6 +27,8 @@ import type {ReportScope, SectionResult} from '../scope';
 export interface GlucoseInput {
   /** The part of the report's range that `days` come from. */
   window: DateRange;
+  /** Whether the range has recorded days before `window`. */
+  isTruncated: boolean;
   days: GlucoseDay[];
   isPregnant: boolean;
 }
@@ -124,7 +126,7 @@ function createSensorStats(
 }
 
 export function createGlucoseRangeSection(
-  {window, days, isPregnant}: GlucoseInput,
+  {window, isTruncated, days, isPregnant}: GlucoseInput,
   scope: ReportScope,
 ): SectionResult | undefined {
   const {now, format} = scope;
@@ -170,7 +172,12 @@ export function createGlucoseRangeSection(
       ]),
       {
         kind: 'note',
-        text: t(isPregnant ? 'glucose.pregnancyNote' : 'glucose.note'),
+        text: [
+          ...(isTruncated
+            ? [t('glucose.truncated', {count: days.length})]
+            : []),
+          t(isPregnant ? 'glucose.pregnancyNote' : 'glucose.note'),
+        ].join(' '),
       },
     ],
   };

@@ -3,8 +3,10 @@ import {valueAxis} from '../../charts/axes';
 import {formatValueRange} from '../../charts/dailyChart';
 import {createSpanChart} from '../../charts/spanChart';
 import {figureText} from '../../format/numbers';
-import {createSeries, type DailyFigure} from '../dailyFigure';
+import {explainChange} from '../comparison';
+import {createSeries, listCompleteDays, type DailyFigure} from '../dailyFigure';
 import {STATS} from '../figureStats';
+import {createMeanHeadline} from '../headline';
 import {
   getChartOptions,
   getLastDate,
@@ -20,6 +22,23 @@ import {
 } from '../statBlocks';
 
 const t = textOf('reports');
+
+/** A day's highest follows its workouts, so periods are compared by the lowest. */
+function explainLowestChange(
+  figure: DailyFigure,
+  scope: ReportScope,
+): string | undefined {
+  const lowest = {
+    ...figure,
+    days: pluckDays(figure.days, ({value, min = value}) => min),
+  };
+  const {change} = createMeanHeadline(
+    lowest,
+    listCompleteDays(lowest, scope),
+    scope,
+  );
+  return explainChange(change, scope.range, t('heart.lowestSubject'));
+}
 
 /** Leads with the range, not the mean: a watch samples far more often in a workout, which inflates a day's mean. */
 export function createHeartRangeSection(
@@ -59,18 +78,20 @@ export function createHeartRangeSection(
     title: t('heart.range'),
     headline: {
       figure: typical,
-      caption: t('heart.rangeCaption', {
-        count: days.size,
-        number: format.number(days.size),
-      }),
+      caption:
+        days.size === 1
+          ? t('caption.on', {date: formatRangeDate(lastDate, scope)})
+          : t('heart.rangeCaption', {number: format.number(days.size)}),
     },
     summary: t('summary.named', {name, amount: figureText(typical)}),
+    leadSentence: explainLowestChange(figure, scope),
     blocks: [
       {kind: 'chart', chart},
-      ...createStatBlocks([
-        STATS.lowestReading(statInput),
-        STATS.highestReading(statInput),
-      ]),
+      ...createStatBlocks(
+        days.size > 1
+          ? [STATS.lowestReading(statInput), STATS.highestReading(statInput)]
+          : [],
+      ),
     ],
     readings: {kind, date: lastDate},
     series: [series],

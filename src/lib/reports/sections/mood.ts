@@ -4,6 +4,7 @@ import {classifyValence, getClassValence, getMoodName} from '../../mood/mood';
 import {createMoodChart} from '../../mood/moodChart';
 import {formatRangeLength, isComparable} from '../comparison';
 import {createSeries, type DailyFigure} from '../dailyFigure';
+import {createNoteBlocks} from '../figureSection';
 import {getPreviousRange} from '../periods';
 import {
   getChartOptions,
@@ -47,6 +48,13 @@ export function createMoodSection(
     };
   });
   const previous = averageIn(figure, getPreviousRange(range));
+  const comparison =
+    previous && isComparable(average.dayCount, previous.dayCount)
+      ? t('mood.before', {
+          mood: getMoodName(previous.value).toLowerCase(),
+          period: formatRangeLength(range),
+        })
+      : undefined;
   const mood = getMoodName(average.value);
   return {
     id: 'mood',
@@ -59,16 +67,10 @@ export function createMoodSection(
       }),
     },
     summary: t('mood.summary', {mood}),
-    aside:
-      previous && isComparable(average.dayCount, previous.dayCount)
-        ? t('mood.before', {
-            mood: getMoodName(previous.value),
-            period: formatRangeLength(range),
-          })
-        : undefined,
     blocks: [
       {kind: 'chart', chart},
       {kind: 'breakdown', rows},
+      ...createNoteBlocks(comparison),
     ],
     readings: {kind: 'mood', date: lastDate},
     series: [{...series, name: t('mood.scale')}],

@@ -31,6 +31,7 @@ interface NightTimes {
   wakeTime: number;
 }
 
+const FIELDS = ['bedtime', 'wakeTime'] as const;
 const AXIS_STEPS_MIN = [60, 120, 180, 240, 300, 360, 480, 720];
 
 const t = textOf('reports');
@@ -82,10 +83,12 @@ function createTimingChart(
 }
 
 function createClockStat(
-  {name, days}: ReportSeries,
+  field: keyof NightTimes,
+  times: DayMap<NightTimes>,
   format: Formatter,
 ): ReportStat {
-  const minutes = [...days.values()].map(({value}) => value);
+  const name = t(`sleep.${field}`);
+  const minutes = [...times.values()].map(night => night[field]);
   const meanMinute = computeMeanClockMinute(minutes);
   if (minutes.length < MIN_TIMING_NIGHTS) {
     const count = MIN_TIMING_NIGHTS - minutes.length;
@@ -111,27 +114,34 @@ export function createTimingSection(
     const span = getNightSpan(night);
     return (
       span && {
-        bedtime: Math.floor(format.calendar.clockMinuteOf(span.start)),
-        wakeTime: Math.floor(format.calendar.clockMinuteOf(span.end)),
+        bedtime: format.calendar.clockMinuteOf(span.start),
+        wakeTime: format.calendar.clockMinuteOf(span.end),
       }
     );
   });
   if (times.size === 0) {
     return undefined;
   }
-  const series = (['bedtime', 'wakeTime'] as const).map((id): ReportSeries => ({
+  // A single night is truncated as a clock shows it. Means use the exact times.
+  const clockTimes = mapValues(times, ({bedtime, wakeTime}) => ({
+    bedtime: Math.floor(bedtime),
+    wakeTime: Math.floor(wakeTime),
+  }));
+  const series = FIELDS.map((id): ReportSeries => ({
     id,
     name: t(`sleep.${id}`),
     measure: 'clock',
     isTotal: false,
-    days: pluckDays(times, night => night[id]),
+    days: pluckDays(clockTimes, night => night[id]),
   }));
   return {
     id: 'timing',
     title: t('sleep.timing'),
     blocks: [
-      {kind: 'chart', chart: createTimingChart(times, scope)},
-      ...createStatBlocks(series.map(each => createClockStat(each, format))),
+      {kind: 'chart', chart: createTimingChart(clockTimes, scope)},
+      ...createStatBlocks(
+        FIELDS.map(field => createClockStat(field, times, format)),
+      ),
     ],
     series,
   };

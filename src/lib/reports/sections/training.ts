@@ -21,7 +21,10 @@ import {
   type SectionResult,
 } from '../scope';
 
-export interface TrainingInput extends Pick<DailyFigure, 'unreadable'> {
+export interface TrainingInput extends Pick<
+  DailyFigure,
+  'unreadable' | 'firstStoredDate'
+> {
   /** Of the report's range and the period before it. */
   workouts: WorkoutSummary[];
   maxHeartRate?: MaxHeartRate;
@@ -82,7 +85,7 @@ export function createZonesSection(
 }
 
 export function createLoadSection(
-  {workouts, unreadable}: TrainingInput,
+  {workouts, unreadable, firstStoredDate}: TrainingInput,
   scope: ReportScope,
 ): SectionResult | undefined {
   const figure: DailyFigure = {
@@ -97,6 +100,7 @@ export function createLoadSection(
       day => sum(day.map(({load}) => load.value)),
     ),
     unreadable,
+    firstStoredDate,
   };
   const count = workouts.filter(
     ({date, load}) => date >= scope.range.from && load.isEstimated,

@@ -4,6 +4,7 @@ import {createSlotChart} from '../../charts/slotChart';
 import {groupBy, maxBy} from '../../collections';
 import {mean} from '../../stats';
 import {listCompleteDays, type DailyFigure} from '../dailyFigure';
+import {createNoteBlocks} from '../figureSection';
 import type {ReportScope, SectionResult} from '../scope';
 
 const MIN_RECORDED_DAYS = 14;
@@ -14,6 +15,7 @@ const t = textOf('reports');
 export function createWeekdaySection(
   figure: DailyFigure,
   scope: ReportScope,
+  note?: string,
 ): SectionResult | undefined {
   const {format} = scope;
   const days = listCompleteDays(figure, scope);
@@ -44,6 +46,7 @@ export function createWeekdaySection(
     blocks: [
       {kind: 'chart', chart},
       {kind: 'sentence', text: summary},
+      ...createNoteBlocks(note),
     ],
   };
 }

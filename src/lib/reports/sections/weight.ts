@@ -10,10 +10,14 @@ import {
 import {earlierOf} from '../../calendar/dates';
 import {daysEnding} from '../../calendar/ranges';
 import {figureText} from '../../format/numbers';
-import {describeChange, formatRangeLength} from '../comparison';
+import {describeChange} from '../comparison';
 import {createSeries, type DailyFigure} from '../dailyFigure';
 import {createFigureSection} from '../figureSection';
-import {createMissingStat, formatRangeDate} from '../statBlocks';
+import {
+  createMissingStat,
+  formatRangeDate,
+  formatSubrange,
+} from '../statBlocks';
 import {getPreviousRange} from '../periods';
 import {selectDays, type ReportScope, type SectionResult} from '../scope';
 
@@ -29,10 +33,8 @@ const MIN_RATE_WINDOW_DAYS = 28;
 
 const t = textOf('reports');
 
-function createRateStat(
-  trend: DayMap,
-  {range, format}: ReportScope,
-): ReportStat {
+function createRateStat(trend: DayMap, scope: ReportScope): ReportStat {
+  const {range, format} = scope;
   const from = earlierOf(
     range.from,
     daysEnding(range.to, MIN_RATE_WINDOW_DAYS).from,
@@ -45,7 +47,11 @@ function createRateStat(
   }
   const {unit} = format.figure('mass', rateKg);
   const value = format.signed('mass', rateKg, 2).replace(unit, '').trim();
-  const note = t('weight.ratePeriod', {period: formatRangeLength(window)});
+  const dates = [...selectDays(trend, window).keys()];
+  const note = formatSubrange(
+    {from: dates[0], to: dates[dates.length - 1]},
+    scope,
+  );
   return {label, figure: {value, unit}, note};
 }
 
@@ -114,6 +120,8 @@ export function createWeightSection(
         isPregnant ? undefined : createBmiStat(latestKg, heightCm, scope),
       ],
       stats: ['latest'],
+      hidesUsualRange: isPregnant,
+      statusValue: latestKg,
       note: hasTrend
         ? t('weight.note')
         : t('weight.needsMore', {

@@ -7,6 +7,7 @@ import {NO_VALUE} from '../../format/numbers';
 import {metricName, sportName} from '../../health/names';
 import type {Days} from '../../health/series';
 import {sum} from '../../stats';
+import {isRankableRun} from '../../workouts/rankableRun';
 import type {DailyFigure} from '../dailyFigure';
 import {createFigureSection} from '../figureSection';
 import {formatRangeDate} from '../statBlocks';
@@ -19,9 +20,6 @@ import {
 import {createBestsSection} from './activity';
 
 export type WorkoutDays = Days<Workout[]>;
-
-/** A shorter run's pace is mostly GPS noise. */
-export const MIN_PACE_DISTANCE_M = 1000;
 
 const t = textOf('reports');
 
@@ -59,6 +57,7 @@ export function createWorkoutTimeSection(
     isTotal: true,
     days: pluckDays(history.days, sumMinutes),
     unreadable: history.unreadable,
+    firstStoredDate: history.firstStoredDate,
   };
   const section = createFigureSection(
     figure,
@@ -181,7 +180,7 @@ export function createWorkoutBestsSection(
     return [[name, formatScore(getScore(best)), date]];
   };
   const getRunSpeed = ({sport, distanceM = 0, activeS}: Workout): number =>
-    sport === 'run' && distanceM >= MIN_PACE_DISTANCE_M && activeS > 0
+    sport === 'run' && isRankableRun(distanceM, distanceM / activeS)
       ? distanceM / activeS
       : 0;
   const formatPace = (metresPerS: number): string => {
