@@ -18,9 +18,11 @@ export async function openArchive(file: Blob): Promise<[string, ByteFeed][]> {
     checkSignature: true,
   });
   const entries = await archive.getEntries().catch(damaged);
-  return entries.flatMap((entry): [string, ByteFeed][] =>
-    entry.directory || entry.filename.startsWith('__MACOSX/')
+  return entries.flatMap((entry): [string, ByteFeed][] => {
+    // Windows PowerShell writes paths with backslashes.
+    const path = entry.filename.replaceAll('\\', '/');
+    return entry.directory || path.startsWith('__MACOSX/')
       ? []
-      : [[entry.filename, sink => entry.getData(sink).catch(damaged)]],
-  );
+      : [[path, sink => entry.getData(sink).catch(damaged)]];
+  });
 }

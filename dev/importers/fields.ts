@@ -6,6 +6,10 @@ const NUMBER = /^\s*[-+]?(\d+(\.\d*)?|\.\d+)(e[-+]?\d+)?\s*$/i;
 const DATE_TIME =
   /^\s*(\d{4}-\d\d-\d\d)[T ]([01]\d|2[0-3]):([0-5]\d):([0-5]\d(?:\.\d+)?) ?(Z|[-+][01]\d(?::?[0-5]\d)?)?\s*$/;
 
+/** A date outside these years is a placeholder, and would set the clock of an import. */
+const MIN_INSTANT = Date.UTC(1900, 0);
+const MAX_INSTANT = Date.UTC(2100, 0);
+
 /** NaN for a day that no calendar has, which `Date` would roll over. */
 export const utcMidnight = memoize((date: string): Instant => {
   const midnight = new Date(`${date}T00:00:00Z`);
@@ -29,7 +33,7 @@ export function readNumber(text = ''): number {
 }
 
 /** `2020-02-24 09:44:00 -0800`, or the same in ISO 8601. */
-export function readInstant(text = '', assumedOffset?: string): Instant {
+export function parseInstant(text = '', assumedOffset?: string): Instant {
   const [, date, hours, minutes, seconds, offset = assumedOffset] =
     DATE_TIME.exec(text) ?? [];
   if (!date || !offset || Number.isNaN(utcMidnight(date))) {
@@ -41,4 +45,13 @@ export function readInstant(text = '', assumedOffset?: string): Instant {
     Math.round(Number(seconds) * SECOND_MS) -
     offsetMs(offset)
   );
+}
+
+/** `parseInstant`, limited to the years in which a sample can have been recorded. */
+export function readInstant(text?: string, assumedOffset?: string): Instant {
+  const instant = parseInstant(text, assumedOffset);
+  if (instant < MIN_INSTANT || instant >= MAX_INSTANT) {
+    throw new RowFault('an impossible date');
+  }
+  return instant;
 }

@@ -8,7 +8,13 @@ export async function importPath(
   path: string,
   options?: {zone?: string},
 ): Promise<Imported> {
-  if (!statSync(path, {throwIfNoEntry: false})?.isFile()) {
+  const stats = statSync(path, {throwIfNoEntry: false});
+  if (stats?.isDirectory()) {
+    throw new FileFault(
+      `${path} is a directory. Name the export’s zip, or the export.xml inside it.`,
+    );
+  }
+  if (!stats?.isFile()) {
     throw new FileFault(`There is no file at ${path}.`);
   }
   const file = Object.assign(await openAsBlob(path), {name: basename(path)});

@@ -12,7 +12,11 @@ import type {HealthSource} from './source';
 export const EVER: TimeSpan = {start: -Infinity, end: Infinity};
 
 const LONGEST_STEP_MS = 32 * DAY_MS;
-const ONGOING = new Set<MetricId>(['pregnancy', 'lactation', 'contraceptive']);
+export const ONGOING = new Set<MetricId>([
+  'pregnancy',
+  'lactation',
+  'contraceptive',
+]);
 
 /** What other apps have put in the store by now, as far as the app may see it. */
 export interface Contents {

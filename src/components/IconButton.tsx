@@ -13,6 +13,8 @@ interface Props {
   icon: Glyph;
   label: string;
   onPress(): void;
+  onLongPress?(): void;
+  onPressOut?(): void;
   ground?: keyof typeof GROUNDS;
   disabled?: boolean;
 }
@@ -22,12 +24,12 @@ export function IconButton({
   label,
   onPress,
   ground = 'card',
-  disabled,
+  ...rest
 }: Props): ReactElement {
   return (
     <Touchable
       aria-label={label}
-      disabled={disabled}
+      {...rest}
       onPress={() => onPress()}
       className={`h-11 w-11 items-center justify-center rounded-full ${GROUNDS[ground]}`}>
       <Icon icon={icon} color={ground === 'accent' ? 'onAccent' : 'ink'} />

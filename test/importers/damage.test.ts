@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {expect, it} from 'vitest';
 import {FileFault} from '../../dev/importers/imported';
 import {
+  at,
   gpx,
   healthData,
   load,
@@ -46,6 +47,10 @@ it.each([
     ),
     /obsolete/,
   ],
+  [
+    healthData(record('BodyMass', '72,4', 'kg')),
+    /no readable rows.*not a number/,
+  ],
 ])('refuses file %# in one line', async (content, line) => {
   await expect(load(content)).rejects.toThrow(line);
 });
@@ -53,6 +58,43 @@ it.each([
 it('reads a file saved with a byte order mark, a blank first line and CRLF', async () => {
   const {values} = await load(`\ufeff\n${EXPORT}`.replaceAll('\n', '\r\n'));
   expect(values('heartRate')).toEqual([61]);
+});
+
+it('finds routes in a zip whose paths have backslashes', async () => {
+  const route = tag(
+    'WorkoutRoute',
+    {},
+    tag('FileReference', {path: '/workout-routes/a.gpx'}),
+  );
+  const {loaded} = await load(
+    zip({
+      'x\\export.xml': healthData(run({}, route)),
+      'x\\workout-routes\\a.gpx': TRACK,
+    }),
+  );
+  expect(loaded.routes).toBe(1);
+});
+
+it('takes its clock from real rows, whichever dates are placeholders', async () => {
+  const placeholder = fc
+    .constantFrom('0001', '2100', '4001', '9999')
+    .map(year => `${year}-01-01 00:00:00 +0000`);
+  const dates = fc.record(
+    {startDate: placeholder, endDate: placeholder},
+    {requiredKeys: ['endDate']},
+  );
+  await fc.assert(
+    fc.asyncProperty(dates, dates, async (recordDates, workoutDates) => {
+      const {lastSampleAt} = await load(
+        healthData(
+          record('BodyMass', 72, 'kg'),
+          record('StepCount', 500, 'count', recordDates),
+          run(workoutDates),
+        ),
+      );
+      expect(lastSampleAt).toBe(at('10:00'));
+    }),
+  );
 });
 
 it('refuses a file cut at any byte', async () => {

@@ -4,7 +4,13 @@ import {extent, sum} from '../../../src/lib/stats';
 import type {Workout} from '../../../src/models/workout';
 import {memorySource} from '../../store/memorySource';
 import type {FileReader, RouteFiles} from '../fileReader';
-import {addTo, unlessFaulty, type Imported} from '../imported';
+import {
+  addTo,
+  describeSkipped,
+  FileFault,
+  unlessFaulty,
+  type Imported,
+} from '../imported';
 import {sampleTable} from '../sampleTable';
 import {addElement, emptyRows, type ExportRows} from './exportRows';
 import {addRings} from './rings';
@@ -41,6 +47,9 @@ async function finish(rows: ExportRows, files: RouteFiles): Promise<Imported> {
     ...[...tables.values()].map(table => table.lastAt),
     ...workouts.map(workout => workout.end),
   ];
+  if (ends.length === 0 && rows.skipped.size > 0) {
+    throw new FileFault(`has no readable rows. ${describeSkipped(rows)}`);
+  }
   const listed = memorySource({person: rows.person, workouts});
   return {
     source: {

@@ -2,7 +2,7 @@ import {METRICS, type MetricId} from '../../../src/models/catalogue';
 import type {SampleDetail, SourceKind} from '../../../src/models/sample';
 import type {TimeSpan} from '../../../src/models/time';
 import type {KnownType} from '../../store/knownTypes';
-import {readInstant} from '../fields';
+import {parseInstant, readInstant} from '../fields';
 import {RowFault} from '../imported';
 import type {XmlElement} from '../xml';
 import {readCategoryCode} from './categoryValues';
@@ -15,12 +15,17 @@ export function metadata(element: XmlElement, key: string): string | undefined {
     ?.attributes.value;
 }
 
-export function readSpan({attributes}: XmlElement): TimeSpan {
+/** With `mayBeOngoing`, the end can be HealthKit's distant future, in the year 4001. */
+export function readSpan(
+  {attributes}: XmlElement,
+  mayBeOngoing = false,
+): TimeSpan {
+  const readEnd = mayBeOngoing ? parseInstant : readInstant;
   const start = readInstant(attributes.startDate);
   const end =
     attributes.endDate === attributes.startDate
       ? start
-      : readInstant(attributes.endDate);
+      : readEnd(attributes.endDate);
   if (end < start) {
     throw new RowFault('an end before the start');
   }

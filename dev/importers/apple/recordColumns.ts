@@ -1,5 +1,6 @@
 import type {MetricId} from '../../../src/models/catalogue';
 import {intakeMetrics} from '../../../src/models/catalogue/intake';
+import {ONGOING} from '../../store/contents';
 import type {KnownType} from '../../store/knownTypes';
 import {addRow, emptyColumns, type Columns, type Label} from '../sampleTable';
 import type {XmlElement} from '../xml';
@@ -42,7 +43,7 @@ export function createRecordColumns(): RecordColumns {
     byMetric,
     add(record, type, place) {
       const [metric] = type.metrics;
-      const {start, end} = readSpan(record);
+      const {start, end} = readSpan(record, ONGOING.has(metric));
       const value = readValue(record, type);
       const source = record.attributes.sourceName?.trim() || 'Health';
       const sourceKind = sourceKindOf(record);

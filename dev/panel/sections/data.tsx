@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {getFocusName} from '../../../src/lib/focus/focusText';
 import {FOCUS_IDS} from '../../../src/models/focus';
 import type {PersonaId} from '../../personas';
 import {showProblem} from '../../preview/notice';
@@ -22,7 +23,7 @@ const PERSONAS: Record<PersonaId, string> = {
 
 const BEGINNINGS = {
   '': 'Onboarding',
-  ...Object.fromEntries(FOCUS_IDS.map(id => [id, `A new plan: ${id}`])),
+  ...Object.fromEntries(FOCUS_IDS.map(id => [id, `Plan: ${getFocusName(id)}`])),
 };
 
 function Body({

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Segments} from '../controls';
+import {Select} from '../controls';
 import type {PanelProps, PanelSection} from '../section';
 
 const OUTCOMES = {
@@ -15,7 +15,7 @@ function getOutcome({preview}: PanelProps): keyof typeof OUTCOMES {
 
 function Body(props: PanelProps): ReactElement {
   return (
-    <Segments
+    <Select
       label="Sharing a file"
       value={getOutcome(props)}
       options={OUTCOMES}

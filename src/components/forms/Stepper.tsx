@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useHoldRepeat} from '../../hooks/useHoldRepeat';
 import {IconButton} from '../IconButton';
 import {Text} from '../Text';
 
@@ -17,6 +18,8 @@ interface Props {
 
 export function Stepper({name, shown, onLess, onMore}: Props): ReactElement {
   const {t} = useTranslation();
+  const lessHoldHandlers = useHoldRepeat(onLess);
+  const moreHoldHandlers = useHoldRepeat(onMore);
   return (
     <View className="flex-row items-center gap-1">
       <IconButton
@@ -25,6 +28,7 @@ export function Stepper({name, shown, onLess, onMore}: Props): ReactElement {
         label={t('stepper.less', {name})}
         disabled={!onLess}
         onPress={() => onLess?.()}
+        {...lessHoldHandlers}
       />
       <Text
         variant="cardTitle"
@@ -38,6 +42,7 @@ export function Stepper({name, shown, onLess, onMore}: Props): ReactElement {
         label={t('stepper.more', {name})}
         disabled={!onMore}
         onPress={() => onMore?.()}
+        {...moreHoldHandlers}
       />
     </View>
   );

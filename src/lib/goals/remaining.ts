@@ -10,6 +10,7 @@ import {
   describeRunningPeriod,
   formatAmount,
   formatPeriodCount,
+  getPeriodUnit,
 } from './goalText';
 import {getLatestTarget, getStartDate} from './targets';
 import {HOLD_TOLERANCE_KG} from './weightTarget';
@@ -101,7 +102,9 @@ export function describeRemaining(
   const {goal, current} = card;
   const {metric} = goal;
   if (current.status === 'met' || current.status === 'paused') {
-    return t(`remaining.${current.status}`);
+    return t(`remaining.${current.status}`, {
+      unit: getPeriodUnit(metric, goal.period, 1),
+    });
   }
   if (metric === 'weight') {
     return describeWeight(card, format);
