@@ -37,12 +37,16 @@ function OngoingNotification({
       <Logo size={32} />
       <span className="surface-caption">
         <small>{syncedText}</small>
-        <strong>{`${lead.name} · ${lead.percentText}`}</strong>
-        <progress
-          aria-label={lead.name}
-          value={lead.share}
-          style={createTintStyle(lead.color)}
-        />
+        <strong>
+          {[lead.name, lead.percentText].filter(Boolean).join(' · ')}
+        </strong>
+        {lead.percentText !== '' && (
+          <progress
+            aria-label={lead.name}
+            value={lead.share}
+            style={createTintStyle(lead.color)}
+          />
+        )}
         <span>{lead.progressText}</span>
         {others.map(({id, name, progressText}) => (
           <span key={id}>{`${name} · ${progressText}`}</span>

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {storeBreak, storeGoal} from '../../../test/support/goals';
+import {createNights, storeBreak, storeGoal} from '../../../test/support/goals';
 import {at, sample} from '../../../test/support/phone';
 import {
   FOCUS_START,
@@ -45,6 +45,14 @@ test('a second goal joins at its own hour, also from the background', async () =
   expect((await loadActivity(phone, '16:59')).goals).toHaveLength(1);
   phone.services.surfaces.setState({canStartLiveActivity: false});
   expect((await loadActivity(phone, '17:00')).goals).toHaveLength(2);
+});
+
+test('a sleep goal shows tonight’s target', async () => {
+  const phone = await openOnboardedPhone({samples: createNights(TODAY, [400])});
+  await storeGoal(phone, 'sleep', 'day', 420, FOCUS_START);
+  expect((await loadActivity(phone, '18:00')).goals).toMatchObject([
+    {progressText: 'Tonight’s target is 7 h', percentText: ''},
+  ]);
 });
 
 test('moving the hour later takes a visible one off the lock screen', async () => {

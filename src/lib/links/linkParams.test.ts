@@ -30,6 +30,7 @@ test.each([
   ['ExportReports', {from: TODAY, to: '2027-01-01'}],
   ['Goal', {id: 'steps-year'}],
   ['LogEntry', {kind: 'other'}],
+  ['Meal', {mode: 'other'}],
   ['Paywall', {feature: 'other'}],
   ['Plan', {date: 'tomorrow'}],
   ['Report', {id: 'sleep', period: '2w'}],

@@ -55,6 +55,7 @@ export function createParamSchemas(
       ),
     Goal: z.object({id: z.enum(GOAL_IDS)}),
     LogEntry: z.object({kind: z.enum(ENTRY_KINDS)}),
+    Meal: z.object({mode: z.enum(['photos', 'text']).optional()}),
     Paywall: z.object({feature: z.enum(PREMIUM_FEATURES).optional()}),
     Plan: z.object({date: localDateSchema.optional()}),
     Report: z.object({id: z.enum(REPORT_IDS), period}),

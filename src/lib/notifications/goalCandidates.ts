@@ -103,12 +103,13 @@ export function createGoalMet(
   if (!wasMetToday(card, today) || isOldNews || isNewTarget) {
     return undefined;
   }
+  const variant = streak.current > 1 ? 'streak' : 'body';
   return {
     id: `goalMet/${goal.id}/${current.range.from}`,
     kind: 'goalMet',
     date: today,
     title: t('goalMet.title', {name}),
-    body: t(streak.current > 1 ? 'goalMet.streak' : 'goalMet.body', {
+    body: t(`goalMet.${goal.metric === 'weight' ? 'weight' : variant}`, {
       amount: formatAmount(goal.metric, current.value, format),
       running: describeRunningPeriod(goal),
       streak: streakText,

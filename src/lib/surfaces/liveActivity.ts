@@ -1,11 +1,11 @@
 import type {NotificationSettings} from '../../models/notification';
-import type {LiveActivityState} from '../../models/snapshot';
+import type {LiveActivityState, SnapshotGoal} from '../../models/snapshot';
 import {HOUR_MS, type Instant} from '../../models/time';
 import type {Calendar} from '../calendar/calendar';
 import {addDays} from '../calendar/dates';
 import type {Formatter} from '../format/formatter';
 import type {GoalCard} from '../goals/goalCard';
-import {isSummed} from '../goals/periods';
+import {buildLiveCard} from '../goals/liveCard';
 import {isQuietMinute} from '../notifications/quietHours';
 import {buildSnapshotGoal} from './snapshotGoals';
 
@@ -23,15 +23,20 @@ export interface LiveActivityInput {
   syncedText: string;
 }
 
+/** A goal with nothing measured, such as tonight's sleep, has an empty `percentText`. */
+function buildLiveGoal(card: GoalCard, format: Formatter): SnapshotGoal {
+  const goal = buildSnapshotGoal(card, format);
+  return card.current.value === undefined ? {...goal, percentText: ''} : goal;
+}
+
 /** The open goals whose start hour has come or, if there are none yet, those whose hour is next. */
 export function buildLiveActivity(
   {cards, settings, now, calendar, syncedText}: LiveActivityInput,
   format: Formatter,
 ): LiveActivityState | undefined {
   const today = calendar.dateOf(now);
-  const openCards = cards.filter(
-    ({goal, current, hasSource}) =>
-      hasSource && isSummed(goal.metric) && current.status === 'open',
+  const openCards = cards.flatMap(
+    card => buildLiveCard(card, today, format) ?? [],
   );
   if (!settings.liveActivity || openCards.length === 0) {
     return undefined;
@@ -53,7 +58,7 @@ export function buildLiveActivity(
     goals: openCards
       .filter(card => getStartTime(card) <= startAt)
       .slice(0, MAX_GOAL_COUNT)
-      .map(card => buildSnapshotGoal(card, format)),
+      .map(card => buildLiveGoal(card, format)),
   };
 }
 

@@ -27,6 +27,7 @@ function createActivityKitHost(bridge: Spec): LiveActivityHost {
 
 function postOngoingNotification(state: LiveActivityState): Promise<void> {
   const [lead, ...others] = state.goals;
+  const hasProgress = lead.percentText !== '';
   const lines = [
     lead.progressText,
     ...others.map(({name, progressText}) =>
@@ -36,7 +37,9 @@ function postOngoingNotification(state: LiveActivityState): Promise<void> {
   return postNotification(
     {
       id: ONGOING_NOTIFICATION_ID,
-      title: t('ongoingLine', {name: lead.name, progress: lead.percentText}),
+      title: hasProgress
+        ? t('ongoingLine', {name: lead.name, progress: lead.percentText})
+        : lead.name,
       subtitle: state.syncedText,
       body: lead.progressText,
       data: {link: lead.link},
@@ -46,7 +49,9 @@ function postOngoingNotification(state: LiveActivityState): Promise<void> {
         onlyAlertOnce: true,
         category: AndroidCategory.PROGRESS,
         color: lead.color.light,
-        progress: {max: 100, current: Math.floor(lead.share * 100)},
+        ...(hasProgress && {
+          progress: {max: 100, current: Math.round(lead.share * 100)},
+        }),
         style: {type: AndroidStyle.INBOX, lines},
       },
     },
