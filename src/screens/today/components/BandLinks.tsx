@@ -7,7 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {REPORT_ICONS} from '../../../components/metricIcons';
 import {Row} from '../../../components/Row';
 import {SPORT_ICONS} from '../../../components/sportIcons';
-import {useFormat} from '../../../contexts/CoreContext';
+import {useFormat, useToday} from '../../../contexts/CoreContext';
 import type {EntryReference} from '../../../data/log/ownEntries';
 import {getReportName} from '../../../lib/reports/names';
 import type {LocalDate} from '../../../models/time';
@@ -41,6 +41,7 @@ export function BandLinks({
   const {t} = useTranslation('today');
   const navigation = useNavigation();
   const {calendar} = useFormat();
+  const today = useToday();
   const {kind, report} = BANDS[bandId];
   const logKind = LOG_KINDS[bandId];
   const entryId = item && 'entryId' in item ? item.entryId : undefined;
@@ -78,6 +79,13 @@ export function BandLinks({
           onPress={createHandler(() =>
             navigation.navigate('LogEntry', {kind: logKind, date}),
           )}
+        />
+      )}
+      {bandId === 'nutrition' && date === today && (
+        <Row
+          icon={Plus}
+          title={t('item.log.meal')}
+          onPress={createHandler(() => navigation.navigate('Meal'))}
         />
       )}
       {item && kind !== 'workouts' && (
