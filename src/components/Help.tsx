@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {getHelpMessage, type HelpTopic} from '../lib/help/helpRules';
+import {AlertRegion} from './Announcements';
 import {Button} from './Button';
 import {Card} from './Card';
 import {IconDisc} from './Icon';
@@ -18,7 +19,7 @@ export function HelpText({topic}: Props): ReactElement {
   const {t} = useTranslation();
   const {title, body} = getHelpMessage(topic);
   return (
-    <View role="alert" className="flex-row gap-3">
+    <AlertRegion announcement={`${title}. ${body}`} className="flex-row gap-3">
       <IconDisc icon={HeartHandshake} color="caution" size={44} />
       <View className="flex-1 gap-1">
         <Text variant="cardTitle">{title}</Text>
@@ -27,7 +28,7 @@ export function HelpText({topic}: Props): ReactElement {
           {t('disclaimer')}
         </Text>
       </View>
-    </View>
+    </AlertRegion>
   );
 }
 

@@ -56,6 +56,7 @@ export function Meter({share, label, color = 'accent'}: Props): ReactElement {
   const {colors} = useLook();
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

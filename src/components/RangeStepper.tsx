@@ -3,8 +3,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {LiveText} from './Announcements';
 import {IconButton} from './IconButton';
-import {Text} from './Text';
 
 interface Props {
   label: string;
@@ -30,12 +30,9 @@ export function RangeStepper({
         disabled={!hasEarlier}
         onPress={() => onStep(-1)}
       />
-      <Text
-        variant="smallLabel"
-        aria-live="polite"
-        className="flex-1 text-center">
+      <LiveText variant="smallLabel" className="flex-1 text-center">
         {label}
-      </Text>
+      </LiveText>
       <IconButton
         icon={ChevronRight}
         ground="none"

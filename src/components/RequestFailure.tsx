@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {describeFailure, getApiFailure} from '../lib/account/apiError';
+import {AlertRegion} from './Announcements';
 import {Button} from './Button';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -24,16 +25,15 @@ export function RequestFailure({error, onRetry}: Props): ReactElement | null {
   const icon = getApiFailure(error) === 'offline' ? WifiOff : CloudAlert;
   return (
     <View className="gap-2.5 rounded-lg bg-inset p-3">
-      <View
-        role="alert"
-        aria-live="polite"
+      <AlertRegion
+        announcement={`${title}. ${body}`}
         className="flex-row items-center gap-3">
         <Icon icon={icon} color="caution" />
         <View className="flex-1">
           <Text variant="label">{title}</Text>
           <Text variant="small">{body}</Text>
         </View>
-      </View>
+      </AlertRegion>
       <Button compact look="card" label={t('action.retry')} onPress={onRetry} />
     </View>
   );

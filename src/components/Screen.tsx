@@ -3,16 +3,12 @@ import {useNavigation} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import {useContext, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  RefreshControl,
-  ScrollView,
-  View,
-} from 'react-native';
+import {KeyboardAvoidingView, RefreshControl, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useLook} from '../contexts/ThemeContext';
 import {useRefresh} from '../hooks/health';
 import {Boundary} from './Boundary';
+import {FormScrollView} from './forms/FormScrollView';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 import {Wash} from './Wash';
@@ -88,9 +84,7 @@ export function Screen({
           <Header title={title} actions={actions} isTab={isTab} />
         )}
         {scrolls ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             showsVerticalScrollIndicator={false}
             refreshControl={
               pullsToRefresh ? (
@@ -106,7 +100,7 @@ export function Screen({
               style={footer ? undefined : clearance}>
               <Boundary>{children}</Boundary>
             </View>
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View className="flex-1">
             <Boundary>{children}</Boundary>

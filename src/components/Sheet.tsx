@@ -9,7 +9,6 @@ import {
   Modal,
   Platform,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -17,6 +16,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ColorScope} from '../contexts/ThemeContext';
 import {useReducedMotion} from '../hooks/useReducedMotion';
 import {Button} from './Button';
+import {FormScrollView} from './forms/FormScrollView';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 import {ToastHost} from './ToastHost';
@@ -75,6 +75,7 @@ export function Sheet({title, onClose, footer, children}: Props): ReactElement {
           <Animated.View style={[styles.panel, {transform: [{translateY}]}]}>
             <View
               className="shrink rounded-t-sheet bg-card"
+              onAccessibilityEscape={onClose}
               style={{paddingBottom: Math.max(insets.bottom, 16)}}>
               <View className="flex-row items-center gap-3 px-4 pb-2 pt-3">
                 <Text variant="heading" role="heading" className="flex-1">
@@ -87,9 +88,9 @@ export function Sheet({title, onClose, footer, children}: Props): ReactElement {
                   onPress={onClose}
                 />
               </View>
-              <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+              <FormScrollView>
                 <View className="gap-4 px-4 py-1">{children}</View>
-              </ScrollView>
+              </FormScrollView>
               {footer ? (
                 <View className="gap-2.5 px-4 pt-3">{footer}</View>
               ) : null}

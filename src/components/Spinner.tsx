@@ -4,7 +4,7 @@ import {ActivityIndicator} from 'react-native';
 import {useLook} from '../contexts/ThemeContext';
 import type {ColorName} from '../models/tone';
 
-const PATIENCE_MS = 400;
+const DELAY_MS = 400;
 
 /** Appears only once a wait is long enough to notice. */
 export function Spinner({
@@ -16,10 +16,14 @@ export function Spinner({
   const {colors} = useLook();
   const [due, setDue] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setDue(true), PATIENCE_MS);
+    const timer = setTimeout(() => setDue(true), DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
   return due ? (
-    <ActivityIndicator aria-label={t('loading')} color={colors[color]} />
+    <ActivityIndicator
+      accessible
+      accessibilityLabel={t('loading')}
+      color={colors[color]}
+    />
   ) : null;
 }

@@ -8,6 +8,7 @@ import Mapbox, {
   StyleURL,
 } from '@rnmapbox/maps';
 import {useEffect, useMemo, useRef, useState, type ReactElement} from 'react';
+import {PixelRatio, Platform} from 'react-native';
 import type {MapSnapshots, StreetMapProps} from '../services/maps';
 import appSupport from './specs/NativeAppSupport';
 
@@ -91,12 +92,17 @@ function MapboxMap({
   ) : null;
 }
 
+/** On Android a snapshot's size is in physical pixels, and the library truncates the display's pixel ratio. */
+function getSnapshotPixelRatio(): number {
+  return Platform.OS === 'android' ? Math.trunc(PixelRatio.get()) : 1;
+}
+
 const mapboxSnapshots: MapSnapshots = {
   async takeSnapshot({center, zoom}, {width, height}, scheme) {
     await initializeMapbox();
     return snapshotManager.takeSnap({
       centerCoordinate: [center.lon, center.lat],
-      zoomLevel: zoom,
+      zoomLevel: zoom - Math.log2(getSnapshotPixelRatio()),
       width,
       height,
       styleURL: STYLE_URLS[scheme],

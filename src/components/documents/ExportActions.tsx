@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import {useFormat} from '../../contexts/CoreContext';
 import type {ExportControl} from '../../hooks/exportJob';
 import type {ExportDelivery} from '../../models/export';
+import {AlertRegion} from '../Announcements';
 import {Button} from '../Button';
 import {Meter} from '../Progress';
 import {Text} from '../Text';
@@ -43,9 +44,7 @@ export function ExportActions<Input>({
       <View className={`flex-row items-center gap-3 ${PANEL}`}>
         <View className="flex-1 gap-2 pl-1">
           <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-            <Text variant="label" aria-live="polite">
-              {t('job.pending')}
-            </Text>
+            <Text variant="label">{t('job.pending')}</Text>
             <Text variant="small">
               {format.amount('percent', job.progress * 100)}
             </Text>
@@ -65,12 +64,12 @@ export function ExportActions<Input>({
   if (job?.status === 'failed') {
     return (
       <View className={`gap-3 ${PANEL}`}>
-        <View role="alert" className="gap-0.5 px-1">
+        <AlertRegion announcement={t('job.failed')} className="gap-0.5 px-1">
           <Text variant="label" color="bad">
             {t('job.failed')}
           </Text>
           <Text variant="small">{job.message}</Text>
-        </View>
+        </AlertRegion>
         <View className="flex-row flex-wrap gap-2.5">
           <Button
             compact

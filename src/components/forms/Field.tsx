@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
+import {ErrorText} from '../Announcements';
 import {Text} from '../Text';
 
 export interface FieldProps {
@@ -23,11 +24,7 @@ export function Field({
         {label}
       </Text>
       {children}
-      {error !== undefined && (
-        <Text role="alert" variant="small" color="bad">
-          {error}
-        </Text>
-      )}
+      {error !== undefined && <ErrorText>{error}</ErrorText>}
       {error === undefined && hint !== undefined && (
         <Text variant="small">{hint}</Text>
       )}

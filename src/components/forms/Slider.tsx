@@ -41,7 +41,8 @@ export function Slider({
         onPress={() => move(value - step)}
       />
       <NativeSlider
-        aria-label={name}
+        // The native view does not read `aria-label`.
+        accessibilityLabel={name}
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={Math.round(((value - min) / (max - min)) * 100)}

@@ -1,4 +1,4 @@
-import {useState, type ReactElement, type Ref} from 'react';
+import {useContext, useRef, useState, type ReactElement, type Ref} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {useFormat} from '../../contexts/CoreContext';
 import {useLook} from '../../contexts/ThemeContext';
@@ -6,6 +6,7 @@ import {entryUnitLabel} from '../../lib/input/parseAmount';
 import type {Measure} from '../../models/measure';
 import {Text} from '../Text';
 import {Field, fieldBox, type FieldProps} from './Field';
+import {FocusedFieldContext} from './FormScrollView';
 
 interface Props extends FieldProps, TextInputProps {
   ref?: Ref<TextInput>;
@@ -24,22 +25,30 @@ export function TextField({
 }: Props): ReactElement {
   const {colors, scheme} = useLook();
   const [focused, setFocused] = useState(false);
+  const box = useRef<View>(null);
+  const focusedField = useContext(FocusedFieldContext);
+  // On iOS, a line height pushes single-line text below the centre.
+  const sizeClasses = input.multiline ? 'min-h-20 text-lead' : 'text-[1rem]';
   return (
     <Field label={label} error={error} hint={hint} className={className}>
-      <View className={fieldBox(error, focused)}>
+      <View ref={box} className={fieldBox(error, focused)}>
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.muted}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={2}
           textAlignVertical={input.multiline ? 'top' : 'center'}
-          className={`w-0 flex-1 py-3 font-regular text-lead text-ink web:outline-none ${input.multiline ? 'min-h-20' : ''}`}
+          className={`w-0 flex-1 self-stretch py-3 font-regular text-ink web:outline-none ${sizeClasses}`}
           onFocus={event => {
             setFocused(true);
+            focusedField.current = box.current;
             onFocus?.(event);
           }}
           onBlur={event => {
             setFocused(false);
+            if (focusedField.current === box.current) {
+              focusedField.current = null;
+            }
             onBlur?.(event);
           }}
           {...input}

@@ -5,6 +5,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Note} from '../../components/AccessNote';
+import {AlertRegion} from '../../components/Announcements';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {ExportActions} from '../../components/documents/ExportActions';
@@ -26,12 +27,15 @@ function RestoreResult({
   result: Parsed<RestoreCounts>;
 }): ReactElement {
   const {t} = useTranslation('log');
+  const title = result.ok
+    ? t('journal.added', {count: result.value.addedCount})
+    : t('journal.notRestored');
   return (
-    <View role="alert" className="gap-0.5 rounded-lg bg-inset p-3">
+    <AlertRegion
+      announcement={title}
+      className="gap-0.5 rounded-lg bg-inset p-3">
       <Text variant="label" color={result.ok ? 'good' : 'bad'}>
-        {result.ok
-          ? t('journal.added', {count: result.value.addedCount})
-          : t('journal.notRestored')}
+        {title}
       </Text>
       {!result.ok && <Text variant="small">{result.error}</Text>}
       {result.ok && result.value.skippedCount > 0 && (
@@ -39,7 +43,7 @@ function RestoreResult({
           {t('journal.skipped', {count: result.value.skippedCount})}
         </Text>
       )}
-    </View>
+    </AlertRegion>
   );
 }
 

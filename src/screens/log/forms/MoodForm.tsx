@@ -3,6 +3,7 @@ import History from 'lucide-react-native/icons/history';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {LiveText} from '../../../components/Announcements';
 import {MomentField} from '../../../components/forms/MomentField';
 import {Slider} from '../../../components/forms/Slider';
 import {IconButton} from '../../../components/IconButton';
@@ -68,9 +69,9 @@ export function MoodForm(props: FormProps): ReactElement {
       <View className="gap-1">
         <View className="items-center gap-2.5">
           <MoodFace valence={draft.valence} size={104} />
-          <Text variant="heading" aria-live="polite" className="text-center">
+          <LiveText variant="heading" className="text-center">
             {getMoodName(draft.valence)}
-          </Text>
+          </LiveText>
         </View>
         <Slider
           name={t('mood.scale')}

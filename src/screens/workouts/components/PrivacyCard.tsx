@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {LiveText} from '../../../components/Announcements';
 import {Card} from '../../../components/Card';
 import {Slider} from '../../../components/forms/Slider';
 import {SwitchRow} from '../../../components/Row';
@@ -33,9 +34,9 @@ export function PrivacyCard({
     <Card
       title={t('privacy.title')}
       aside={
-        <Text variant="smallLabel" color="accent" aria-live="polite">
+        <LiveText variant="smallLabel" color="accent">
           {trimText}
-        </Text>
+        </LiveText>
       }>
       <View className="-mt-2">
         <Slider
