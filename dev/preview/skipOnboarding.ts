@@ -7,20 +7,29 @@ import type {Preview} from './preview';
 
 const TAGGED_DAYS = 400;
 
-/** Gives a phone with no plan the one that the address's `focus` proposed `since` days ago. */
+/**
+ * Starts the plan that the address's `focus` proposed `since` days ago. Each value of
+ * `focus` is applied once, so that a reload keeps a change of focus made in the app.
+ */
 export async function skipOnboarding(
-  {settings: {focus, since}, persona, store, daysAgo}: Preview,
+  {settings: {focus, since}, persona, store, surroundings, daysAgo}: Preview,
   services: Services,
 ): Promise<void> {
   if (!focus) {
     return;
   }
   const core = await openCore(services);
-  if (await core.records.get(FOCUS_PLAN)) {
+  const storage = surroundings.openStorage('preview');
+  const plan = await core.records.get(FOCUS_PLAN);
+  const {appliedFocus} = await storage.getMany(['appliedFocus']);
+  await storage.setMany({appliedFocus: focus});
+  if (plan && (appliedFocus === focus || plan.focus === focus)) {
     return;
   }
-  const tags = persona?.tags(daysEnding(core.today(), TAGGED_DAYS)) ?? [];
-  await core.records.put(DAY_TAGS, ...tags);
+  if (!plan) {
+    const tags = persona?.tags(daysEnding(core.today(), TAGGED_DAYS)) ?? [];
+    await core.records.put(DAY_TAGS, ...tags);
+  }
   // Passing faults are meant for the screens, so the plan is fitted without them.
   const {locked, failing, rateLimited} = store.conditions;
   store.set({locked: false, failing: false, rateLimited: 0});

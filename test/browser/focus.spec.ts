@@ -18,6 +18,15 @@ test('changing focus previews its effect and returns to the new plan', async ({
   await expect(findText(page, /^heart rate variability/)).toBeVisible();
 });
 
+test('a held stepper repeats up to the safety limit', async ({page}) => {
+  await open(page, '/focus/change', {focus: 'sleep', persona: 'runner'});
+  await tap(page, 'Fit my plan');
+  await page.getByRole('button', {name: 'Raise Sleep'}).hover();
+  await page.mouse.down();
+  await expect(page.getByRole('button', {name: 'Raise Sleep'})).toBeDisabled();
+  await expect(findText(page, /^9\sh$/)).toBeVisible();
+});
+
 test('reports can be reordered by arrows or by dragging, and reset', async ({
   page,
 }) => {

@@ -76,7 +76,10 @@ async function loadRecentFigures(core: Core): Promise<RecentFigures> {
 
 export async function loadFocusChoices(core: Core): Promise<FocusChoices> {
   const recent = await loadRecentFigures(core);
+  const state = await core.health.stateOf('steps');
   return {
+    blockedState:
+      state.fault || state.access === 'notAsked' ? state : undefined,
     figures: describeTiles(recent, core.format),
     suggestion: suggestFocus(recent),
   };

@@ -8,8 +8,13 @@ import {
 } from '../../../test/support/goals';
 import {phoneWith, sample, workout} from '../../../test/support/phone';
 import {listPlanChanges} from '../../lib/focus/planChanges';
-import {addGoal, dropGoal, NO_CHOICES} from '../../lib/focus/planChoices';
-import {draftPlan} from '../../lib/focus/planDraft';
+import {
+  addGoal,
+  dropGoal,
+  NO_CHOICES,
+  setSetting,
+} from '../../lib/focus/planChoices';
+import {draftPlan, hasFittedGoal} from '../../lib/focus/planDraft';
 import {buildEvidence} from '../../lib/goals/goalFit';
 import {SLEEP_STATE} from '../../models/categories';
 import {STAGE_INTERVALS} from '../cycle/lifeStage';
@@ -280,6 +285,22 @@ it('starts a plan with goals dropped and added', async () => {
   ]);
 });
 
+it('sets no steps goal on a phone without a health store', async () => {
+  const {core} = await phoneWith({
+    now,
+    conditions: {platform: 'android', availability: 'missing'},
+  });
+  await startProposedPlan(core, 'stress');
+  expect((await loadGoals(core)).map(({id}) => id)).toEqual(['sleep-day']);
+});
+
+it('does not call an adjusted starting point fitted', async () => {
+  const {core} = await phoneWith({now});
+  const choices = setSetting(NO_CHOICES, 'steps', 6100);
+  const draft = draftPlan(await loadPlanProposal(core, 'fitness'), choices);
+  expect(hasFittedGoal(draft)).toBe(false);
+});
+
 describe('changing focus', () => {
   async function openWithFitnessPlan() {
     const phone = await openWithSteps(repeatValue(7000, 33));
@@ -311,6 +332,14 @@ describe('changing focus', () => {
       name: 'Steps',
       streak: {current: 5},
     });
+  });
+
+  it('keeps a shared target that there is no data to refit', async () => {
+    const phone = await openWithFitnessPlan();
+    await phone.setClock('2026-12-01T18:00');
+    expect((await loadPlanned(phone, 'sleep', 'steps')).target.value).toBe(
+      7000,
+    );
   });
 
   it('leaves an edited target alone', async () => {

@@ -17,7 +17,7 @@ import type {KindState} from '../../models/report';
 import type {DateRange} from '../../models/time';
 import type {Core} from '../core';
 import {BREAKS} from '../goals/breaks';
-import {GOALS} from '../goals/goals';
+import {loadAllGoals} from '../goals/goals';
 import {tagsByDay} from '../tags/dayTags';
 import {loadOnce, type TaskOptions} from '../tasks';
 
@@ -52,7 +52,7 @@ async function loadScope(core: Core, range: DateRange): Promise<ReportScope> {
   const [tags, breaks, goals] = await Promise.all([
     tagsByDay(core, range),
     core.records.list(BREAKS),
-    core.records.list(GOALS),
+    loadAllGoals(core),
   ]);
   return {
     range,

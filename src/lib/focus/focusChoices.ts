@@ -1,4 +1,5 @@
 import {textOf} from '../../i18n';
+import type {ReadState} from '../../models/days';
 import type {FocusId} from '../../models/focus';
 import type {Formatter} from '../format/formatter';
 import {getMoodName} from '../mood/mood';
@@ -37,6 +38,8 @@ export interface FocusChoices {
   /** The line on each tile. */
   figures: Record<FocusId, string>;
   suggestion?: {focus: FocusId; reason: string};
+  /** Set if the figures are missing because the store was not read. */
+  blockedState?: ReadState;
 }
 
 /** The first rule that holds decides. Lose weight is never suggested. */

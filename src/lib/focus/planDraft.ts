@@ -5,11 +5,14 @@ import {
   type DatedTarget,
   type Goal,
   type GoalKey,
+  type GoalMetric,
 } from '../../models/goal';
 import type {Units} from '../../models/preferences';
 import type {Instant, LocalDate} from '../../models/time';
+import {canFit} from '../goals/fitTarget';
 import {
   createTarget,
+  getSetting,
   getStepperRange,
   suggestSetting,
   type GoalFit,
@@ -54,13 +57,23 @@ export interface PlanDraft {
   /** Made or edited by the user, and so left alone. */
   ownGoals: Goal[];
   retiredGoals: Goal[];
+  /** Nothing on this phone can record them. */
+  unavailableMetrics: GoalMetric[];
 }
 
-export function getDefaultEffort({
-  focus,
-  maternityStage,
-}: PlanProposal): Effort {
+function getDefaultEffort({focus, maternityStage}: PlanProposal): Effort {
   return focus === 'stress' || maternityStage ? 'gentle' : 'steady';
+}
+
+/** A running goal keeps a final weight that is still ahead, and a target that there is no data to refit. */
+function findKeptSetting(
+  fit: GoalFit,
+  predecessor: Goal,
+  maxSetting: number,
+): number | undefined {
+  const setting = getSetting(getLatestTarget(predecessor));
+  const isKept = fit.metric === 'weight' ? setting <= maxSetting : !canFit(fit);
+  return isKept ? setting : undefined;
 }
 
 function planGoal(
@@ -78,11 +91,8 @@ function planGoal(
     return {id, fit, origin: 'plan'};
   }
   const {min, max} = getStepperRange(fit, units);
-  // A refit keeps a final weight that is still ahead, instead of moving it down with the trend.
-  const finalKg =
-    predecessor && getLatestTarget(predecessor).weightStage?.finalKg;
   const proposed =
-    finalKg !== undefined && finalKg <= max ? finalKg : suggested;
+    (predecessor && findKeptSetting(fit, predecessor, max)) ?? suggested;
   const setting = clamp(settings[fit.metric] ?? proposed, min, max);
   const isOwn =
     setting !== proposed || addedKeys.some(({metric}) => metric === fit.metric);
@@ -102,7 +112,13 @@ export function draftPlan(
   const {effort = getDefaultEffort(proposal), droppedMetrics} = choices;
   const running = proposal.storedGoals.filter(isActive);
   const ownGoals = running.filter(({origin}) => origin === 'user');
+  // Steps are the one goal that cannot be logged by hand.
+  const lacksStore = proposal.fits.every(
+    fit => fit.metric === 'weight' || fit.state.access === 'unsupported',
+  );
+  const unavailableMetrics: GoalMetric[] = lacksStore ? ['steps'] : [];
   const goals = proposal.fits
+    .filter(fit => !unavailableMetrics.includes(fit.metric))
     .filter(fit => !droppedMetrics.includes(fit.metric))
     .filter(fit => !ownGoals.some(({id}) => id === getGoalId(fit)))
     .map(fit => planGoal(fit, proposal, choices, effort));
@@ -111,7 +127,14 @@ export function draftPlan(
       goal.origin === 'plan' &&
       !goals.some(({predecessor}) => predecessor === goal),
   );
-  return {focus: proposal.focus, effort, goals, ownGoals, retiredGoals};
+  return {
+    focus: proposal.focus,
+    effort,
+    goals,
+    ownGoals,
+    retiredGoals,
+    unavailableMetrics,
+  };
 }
 
 /** The goal records that starting `draft` writes. */
@@ -132,7 +155,9 @@ export function getChangedGoals(
 }
 
 export function hasFittedGoal({goals}: PlanDraft): boolean {
-  return goals.some(({target}) => target && !target.isStartingPoint);
+  return goals.some(
+    ({fit, target}) => target && (fit.metric === 'weight' || canFit(fit)),
+  );
 }
 
 /** One key for each metric that has no goal in `draft`. A goal about to be retired can be added back. */
@@ -141,11 +166,14 @@ export function getAddableKeys({
   goals,
   ownGoals,
   retiredGoals,
+  unavailableMetrics,
 }: PlanDraft): GoalKey[] {
   const usedKeys: GoalKey[] = [...goals.map(({fit}) => fit), ...ownGoals];
   const knownKeys = [...FOCUS_GOALS[focus], ...retiredGoals];
   return GOAL_METRICS.filter(
-    metric => !usedKeys.some(key => key.metric === metric),
+    metric =>
+      !unavailableMetrics.includes(metric) &&
+      !usedKeys.some(key => key.metric === metric),
   ).map(metric => ({
     metric,
     period:

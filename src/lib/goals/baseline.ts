@@ -10,7 +10,7 @@ export const BASELINE_DAYS = 28;
 export const EXTENDED_BASELINE_DAYS = 90;
 export const MIN_BASELINE_DAYS = 7;
 export const BASELINE_BLOCKS = 8;
-export const MIN_BASELINE_BLOCKS = 3;
+const MIN_BASELINE_BLOCKS = 3;
 const MIN_DAYS_PER_BLOCK = 4;
 
 /** The user's recent values that a target is fitted to. */

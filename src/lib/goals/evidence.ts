@@ -74,9 +74,17 @@ function describeOutlook(
     : undefined;
 }
 
-function describeStartingPoint(fit: AmountFit): string {
-  const {metric, baseline, state, hasSource} = fit;
-  if (state.fault || state.access === 'denied' || state.access === 'notAsked') {
+function isUnreadable({state: {fault, access}}: AmountFit): boolean {
+  return fault !== undefined || access === 'denied' || access === 'notAsked';
+}
+
+function describeUnfitted(fit: AmountFit, target: number): string {
+  const {metric, baseline, hasSource} = fit;
+  // Only a starting point is offered a fit later.
+  if (target !== fit.limits.startingPoint) {
+    return t('evidence.ownTarget');
+  }
+  if (isUnreadable(fit)) {
     return t('evidence.unreadable');
   }
   const {missingCount, samples} = baseline;
@@ -140,12 +148,15 @@ export function buildAmountEvidence(
   target: number,
   format: Formatter,
 ): Evidence {
+  // The hint for steps is to carry the phone, which does not help without access.
+  const showsSourceHint =
+    !fit.hasSource && !(fit.metric === 'steps' && isUnreadable(fit));
   const sentences = [
     ...(canFit(fit)
       ? describeFitted(fit, target, format)
-      : [describeStartingPoint(fit)]),
+      : [describeUnfitted(fit, target)]),
     fit.measuresTimeInBed ? t('evidence.timeInBed') : undefined,
-    fit.hasSource ? undefined : t(`noSource.${fit.metric}`),
+    showsSourceHint ? t(`noSource.${fit.metric}`) : undefined,
   ];
   const hasBars = fit.baseline.samples.some(({value}) => value > 0);
   return {

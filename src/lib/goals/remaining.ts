@@ -2,7 +2,8 @@ import {textOf} from '../../i18n';
 import type {LocalDate} from '../../models/time';
 import {addDays, daysBetween, laterOf} from '../calendar/dates';
 import type {Formatter} from '../format/formatter';
-import {sum} from '../stats';
+import {shownUnit} from '../format/units';
+import {roundTo, sum} from '../stats';
 import type {GoalCard} from './goalCard';
 import {getGoalLimits, type AmountMetric} from './goalLimits';
 import {getMeasuredDays, getRecordedDays} from './goalSeries';
@@ -38,8 +39,12 @@ function describeWeight(
     return t('remaining.noWeighIn', {running: describeRunningPeriod(goal)});
   }
   const stage = getLatestTarget(goal).weightStage;
+  // Rounded first, so that it is the difference of the two figures on screen.
+  const precisionKg = 0.1 * shownUnit('mass', format.units).size;
+  const remainingKg =
+    roundTo(target, precisionKg) - roundTo(value, precisionKg);
   const values = {
-    amount: format.difference('mass', target - value),
+    amount: format.difference('mass', remainingKg),
     target: format.amount('mass', target),
     final: format.amount('mass', stage?.finalKg ?? target),
     tolerance: format.amount('mass', HOLD_TOLERANCE_KG),

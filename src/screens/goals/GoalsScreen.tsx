@@ -50,8 +50,8 @@ export function GoalsScreen(): ReactElement {
                 action={{label: t('list.emptyAction'), onPress: addGoal}}
               />
             )}
-            <FoodGoalCards />
             <OfferBanner />
+            <FoodGoalCards />
             <GoalArchive />
           </>
         )}

@@ -2,7 +2,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Note} from '../../../components/AccessNote';
+import {AccessNote, Note} from '../../../components/AccessNote';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Screen} from '../../../components/Screen';
@@ -58,6 +58,12 @@ export function FocusChooser({
       }>
       {header}
       <Text className="px-2 pb-1">{subtitle}</Text>
+      {load.data?.blockedState && (
+        <Card padding="none" className="px-4 pb-0.5 pt-3">
+          <Text variant="small">{t('choose.unread')}</Text>
+          <AccessNote state={load.data.blockedState} isEmpty />
+        </Card>
+      )}
       <View
         role="radiogroup"
         aria-label={t('choose.title')}

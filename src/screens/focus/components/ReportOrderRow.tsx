@@ -128,7 +128,7 @@ export function ReportOrderRow({
           variant="label"
           maxFontSizeMultiplier={1.5}
           selectable={false}
-          className="w-0 grow">
+          className="-mr-3 w-0 grow">
           {name}
         </Text>
         <IconButton

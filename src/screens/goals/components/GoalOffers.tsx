@@ -4,17 +4,24 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
+import {IconDisc} from '../../../components/Icon';
+import {getMetricIcon} from '../../../components/metricIcons';
 import {Text} from '../../../components/Text';
 import {useAnswerOffer, useCurrentCheckIn} from '../../../hooks/goals';
 import {getGoalName} from '../../../lib/goals/goalText';
 import type {Offer} from '../../../lib/goals/offers';
+import {METRICS} from '../../../models/catalogue';
 
 export function OfferPrompt({offer}: {offer: Offer}): ReactElement {
   const {t} = useTranslation('goals');
   const answer = useAnswerOffer(offer);
+  const {metric} = offer.goal;
   return (
     <View role="group" aria-label={getGoalName(offer.goal)} className="gap-2.5">
-      <Text>{offer.text}</Text>
+      <View className="flex-row items-center gap-2.5 pt-1">
+        <IconDisc icon={getMetricIcon(metric)} color={METRICS[metric].tone} />
+        <Text className="flex-1">{offer.text}</Text>
+      </View>
       <View className="flex-row gap-2.5">
         <Button
           compact

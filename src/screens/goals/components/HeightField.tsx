@@ -17,6 +17,7 @@ export function HeightField(props: Props): ReactElement {
       {...props}
       measure="height"
       label={t('about.height')}
+      placeholder={usesFeet ? t('about.heightPlaceholder') : undefined}
       hint={usesFeet ? t('about.heightExample') : undefined}
     />
   );

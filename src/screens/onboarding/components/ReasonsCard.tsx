@@ -16,7 +16,7 @@ export function ReasonsCard({
   reasons: readonly Reason[];
 }): ReactElement {
   return (
-    <Card padding="rows">
+    <Card padding="none" className="gap-1.5 px-4 py-2.5">
       {reasons.map(({icon, title, body}) => (
         <Row key={title} icon={icon} title={title} subtitle={body} />
       ))}
