@@ -5,6 +5,7 @@ import {DAY_MIN, localDateSchema, weekdaySchema} from './time';
 /* Everything in this file syncs through `/plan`, so it holds no health sample. */
 
 export const SESSIONS_PER_WEEK = {min: 2, max: 6};
+export const MAX_LONG_WEIGHT = 3;
 const MAX_SCHEDULE_COUNT = 1000;
 
 const idSchema = z.string().min(1).max(64);
@@ -40,6 +41,8 @@ export const trainingPlanSchema = z.object({
   isStarter: z.boolean(),
   /** The first week's minutes. */
   volumeMin: volumeSchema,
+  /** The long session's length as a multiple of the others'. */
+  longWeight: z.number().min(1).max(MAX_LONG_WEIGHT),
   targetType: z.enum(TARGET_TYPES),
   /** The 5 km pace in seconds per kilometre for `pace`, the maximum heart rate for `hr`. */
   targetBasis: z.number().positive(),
@@ -48,6 +51,11 @@ export const trainingPlanSchema = z.object({
     .array(trainingDaysSchema.extend({from: localDateSchema}))
     .min(1)
     .max(MAX_SCHEDULE_COUNT),
+  /** Past periods without premium, which have no sessions. */
+  suspensions: z
+    .array(z.object({from: localDateSchema, to: localDateSchema}))
+    .max(MAX_SCHEDULE_COUNT)
+    .optional(),
 });
 export type TrainingPlan = z.infer<typeof trainingPlanSchema>;
 

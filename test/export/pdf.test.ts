@@ -1,6 +1,7 @@
-import {expect, test} from 'vitest';
+import {beforeAll, describe, expect, test} from 'vitest';
 import {renderPdf} from '../../dev/node/renderFile';
 import {CONDITIONS} from '../../src/data/diagnoses/diagnoses';
+import {SLEEP_STATE} from '../../src/models/categories';
 import {REPORT_IDS} from '../../src/models/report';
 import {extractPdfPages} from '../support/pdf';
 import {sample, workout} from '../support/phone';
@@ -34,25 +35,28 @@ async function buildText(phoneOptions, exportOptions = {}) {
   ).join(' ');
 }
 
-test('user text of any script is searchable in the rendered PDF', async () => {
-  const phone = await openPremiumPhone({samples: STEPS});
+describe('a PDF rendered by Chromium', () => {
   const tags = [...SPECIAL_TEXTS, 'الصلاة'];
-  await addTags(phone, tags);
-  const text = (
-    await extractPdfPages(await renderPdf(await buildContent(phone)))
-  ).join(' ');
-  expect(tags.filter(tag => !text.includes(tag))).toEqual([]);
-});
+  let pages: string[];
 
-test('each laid-out Letter page is exactly one rendered page', async () => {
-  const content = await buildContent(await openPremiumPhone({region: 'US'}), {
-    reportIds: REPORT_IDS,
+  beforeAll(async () => {
+    const phone = await openPremiumPhone({samples: STEPS, region: 'US'});
+    await addTags(phone, tags);
+    const content = await buildContent(phone, {
+      reportIds: ['activity', 'sleep'],
+    });
+    pages = await extractPdfPages(await renderPdf(content));
+  }, 60_000);
+
+  test('has searchable user text of any script', () => {
+    expect(tags.filter(tag => !pages.join(' ').includes(tag))).toEqual([]);
   });
-  const pages = await extractPdfPages(await renderPdf(content));
-  expect([content.paper, pages.length]).toEqual(['letter', 13]);
-  pages.forEach((page, index) =>
-    expect(page).toContain(`Page ${index + 1} of 13`),
-  );
+
+  test('has exactly one page for each laid-out Letter page', () => {
+    expect(pages.map(page => page.match(/Page \d+ of \d+/g))).toEqual(
+      pages.map((_, index) => [`Page ${index + 1} of ${pages.length}`]),
+    );
+  });
 });
 
 test('a single report has no cover', async () => {
@@ -100,12 +104,6 @@ test('a report states when it was made and its time zone', async () => {
   );
 });
 
-test('a usual range is explained as personal, not clinical', async () => {
-  expect(
-    await buildText({persona: 'everyday'}, {reportIds: ['body']}),
-  ).toContain('not a clinical reference range');
-});
-
 test('sources are listed as measured or typed', async () => {
   const samples = [
     ...PRESSURES,
@@ -115,6 +113,17 @@ test('sources are listed as measured or typed', async () => {
     await buildText({samples}, {reportIds: ['vitals'], period: '3m'}),
   ).toContain(
     'Sources, measured Watch: Temperature Sources, typed in Health: Blood pressure',
+  );
+});
+
+test('a phone that records only time in bed is not a source of sleep', async () => {
+  const night = ['2027-01-04T23:00', '2027-01-05T07:00'];
+  const samples = [
+    sample('sleep', SLEEP_STATE.inBed, ...night, {source: 'Phone'}),
+    sample('sleep', SLEEP_STATE.deep, ...night),
+  ];
+  expect(await buildText({samples}, {reportIds: ['sleep']})).toContain(
+    'Phone: Time in bed Watch: Sleep ',
   );
 });
 

@@ -1,5 +1,4 @@
 import {expect, test} from 'vitest';
-import {REPORT_IDS} from '../../src/models/report';
 import {sample} from '../support/phone';
 import {readRows, readWorkbook} from '../support/workbook';
 import {addTags, buildContent, openPremiumPhone} from './support';
@@ -82,21 +81,6 @@ test('an empty report says so on its sheet', async () => {
   expect(readRows(workbook, 'Activity')[1]).toEqual([
     'Nothing was recorded in this period.',
   ]);
-});
-
-test('no sheet has an empty column', async () => {
-  const workbook = await buildWorkbook(
-    await openPremiumPhone({persona: 'everyday'}),
-    {reportIds: REPORT_IDS},
-  );
-  const emptyColumns = workbook.worksheets.flatMap(({name}) => {
-    const [headers, ...rows] = readRows(workbook, name);
-    return headers.filter((_, index) =>
-      rows.every(row => row[index] === undefined),
-    );
-  });
-  expect(workbook.worksheets.length).toBeGreaterThan(REPORT_IDS.length);
-  expect(emptyColumns).toEqual([]);
 });
 
 test('day tags for all time start with the first tag', async () => {

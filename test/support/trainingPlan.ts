@@ -24,6 +24,7 @@ export function createPlan({
     firstWeekday: 1,
     isStarter: false,
     volumeMin: 150,
+    longWeight: overrides.isStarter ? 1 : 1.5,
     targetType: 'hr',
     targetBasis: 180,
     trainingDays: [{from: PLAN_START, weekdays, longWeekday: weekdays.at(-1)}],

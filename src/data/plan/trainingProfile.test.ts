@@ -46,6 +46,24 @@ describe('fitting', () => {
     });
   });
 
+  test.each([
+    [
+      [30, 30, 0, 30, 0, 0, 60],
+      [33, 33, 33, 51],
+    ],
+    [
+      [40, 40, 0, 40, 0, 0, 100],
+      [40, 40, 40, 100],
+    ],
+    [
+      [31, 31, 31, 31, 31, 0, 31],
+      [30, 30, 30, 30, 30, 36],
+    ],
+  ])('splits a usual week of %j into %j', async (minutesByDay, expected) => {
+    const {sampleWeek} = await propose(repeatWeek(minutesByDay));
+    expect(sampleWeek.map(({durationMin}) => durationMin)).toEqual(expected);
+  });
+
   test('suggests the sport with the most minutes', async () => {
     const rides = repeatWeek([0, 0, 0, 0, 0, 200, 0], 'ride');
     expect((await propose([...RUNS, ...rides])).fit.sport).toBe('ride');

@@ -6,6 +6,7 @@ import {
   openPhoneWithPlan,
 } from '../../../test/support/trainingPlan';
 import {BREAKS} from '../goals/breaks';
+import {purchaseSubscription} from '../premium/purchases';
 import {PLAN_WEEKS} from './collections';
 import {changeTrainingDays, endTrainingPlan} from './editPlan';
 import {loadTrainingPlan} from './loadPlan';
@@ -128,6 +129,20 @@ test('without premium the plan is suspended and kept', async () => {
     status: 'locked',
     hasPlan: true,
   });
+});
+
+test('weeks without premium are neither missed nor adapted', async () => {
+  // The month of premium ends before the plan's first session is due.
+  const phone = await openPhoneWithPlan({
+    premium: false,
+    now: '2026-12-04T12:00',
+  });
+  await purchaseSubscription(phone.core, 'monthly');
+  await phone.setClock('2027-02-01T08:00');
+  await purchaseSubscription(phone.core, 'monthly');
+  const weeks = (await loadWeeks(phone.core)).slice(0, 5);
+  expect(weeks.map(({sessions}) => sessions.length)).toEqual([0, 0, 0, 0, 4]);
+  expect(weeks[4].volumeMin).toBe(150);
 });
 
 test('ending the plan deletes its weeks', async () => {

@@ -6,7 +6,8 @@ import type {
 import type {Billing} from '../../services/billing';
 import {isSignedIn} from '../account/account';
 import type {Core} from '../core';
-import {isPremium} from './premium';
+import {recordPlanSuspension} from '../plan/editPlan';
+import {isPremium, loadPremiumStatus} from './premium';
 import {redeemNewReceipts, redeemReceipts} from './receipts';
 
 /** With `pending` the server was unreachable, and sync delivers the receipts later. */
@@ -54,8 +55,13 @@ export async function purchaseSubscription(
   core: Core,
   plan: SubscriptionPlan,
 ): Promise<PurchaseResult> {
+  const {endsOn} = await loadPremiumStatus(core);
   if ((await requireBilling(core).purchaseSubscription(plan)) === 'cancelled') {
     return 'cancelled';
+  }
+  if (endsOn) {
+    // A failed write must not stop the delivery of a paid purchase.
+    await recordPlanSuspension(core, endsOn).catch(() => undefined);
   }
   const delivery = await deliverReceipts(core, redeemNewReceipts);
   return delivery === 'delivered' ? 'subscribed' : delivery;

@@ -1,12 +1,16 @@
 import type {Break} from '../../models/break';
-import {SESSIONS_PER_WEEK, type TrainingDays} from '../../models/plan';
+import {
+  MAX_LONG_WEIGHT,
+  SESSIONS_PER_WEEK,
+  type TrainingDays,
+} from '../../models/plan';
 import type {Sport} from '../../models/sport';
 import type {DateRange, LocalDate, Weekday} from '../../models/time';
 import {weekdayOf} from '../calendar/dates';
 import {datesIn, includesDate, periodsIn} from '../calendar/ranges';
 import {groupBy, mapValues, unique} from '../collections';
 import {getBreakDates} from '../goals/breaks';
-import {clamp, median, roundTo, sum} from '../stats';
+import {clamp, mean, median, roundTo, sum} from '../stats';
 import {chooseLongWeekday, chooseWeekdays, sortWeekdays} from './trainingDays';
 import {MIN_MINUTES_PER_SESSION} from './volume';
 
@@ -14,6 +18,9 @@ export const INPUT_WEEKS = 6;
 export const MIN_ACTIVE_WEEKS = 4;
 export const STARTER_SESSION_MIN = 25;
 const MAX_MINUTES_PER_SESSION = 300;
+const DEFAULT_LONG_WEIGHT = 1.5;
+/** Outside these ratios of long to other workouts, the user's long workout would often not match a default one. */
+const DEFAULT_WEIGHT_RATIOS = {min: 1.2, max: 2};
 const STARTER_WEEKDAYS: Weekday[] = [1, 3, 6];
 /** Offered without any history. The first is the default. */
 const STARTER_SPORTS: Sport[] = ['walk', 'run', 'ride', 'swim'];
@@ -39,6 +46,7 @@ export interface TrainingFit {
   usualMin: number;
   isStarter: boolean;
   volumeMin: number;
+  longWeight: number;
   days: TrainingDays;
 }
 
@@ -92,6 +100,24 @@ function fitDays(
   return {weekdays, longWeekday: chooseLongWeekday(durations, weekdays)};
 }
 
+function fitLongWeight(
+  workouts: readonly PastWorkout[],
+  longWeekday: Weekday,
+): number {
+  const getMeanS = (isLong: boolean): number | undefined =>
+    mean(
+      workouts
+        .filter(({date}) => (weekdayOf(date) === longWeekday) === isLong)
+        .map(({activeS}) => activeS),
+    );
+  const [longS, otherS] = [getMeanS(true), getMeanS(false)];
+  const ratio = longS && otherS ? longS / otherS : DEFAULT_LONG_WEIGHT;
+  return ratio >= DEFAULT_WEIGHT_RATIOS.min &&
+    ratio <= DEFAULT_WEIGHT_RATIOS.max
+    ? DEFAULT_LONG_WEIGHT
+    : clamp(roundTo(ratio, 0.1), DEFAULT_WEIGHT_RATIOS.min, MAX_LONG_WEIGHT);
+}
+
 /** `workouts` must be of `sport` and lie in counted weeks. */
 function fitSport(
   sport: Sport,
@@ -113,6 +139,7 @@ function fitSport(
       ...evidence,
       isStarter: true,
       volumeMin: STARTER_SESSION_MIN * weekdays.length,
+      longWeight: 1,
       days: {weekdays, longWeekday: weekdays[weekdays.length - 1]},
     };
   }
@@ -121,16 +148,14 @@ function fitSport(
     SESSIONS_PER_WEEK.min,
     SESSIONS_PER_WEEK.max,
   );
-  return {
-    ...evidence,
-    isStarter: false,
-    volumeMin: clamp(
-      usualMin,
-      MIN_MINUTES_PER_SESSION * sessionCount,
-      MAX_MINUTES_PER_SESSION * sessionCount,
-    ),
-    days: fitDays(workouts, sessionCount, firstWeekday),
-  };
+  const volumeMin = clamp(
+    usualMin,
+    MIN_MINUTES_PER_SESSION * sessionCount,
+    MAX_MINUTES_PER_SESSION * sessionCount,
+  );
+  const days = fitDays(workouts, sessionCount, firstWeekday);
+  const longWeight = fitLongWeight(workouts, days.longWeekday);
+  return {...evidence, isStarter: false, volumeMin, longWeight, days};
 }
 
 /** One fit for each sport on offer: those with enough history first, then by minutes trained. */

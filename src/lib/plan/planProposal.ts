@@ -110,6 +110,7 @@ export function proposePlan(
     volumeMin: isStarter
       ? STARTER_SESSION_MIN * dayCount
       : resizeVolume(fit.volumeMin, fit.days.weekdays.length, dayCount),
+    longWeight: fit.longWeight,
     targetType,
     targetBasis: targetBasis ?? 0,
     trainingDays: [{...days, from: weekStart}],

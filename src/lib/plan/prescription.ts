@@ -50,10 +50,10 @@ export function createPrescription(
   role: SessionRole,
   limits: SessionLimits,
 ): Prescription {
-  const {sport, targetType, isStarter} = plan;
+  const {sport, targetType, isStarter, longWeight} = plan;
   const kind = getKind(plan, week, role, limits);
   const sessionCount = week.days.weekdays.length;
-  const fullMin = splitVolume(week.volumeMin, sessionCount, isStarter)[role];
+  const fullMin = splitVolume(week.volumeMin, sessionCount, longWeight)[role];
   const percent = limits.isEasier ? EASIER_PERCENT : limits.returnPercent;
   const easyTargetValue = getTargetValue(
     targetType,

@@ -6,7 +6,7 @@ import type {
 } from '../../models/planSchedule';
 import type {LocalDate} from '../../models/time';
 import {addDays, weekdayOf} from '../calendar/dates';
-import {datesIn} from '../calendar/ranges';
+import {datesIn, includesDate} from '../calendar/ranges';
 import {compareText, isDefined, unique} from '../collections';
 import {matchSession} from './matching';
 import {createPrescription} from './prescription';
@@ -39,6 +39,7 @@ function listSlots(
 ): Slot[] {
   return datesIn(range)
     .filter(date => date >= plan.startsOn)
+    .filter(date => !plan.suspensions?.some(each => includesDate(each, date)))
     .filter(date => days.weekdays.includes(weekdayOf(date)))
     .map(date => {
       const edit = edits.find(({sessionId}) => sessionId === date);

@@ -7,7 +7,6 @@ import type {
 import {roundTo, sum} from '../stats';
 
 export const MIN_MINUTES_PER_SESSION = 20;
-const LONG_WEIGHT = 1.5;
 const HOLD_FROM_PERCENT = 60;
 const LOWERED_PERCENT = 90;
 const RAISED_PERCENT = 105;
@@ -16,10 +15,9 @@ const RAISED_PERCENT = 105;
 export function splitVolume(
   volumeMin: number,
   sessionCount: number,
-  isStarter: boolean,
+  longWeight: number,
 ): Record<SessionRole, number> {
   const otherCount = sessionCount - 1;
-  const longWeight = isStarter ? 1 : LONG_WEIGHT;
   const easy = Math.floor(volumeMin / (otherCount + longWeight));
   return {easy, quality: easy, long: volumeMin - otherCount * easy};
 }
