@@ -38,7 +38,7 @@ export type Layer = Paint & {
   isBackdrop?: boolean;
 } & (
     | /** Drawn with space between neighbours. They can rise from zero, float or be stacked. */
-      {kind: 'bars'; bars: Block[]; slim?: boolean}
+      {kind: 'bars'; bars: Block[]; slim?: boolean; isStacked?: boolean}
       /** Drawn edge to edge: sleep stages, zones, shaded stretches. */
     | {kind: 'blocks'; blocks: Block[]}
     /** In order of x. It breaks where points are over `maxGap` apart. */
@@ -48,6 +48,8 @@ export type Layer = Paint & {
         maxGap?: number;
         area?: boolean;
         endDot?: boolean;
+        /** Draws a dot on each point, where the plot is wide enough. */
+        pointDots?: boolean;
       }
     | {kind: 'dots'; points: Point[]}
     /** Between two lines, such as an expected range that changes over time. */

@@ -36,6 +36,8 @@ export interface TrendCard {
   report: ReportId;
   section?: ReportSection;
   state: ReadState;
+  /** Whether any period has a record. */
+  hasHistory: boolean;
 }
 
 export interface Trends {
@@ -71,8 +73,9 @@ const TRENDS: readonly TrendDefinition[] = [
 
 async function loadCard(
   reader: ReportReader,
-  {metrics: [metric], report, sections}: TrendDefinition,
+  {metrics, report, sections}: TrendDefinition,
 ): Promise<TrendCard> {
+  const [metric] = metrics;
   const candidates = (await listSections(reader, report)).filter(section =>
     sections.includes(section),
   );
@@ -80,7 +83,10 @@ async function loadCard(
   const state =
     reader.getState(metric)?.state ??
     (await reader.core.health.stateOf(metric));
-  return {metric, report, section, state};
+  const hasHistory =
+    section !== undefined ||
+    (await reader.core.health.firstDate(metrics)) !== undefined;
+  return {metric, report, section, state, hasHistory};
 }
 
 /** The six trend cards in the user's report order. The caller checks premium. */

@@ -17,15 +17,20 @@ function intervalCount({min, max}: ValueRange, step: number): number {
   return Math.ceil(max / step - 1e-9) - Math.floor(min / step + 1e-9);
 }
 
+function selectStep(range: ValueRange, steps: readonly number[]): number {
+  return (
+    steps.find(size => intervalCount(range, size) <= MOST_INTERVALS) ??
+    steps[steps.length - 1]
+  );
+}
+
 /** An axis over the range, widened to the first of the steps that needs at most three intervals. */
 export function steppedAxis(
   range: ValueRange,
   steps: readonly number[],
   labelOf: (value: number) => string,
 ): Axis {
-  const step =
-    steps.find(size => intervalCount(range, size) <= MOST_INTERVALS) ??
-    steps[steps.length - 1];
+  const step = selectStep(range, steps);
   const first = Math.floor(range.min / step + 1e-9);
   const ticks = Array.from(
     {length: Math.max(1, intervalCount(range, step)) + 1},
@@ -83,11 +88,19 @@ export function valueAxis(
   }
   const thousand = unit.id === 'mL' ? ` ${unitLabel(LITRE.id)}` : 'k';
   const inThousands = range.max >= 2000 && range.max - range.min >= 300;
-  const axis = steppedAxis(range, roundSteps(range, finest), shown =>
-    inThousands && shown !== 0
+  const step = selectStep(range, roundSteps(range, finest));
+  // Every label has the step's decimals: 36.8 and 37.0, not 36.8 and 37.
+  const [, stepFraction = ''] = String(
+    Number(step.toFixed(unit.decimals)),
+  ).split('.');
+  const axis = steppedAxis(range, [step], shown => {
+    if (shown === 0) {
+      return format.number(0);
+    }
+    return inThousands
       ? format.trimmed(shown / 1000, 2) + thousand
-      : format.trimmed(shown, unit.decimals),
-  );
+      : format.number(shown, stepFraction.length);
+  });
   return {
     min: fromUnit(axis.min, unit),
     max: fromUnit(axis.max, unit),

@@ -35,7 +35,15 @@ export function createLineLayer(
     columnWidth;
   const isSparse = medianGap > 1.2 * columnWidth;
   const maxGap = isSparse ? 4 * medianGap : 1.5 * columnWidth;
-  return {kind: 'line', color, points, maxGap, area, endDot: true};
+  return {
+    kind: 'line',
+    color,
+    points,
+    maxGap,
+    area,
+    endDot: true,
+    pointDots: true,
+  };
 }
 
 /** Bars from zero. Those under their goal are paler. */

@@ -6,11 +6,15 @@ const BAR_SHARE = 0.7;
 const WIDEST_BAR = 32;
 const WIDEST_SLIM_BAR = 12;
 const CORNER = 4;
+const STACKED_CORNER = 1.5;
+const MIN_DOT_SPACING = 7;
+const MIN_DOTTED_PLOT_WIDTH = 100;
 
 function blockPath(
   {from, to, low, high}: Block,
   plot: Plot,
   maxBarWidth?: number,
+  cornerRadius = CORNER,
 ): string {
   const slot = (to - from) * plot.x.factor;
   const width = Math.max(
@@ -25,7 +29,7 @@ function blockPath(
     floor - height,
     width,
     height,
-    CORNER,
+    cornerRadius,
   );
 }
 
@@ -46,6 +50,7 @@ function lineShapes(
     maxGap,
     area,
     endDot,
+    pointDots,
     color,
     opacity,
   }: Extract<Layer, {kind: 'line'}>,
@@ -54,6 +59,11 @@ function lineShapes(
   const runs = projectRuns(points, plot, maxGap);
   const lines = runs.filter(run => run.length > 1);
   const [last] = endDot ? projectRuns(points.slice(-1), plot) : [];
+  const hasRoomForDots =
+    plot.right - plot.left >=
+    Math.max(MIN_DOTTED_PLOT_WIDTH, points.length * MIN_DOT_SPACING);
+  const dottedRuns =
+    pointDots && hasRoomForDots ? runs : runs.filter(run => run.length === 1);
   return [
     {
       kind: 'path',
@@ -74,7 +84,7 @@ function lineShapes(
       kind: 'path',
       color,
       opacity,
-      d: dotsPath(runs.filter(run => run.length === 1).flat(), 2.5),
+      d: dotsPath(dottedRuns.flat(), 2.5),
     },
     ...(last ? haloDot(last[0], color) : []),
   ];
@@ -96,7 +106,12 @@ export function layerShapes(layer: Layer, plot: Plot): PathShape[] {
           ...paint,
           d: layer.bars
             .map(bar =>
-              blockPath(bar, plot, layer.slim ? WIDEST_SLIM_BAR : WIDEST_BAR),
+              blockPath(
+                bar,
+                plot,
+                layer.slim ? WIDEST_SLIM_BAR : WIDEST_BAR,
+                layer.isStacked ? STACKED_CORNER : CORNER,
+              ),
             )
             .join(''),
         },

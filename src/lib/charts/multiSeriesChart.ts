@@ -36,7 +36,7 @@ function stackSeries(series: readonly SeriesColumns[]): Drawn {
         heights.set(range.from, low + value);
         return {...daySlot(range), low, high: low + value};
       });
-    return {kind: 'bars', color, opacity, bars};
+    return {kind: 'bars', color, opacity, bars, isStacked: true};
   });
   return {layers, values: [...heights.values()]};
 }

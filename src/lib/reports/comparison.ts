@@ -6,7 +6,7 @@ import {addDays, addMonths, fullMonthsBetween} from '../calendar/dates';
 import {dayCount} from '../calendar/ranges';
 import type {Formatter} from '../format/formatter';
 
-type Wording = 'countable' | 'amount' | 'points' | 'level';
+type Wording = 'countable' | 'amount' | 'points' | 'level' | 'bareLevel';
 
 const WORDINGS: Partial<Record<Measure, Wording>> = {
   count: 'countable',
@@ -24,6 +24,8 @@ const WORDINGS: Partial<Record<Measure, Wording>> = {
   milligrams: 'amount',
   volume: 'amount',
   percent: 'points',
+  // The unit is too long to repeat beside the figure.
+  oxygenUptake: 'bareLevel',
   finePercent: 'points',
 };
 

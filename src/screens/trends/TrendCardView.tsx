@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {AccessNote} from '../../components/AccessNote';
 import {Card} from '../../components/Card';
 import {Chart} from '../../components/charts/Chart';
@@ -16,10 +16,35 @@ import {metricName} from '../../lib/health/names';
 import {findChartBlock} from '../../lib/reports/assembleReport';
 import {getEmptyReason} from '../../lib/reports/kindStates';
 import {METRICS} from '../../models/catalogue';
-import type {PeriodId} from '../../models/report';
+import type {Headline, PeriodId} from '../../models/report';
 import {CHANGE_ICONS} from '../reports/components/ChangeBadge';
+import {HeadlineView} from '../reports/components/HeadlineView';
 
 const CHART_HEIGHT = 116;
+/** At normal text size. On a narrower screen every card has its figure under its title. */
+const MIN_INLINE_FIGURE_SCREEN_WIDTH = 375;
+
+function Footer({caption, change}: Headline): ReactElement {
+  return (
+    <View className="-mt-1 flex-row items-center gap-3">
+      <Text variant="caption" className="flex-1">
+        {caption}
+      </Text>
+      {change && (
+        <View className="flex-row items-center gap-1">
+          <Icon
+            icon={CHANGE_ICONS[change.direction]}
+            color="accent"
+            size={14}
+          />
+          <Text variant="smallLabel" color="accent">
+            {change.text}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
 
 export function TrendCardView({
   card,
@@ -30,7 +55,9 @@ export function TrendCardView({
 }): ReactElement {
   const {t} = useTranslation('reports');
   const navigation = useNavigation();
-  const {metric, report, section, state} = card;
+  const {metric, report, section, state, hasHistory} = card;
+  const {width, fontScale} = useWindowDimensions();
+  const isWide = width / fontScale >= MIN_INLINE_FIGURE_SCREEN_WIDTH;
   const symbol = {icon: getMetricIcon(metric), color: METRICS[metric].tone};
   const openReport = (): void =>
     navigation.navigate('Report', {id: report, period, section: section?.id});
@@ -51,7 +78,7 @@ export function TrendCardView({
           {...symbol}
           title={metricName(metric)}
           subtitle={t(
-            `empty.title.${getEmptyReason([{kind: metric, state, isEmpty: true}], period !== 'all')}`,
+            `empty.title.${getEmptyReason([{kind: metric, state, isEmpty: true}], hasHistory)}`,
           )}
           onPress={openReport}
         />
@@ -59,41 +86,22 @@ export function TrendCardView({
       </Card>
     );
   }
-  const {figure, caption, change} = section.headline;
+  const {title, status, headline} = section;
   return (
     <Card>
-      <Touchable
-        className="-my-1 min-h-11 flex-row items-center gap-2.5"
-        onPress={openReport}>
-        <IconDisc {...symbol} />
-        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-          <View className="shrink">
-            <Text variant="cardTitle">{section.title}</Text>
-            {section.status !== undefined && (
-              <Text variant="small">{section.status}</Text>
-            )}
+      <Touchable className="-my-1 gap-1" onPress={openReport}>
+        <View className="min-h-11 flex-row items-center gap-2.5">
+          <IconDisc {...symbol} />
+          <View className="flex-1">
+            <Text variant="cardTitle">{title}</Text>
+            {status !== undefined && <Text variant="small">{status}</Text>}
           </View>
-          <FigureText figure={figure} />
+          {isWide && <FigureText figure={headline.figure} />}
         </View>
+        {!isWide && <HeadlineView headline={headline} size="figure" />}
       </Touchable>
       <Chart chart={chart} height={CHART_HEIGHT} />
-      <View className="-mt-1 flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text variant="caption" className="shrink">
-          {caption}
-        </Text>
-        {change && (
-          <View className="flex-row items-center gap-1">
-            <Icon
-              icon={CHANGE_ICONS[change.direction]}
-              color="accent"
-              size={14}
-            />
-            <Text variant="smallLabel" color="accent">
-              {change.text}
-            </Text>
-          </View>
-        )}
-      </View>
+      {isWide && <Footer {...headline} />}
       {accessNote}
     </Card>
   );

@@ -3,7 +3,6 @@ import type {Query} from '../../../models/query';
 import {addDays, weekdayOf, weekdaysFrom} from '../../calendar/dates';
 import {dayCount, sharedDays} from '../../calendar/ranges';
 import {groupBy, maxBy} from '../../collections';
-import {MIN_PACE_DISTANCE_M} from '../../reports/sections/workouts';
 import {getUnitRange} from '../parser/periodMath';
 import {isRankableRun} from '../../workouts/rankableRun';
 import {

@@ -11,6 +11,7 @@ import {formatValueRange} from '../../charts/dailyChart';
 import {createSlotChart, describeHourSlot} from '../../charts/slotChart';
 import {maxBy, nearest, unique} from '../../collections';
 import type {Formatter} from '../../format/formatter';
+import type {Figure} from '../../format/numbers';
 import {metricName} from '../../health/names';
 import {createNoteBlocks} from '../figureSection';
 import {createRangeFigure, createStatBlocks} from '../statBlocks';
@@ -137,33 +138,36 @@ export function createMetricDaySection(
 ): ReportSection {
   const {measure, summary} = METRICS[day.metric];
   const {value, min = value, max = value} = day.summary;
-  const caption = t('caption.on', {date: format.date(day.date, 'withWeekday')});
-  const headline = {figure: format.figure(measure, value), caption};
-  const id = day.metric;
+  const createSection = (
+    kind: 'total' | 'range' | 'average' | 'reading',
+    figure: Figure,
+    blocks: ReportBlock[],
+  ): ReportSection => ({
+    id: day.metric,
+    title: metricName(day.metric),
+    headline: {
+      figure,
+      caption: t(`day.caption.${kind}`, {
+        date: format.date(day.date, 'withWeekday'),
+      }),
+    },
+    blocks,
+  });
+  const figure = format.figure(measure, value);
   if (summary !== 'spread') {
-    return {
-      id,
-      title: t('stat.total'),
-      headline,
-      blocks: createTotalBlocks(day, format),
-    };
+    return createSection('total', figure, createTotalBlocks(day, format));
   }
   const blocks = createSpreadBlocks(day, format);
   // Dense workout samples inflate the mean heart rate, so its range leads instead.
-  return id === 'heartRate'
-    ? {
-        id,
-        title: t('day.range'),
-        headline: {
-          figure: createRangeFigure({min, max}, measure, format),
-          caption,
-        },
-        blocks: blocks.filter(({kind}) => kind === 'chart'),
-      }
-    : {
-        id,
-        title: t(day.samples.length > 1 ? 'day.average' : 'day.reading'),
-        headline,
+  return day.metric === 'heartRate'
+    ? createSection(
+        'range',
+        createRangeFigure({min, max}, measure, format),
+        blocks.filter(({kind}) => kind === 'chart'),
+      )
+    : createSection(
+        day.samples.length > 1 ? 'average' : 'reading',
+        figure,
         blocks,
-      };
+      );
 }

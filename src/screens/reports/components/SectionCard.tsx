@@ -5,7 +5,6 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {ShareChartButton} from '../../../components/documents/ShareChartButton';
-import {FigureText} from '../../../components/Figures';
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
@@ -15,7 +14,7 @@ import type {DataKind} from '../../../models/catalogue';
 import type {ReportSection} from '../../../models/report';
 import type {DateRange, LocalDate} from '../../../models/time';
 import {Block} from './Block';
-import {ChangeBadge} from './ChangeBadge';
+import {HeadlineView} from './HeadlineView';
 
 interface Props {
   section: ReportSection;
@@ -52,14 +51,10 @@ function Heading({section, range, leadControls}: Props): ReactElement {
       </View>
       {headline && (
         <View accessible>
-          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-            <FigureText
-              figure={headline.figure}
-              size={leadControls ? 'title' : 'figure'}
-            />
-            {headline.change && <ChangeBadge change={headline.change} />}
-          </View>
-          <Text variant="small">{headline.caption}</Text>
+          <HeadlineView
+            headline={headline}
+            size={leadControls ? 'title' : 'figure'}
+          />
         </View>
       )}
     </View>
