@@ -25,6 +25,8 @@ const aggregateSchema = selectionSchema.extend({
   dayCount: countSchema,
   /** Days, nights, workouts, readings or entries, as the subject has them. */
   recordCount: countSchema,
+  /** For an intermittent subject: all selected days, with a record or not. */
+  selectedDayCount: countSchema.optional(),
   total: z.number().optional(),
   average: z.number().optional(),
   /** The records behind `average`, which omits a daily total that is still growing. */

@@ -8,7 +8,7 @@ import {formatValueAndTarget} from '../goals/goalText';
 import {metricName} from '../health/names';
 import {toComparable} from './evaluation/observation';
 import {getTone} from './subjects';
-import {comparesTotals} from './wording/describeAggregates';
+import {comparesTotals} from './wording/describeComparison';
 import {
   capitalize,
   formatValue,

@@ -13,7 +13,12 @@ import {computeMeanClockMinute} from '../../sleep/timing';
 import {sum} from '../../stats';
 import {summarisePressures} from '../../vitals/bloodPressure';
 import {getTraits, isIntermittent} from '../subjects';
-import {selectComplete, type Observation, type QueryData} from './observation';
+import {
+  countSelectedDays,
+  selectComplete,
+  type Observation,
+  type QueryData,
+} from './observation';
 
 const RATE_DAYS = {week: 7, month: 365.25 / 12};
 
@@ -112,6 +117,9 @@ export function computeAggregate(
     ...selection,
     dayCount: unique(observations.map(({date}) => date)).length,
     recordCount: observations.length,
+    selectedDayCount: isIntermittent(subject)
+      ? countSelectedDays(selection, data)
+      : undefined,
     total:
       aggregation === 'level' ? undefined : sumField(observations, 'value'),
     ...(aggregation === 'event'

@@ -3,20 +3,16 @@ import type {DayFilter, Query} from '../../../models/query';
 import type {DateRange} from '../../../models/time';
 import {computeWeightTrend} from '../../body/weightTrend';
 import {addDays, laterOf} from '../../calendar/dates';
-import {
-  datesIn,
-  dayCount,
-  daysEnding,
-  includesDate,
-} from '../../calendar/ranges';
+import {dayCount, includesDate} from '../../calendar/ranges';
 import {maxBy, unique} from '../../collections';
 import {isComparable} from '../../reports/comparison';
 import {getPreviousRange} from '../../reports/periods';
 import {median} from '../../stats';
+import {splitIntoHalves} from '../parser/periodMath';
 import {getTraits, isGrowing, isIntermittent} from '../subjects';
 import {computeAggregate} from './aggregate';
 import {
-  createDateTest,
+  countSelectedDays,
   isMinimum,
   meetsThreshold,
   selectComplete,
@@ -100,9 +96,7 @@ const countMatches: Evaluator = (query, selection, observations, data) => {
 };
 
 const countDaysWithout: Evaluator = (_query, selection, observations, data) => {
-  const recordCount = datesIn(selection.range).filter(
-    createDateTest(selection, data),
-  ).length;
+  const recordCount = countSelectedDays(selection, data);
   return {
     kind: 'count',
     ...selection,
@@ -185,20 +179,14 @@ const findTrend: Evaluator = (query, selection, observations, data) => {
     return compareSelections(query, [selection, previous], data);
   }
   const {from, to} = selection.range;
-  const halfLength = Math.floor(
-    dayCount({from: laterOf(from, data.firstDate), to}) / 2,
-  );
-  const secondHalf = daysEnding(to, halfLength);
-  return halfLength < 1
-    ? undefined
-    : compareSelections(
+  const covered = {from: laterOf(from, data.firstDate), to};
+  return covered.from < to
+    ? compareSelections(
         query,
-        [secondHalf, getPreviousRange(secondHalf)].map(range => ({
-          ...selection,
-          range,
-        })),
+        splitIntoHalves(covered).map(range => ({...selection, range})),
         data,
-      );
+      )
+    : undefined;
 };
 
 function getEvaluator({

@@ -3,7 +3,7 @@ import type {Condition, Subject, Threshold} from '../../../models/query';
 import type {Instant, LocalDate} from '../../../models/time';
 import {addDays, weekdayOf} from '../../calendar/dates';
 import type {Calendar} from '../../calendar/calendar';
-import {includesDate} from '../../calendar/ranges';
+import {datesIn, includesDate} from '../../calendar/ranges';
 import {subtractClockMinutes} from '../../sleep/timing';
 import {isGrowing, isIntermittent, usesSingleReadings} from '../subjects';
 
@@ -129,4 +129,12 @@ export function selectObservations(
 ): Observation[] {
   const isSelected = createDateTest(selection, data);
   return data.observations.filter(({date}) => isSelected(date));
+}
+
+export function countSelectedDays(
+  selection: Selection,
+  data: QueryData,
+): number {
+  return datesIn(selection.range).filter(createDateTest(selection, data))
+    .length;
 }

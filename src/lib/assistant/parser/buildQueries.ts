@@ -8,8 +8,9 @@ import {
 import type {Weekday} from '../../../models/time';
 import type {Formatter} from '../../format/formatter';
 import {getTraits} from '../subjects';
+import {assertAnswerable} from './assertAnswerable';
 import {resolveCondition} from './extractCondition';
-import type {DateContext} from './periodRules';
+import type {DateContext} from './period';
 import {applyOffset, resolvePeriods} from './resolvePeriods';
 import {getDefaultRange, resolveRanges} from './resolveRanges';
 import {
@@ -268,12 +269,7 @@ export function buildQueries(clause: Clause, context: QueryContext): Query[] {
     }
     return splitSelections(buildQuery(clause, 'latest', context));
   }
-  if (
-    hasKeyword(tokens, 'clockTime') &&
-    getTraits(subject).measure !== 'clock'
-  ) {
-    throw new UnclearQuestionError('timeOfDay');
-  }
+  assertAnswerable(tokens, subject);
   const statistics = resolveStatistics(tokens, subject);
   return (statistics.length > 0 ? statistics : [undefined]).flatMap(statistic =>
     splitSelections(buildQuery(clause, statistic, context)),

@@ -140,11 +140,15 @@ export function splitCondition(tokens: Token[]): ConditionSplit {
       ...tokens.slice(0, start),
       ...removeComplement(tokens.slice(end), conditionTokens),
     ];
+    const joinsThresholds =
+      tokens[end]?.text === 'and' &&
+      tokens.slice(end).some(({isAmount}) => isAmount);
     const hasOwnPeriod = conditionTokens.some(
       ({period, weekdays}) => period || weekdays,
     );
     if (
       !hasOwnPeriod &&
+      !joinsThresholds &&
       mentionsSubject(conditionTokens) &&
       mentionsSubject(mainTokens.filter(({subject}) => subject?.id !== 'tags'))
     ) {

@@ -4,9 +4,9 @@ export const KEYWORD_PHRASES = {
     what, whats, which, how, hows, tell, show, give, see, know, check, find out?, look|looked|looking like?, like, want, wondering, curious, list, display, chart, graph, plot, calculate, remind,
     please, pls, plz, can|could|would|will you|u, can|could|may i, id, would, let, ok, okay, actually, exactly, roughly, approximately, about, around, really, overall, yet, already, again, still, so far, far, much,
     be, been, being, get, got, gotten, getting, take, took, taken, taking, done, doing, go, goes, going, gone, went, make, made, having, manage, managed, clock|clocked|rack|racked up?, complete, completed, finish, finished,
-    log, logged, logging, recorded, i record, tracked, measure, measured, cover, covered, spend, spent, spending, use, used, play, played, feel, felt, experience, experienced, start, started, stay, stayed,
+    log, logged, logging, recorded, i record, tracked, measure, measured, cover, covered, spend, spent, spending, use, used, play, played, feel, felt, experience, experienced, started, stay, stayed,
     reach, reached, hit, hitting, meet, met, meeting, achieve, achieved, during, throughout, across, within, amount, level, reading, value, figure, number, score, result, data, history, entry, entries, episode, measurement,
-    intake, consumption, session, percent, percentage, bpm, mg, ms, mmhg, db, degree, celsius, fahrenheit, unit, type, kind, due, expected, predicted, well, loud, high, low`,
+    intake, consumption, session, percent, percentage, bpm, mg, ms, mmhg, db, degree, celsius, fahrenheit, unit, type, kind, due, expected, predicted, well, loud, high, low, hey, maybe, quick question, interested, up for, sit at, come|came to, end|ended up, put in, single, whole, entire, full`,
   auxiliary: 'did, do, does, have, has, had, is, are, was, were, am',
   habitual: 'do i, am i',
   followUp: 'what|how about, same for|thing, instead',
@@ -37,15 +37,16 @@ export const KEYWORD_PHRASES = {
   current: 'current, currently, now, right now, at the moment',
   howMany: 'how many, number of, count',
   howMuch: 'how much',
-  howOften: 'how many time, number of time, how often|frequently',
+  howOften: 'how many time, number of time, how often|frequently, times',
   clockTime: 'what time, time of day, how late|early',
+  partOfDay: 'during the day, daytime, fasting blood? glucose|sugar',
   streak: 'streak, in a row, consecutive, straight',
   trend: `trend, trending, trended, change, changed, changing, progress, progressed, progressing, over time, developed, evolved, up or down, better or worse, more or less,
     lose, lost, losing, loss, gain, gained, gaining, put|putting on`,
   weightChange: 'lose, lost, losing, gain, gained, gaining, put|putting on',
-  goal: 'goal, target, on track, ring',
-  more: 'more, higher, longer, greater, bigger, heavier, later, faster, quicker, further, farther, fitter, happier, up, increase, increased, increasing, rise, rising, risen, rose',
-  less: 'less, fewer, lower, shorter, smaller, lighter, earlier, slower, down, decrease, decreased, decreasing, drop, dropped, dropping, fall, fell, falling, fallen, dip, dipped, declining, declined',
+  goal: 'goal, target, on track, ring, how close, need to hit|reach|meet, left to go?, remaining',
+  more: 'more, higher, longer, greater, bigger, heavier, later, faster, quicker, further, farther, fitter, happier, up, increase, increased, increasing, rise, rising, risen, rose, gain, gained, gaining',
+  less: 'less, fewer, lower, shorter, smaller, lighter, earlier, slower, down, decrease, decreased, decreasing, drop, dropped, dropping, fall, fell, falling, fallen, dip, dipped, declining, declined, lose, lost, losing',
   better: 'better, improve, improved, improving, improvement',
   worse: 'worse, worsened, worsening',
   above:
@@ -81,6 +82,7 @@ export const KEYWORD_PHRASES = {
   greeting:
     'hi, hello, hey, good morning|afternoon|evening, what can you do|answer, what can i ask, who|what are you, how does this work',
   thanks: 'thanks, thank you, thx, cheers, great, cool, nice',
+  onset: 'start, begin, come, arrive',
   future: 'tomorrow, tonight, next week|month|year, will i, predict, forecast',
   // These select or refine a subject.
   walk: 'walk, walked, walking',
@@ -105,4 +107,4 @@ export type Keyword = keyof typeof KEYWORD_PHRASES;
 
 /** Correctly spelt words that resemble the vocabulary, and must not be corrected into it. */
 export const UNCORRECTED_WORDS =
-  'he, she, her, his, him, we, our, they, their, you, your, wife, son, mom, mum, dad, wine, beer, tea, meat, meal, bread, heat, rain, hill, home, wet, hot, cold, sheep, stop, steep, sweet, weak, lunch, sun, swing, moon, bad, good, ice, fit, sit, sat, set, lap, rep, late, early, mild, severe, median, trail, race, spain, track, party, smoke, desk, food, plan, three, where, here, far, ever, never, even, except, expect';
+  'he, she, her, his, him, we, our, they, their, you, your, wife, son, mom, mum, dad, wine, beer, tea, meat, meal, bread, heat, rain, hill, home, wet, hot, cold, sheep, stop, steep, sweet, weak, lunch, sun, swing, moon, bad, good, ice, fit, sit, sat, set, lap, rep, late, early, mild, severe, median, trail, race, spain, track, party, smoke, desk, food, plan, three, where, here, far, ever, never, even, except, expect, excluding, including, second, third, end';

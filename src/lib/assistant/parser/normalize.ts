@@ -35,6 +35,7 @@ export const WORD_REPLACEMENTS = new Map<string, string>([
     nite: 'night',
     yday: 'yesterday',
     prev: 'previous',
+    hw: 'how',
     wat: 'what',
     ytd: 'this year',
   }),

@@ -14,6 +14,7 @@ import {
   mentionsSubject,
   resolveSubjects,
 } from './resolveSubjects';
+import {rewriteIdioms} from './rewriteIdioms';
 import {splitClauses} from './splitClauses';
 import {hasKeyword, hasText, isKeyword, tokenize, type Token} from './tokenize';
 import {UnclearQuestionError, type UnclearReason} from './unclearQuestion';
@@ -53,12 +54,6 @@ const UNIT_WORDS: [RegExp, Partial<Units>][] = [
   [/^(kj|kilojoules?)$/, {energy: 'kJ'}],
   [/^fahrenheit$/, {temperature: 'fahrenheit'}],
   [/^celsius$/, {temperature: 'celsius'}],
-];
-
-const REST_DAY_TOKENS: Token[] = [
-  {text: 'no', keywords: ['negation']},
-  {text: 'workout', keywords: [], subject: {id: 'workouts'}},
-  {text: 'days', keywords: ['day']},
 ];
 
 function removeDuplicates<Item>(items: readonly Item[]): Item[] {
@@ -272,9 +267,7 @@ export function parseQuestion(
     weekStart: format.calendar.weekStart,
     region: format.locale.region,
   };
-  const tokens = tokenize(question, customTags, context).flatMap(token =>
-    isKeyword(token, 'restDay') ? REST_DAY_TOKENS : token,
-  );
+  const tokens = rewriteIdioms(tokenize(question, customTags, context));
   const subjects = removeDuplicates(
     tokens.map(({subject}) => subject).filter(isDefined),
   );

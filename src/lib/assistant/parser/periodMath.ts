@@ -5,7 +5,12 @@ import type {
   Weekday,
 } from '../../../models/time';
 import {addDays, addMonths, endOfMonth, yearOf} from '../../calendar/dates';
-import {periodOf} from '../../calendar/ranges';
+import {
+  dayCount,
+  daysBefore,
+  daysEnding,
+  periodOf,
+} from '../../calendar/ranges';
 
 export type PeriodUnit = CalendarUnit | 'quarter' | 'year';
 
@@ -72,4 +77,11 @@ export function getTrailingRange(
   count: number,
 ): DateRange {
   return {from: addDays(addUnits(to, unit, -count), 1), to};
+}
+
+/** The second half of `range`, then the first. Both have the same length. */
+export function splitIntoHalves(range: DateRange): DateRange[] {
+  const halfLength = Math.floor(dayCount(range) / 2);
+  const secondHalf = daysEnding(range.to, halfLength);
+  return [secondHalf, daysBefore(secondHalf.from, halfLength)];
 }

@@ -1,7 +1,7 @@
 import type {DateRange} from '../../../models/time';
 import {addDays, earlierOf} from '../../calendar/dates';
 import {getUnitRange, shiftRange} from './periodMath';
-import type {DateContext, Period} from './periodRules';
+import type {DateContext, Period} from './period';
 import {hasKeyword, isKeyword, type Token} from './tokenize';
 import {UnclearQuestionError} from './unclearQuestion';
 

@@ -10,8 +10,8 @@ import {daysBefore, oneDay} from '../../calendar/ranges';
 import {USUAL_DAYS} from '../../health/series';
 import {getPeriodRange, getPreviousRange} from '../../reports/periods';
 import {getTraits, isIntermittent, isNightly} from '../subjects';
-import {getUnitRange} from './periodMath';
-import type {DateContext, Period} from './periodRules';
+import {getUnitRange, splitIntoHalves} from './periodMath';
+import type {DateContext, Period} from './period';
 import {hasKeyword, isKeyword, type Token} from './tokenize';
 import {UnclearQuestionError} from './unclearQuestion';
 
@@ -121,6 +121,13 @@ export function resolveRanges(
   }
   if (subject.id === 'weight' && !hasKeyword(tokens, 'versus')) {
     return ranges;
+  }
+  if (
+    hasKeyword(tokens, 'since') &&
+    range.from !== ALL_TIME_START &&
+    range.from < range.to
+  ) {
+    return splitIntoHalves(range);
   }
   if (unit) {
     return [range, getUnitRange(addDays(range.from, -1), unit, weekStart)];

@@ -107,7 +107,13 @@ export function findWorkoutFigure(
   if (ids.length > 1 || has('eat', 'drink', 'mass', 'volume')) {
     throw new UnclearQuestionError('unsupported');
   }
-  if (ids.length === 0 && has('length')) {
+  // "My best month for running" is by distance or time, and "the most runs" by count.
+  const ranksSport =
+    sport !== undefined &&
+    has('best', 'worst', 'highest', 'lowest') &&
+    has('week', 'month', 'year') &&
+    !tokens.some(({subject, text}) => subject && text.endsWith('s'));
+  if (ids.length === 0 && (has('length') || ranksSport)) {
     return DISTANCE_SPORTS.includes(sport) ? 'workoutDistance' : 'workoutTime';
   }
   return ids[0];

@@ -1,6 +1,11 @@
 import {distance} from 'fastest-levenshtein';
 
 const KEYBOARD_ROWS = ['qwertyuiop', 'asdfghjkl', 'zxcvbnm'];
+/** These win a tie. */
+const FREQUENT_WORDS =
+  'last this week month year day many much what sleep step walk weight heart rate'.split(
+    ' ',
+  );
 const MIN_WORD_LENGTH = 3;
 /** Shorter words with one wrong or extra letter are too often other words. */
 const MIN_SUBSTITUTION_LENGTH = 5;
@@ -75,7 +80,7 @@ export function correctSpelling(
     const form = typed.endsWith('s') && !word.endsWith('s') ? `${word}s` : word;
     const cost = getTypoCost(typed, form);
     if (cost !== undefined) {
-      costs.set(form, cost);
+      costs.set(form, FREQUENT_WORDS.includes(word) ? cost - 0.5 : cost);
     }
   }
   const [best, second] = [...costs].sort(([, a], [, b]) => a - b);

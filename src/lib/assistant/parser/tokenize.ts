@@ -1,5 +1,6 @@
 import type {Weekday} from '../../../models/time';
 import {isDefined, maxBy} from '../../collections';
+import {memoize} from '../../memoize';
 import {UNCORRECTED_WORDS, type Keyword} from './keywords';
 import {
   createLexicon,
@@ -8,13 +9,9 @@ import {
   type Meaning,
 } from './lexicon';
 import {expandEllipses, splitWords, WORD_REPLACEMENTS} from './normalize';
-import {
-  parseWeekday,
-  PERIOD_RULES,
-  WEEKDAY,
-  type DateContext,
-  type Period,
-} from './periodRules';
+import {NAMED_RULES, parseWeekday, WEEKDAY} from './namedPeriods';
+import type {DateContext, Period} from './period';
+import {RELATIVE_RULES} from './relativePeriods';
 import {correctSpelling} from './spelling';
 
 export interface Token extends Meaning {
@@ -26,6 +23,7 @@ export interface Token extends Meaning {
   isUnknown?: boolean;
 }
 
+const PERIOD_RULES = [...RELATIVE_RULES, ...NAMED_RULES];
 const MAX_PHRASE_WORDS = 6;
 const WEEKEND: Weekday[] = [6, 0];
 const WORKING_DAYS: Weekday[] = [1, 2, 3, 4, 5];
@@ -57,6 +55,12 @@ function createVocabulary(lexicon: Lexicon): Set<string> {
   return new Set(sources.join(' ').match(/[a-z]{2,}/g));
 }
 
+/** Keyed by the custom tags, one a line. */
+const getLanguage = memoize((tagLines: string) => {
+  const lexicon = createLexicon(tagLines.split('\n').filter(Boolean));
+  return {lexicon, vocabulary: createVocabulary(lexicon)};
+});
+
 function matchPhrase(
   words: readonly string[],
   lexicon: Lexicon,
@@ -71,6 +75,7 @@ function matchPhrase(
       lexicon.get(text) ??
       lexicon.get(text.replace(/(\w\w)s$/, '$1')) ??
       lexicon.get(text.replace(/(\w\w[^s ])s\b/g, '$1'));
+    // "His" is not the plural of "hi".
     if (meaning && text !== 'his') {
       return {...meaning, text};
     }
@@ -128,8 +133,7 @@ export function tokenize(
   customTags: readonly string[],
   context: DateContext,
 ): Token[] {
-  const lexicon = createLexicon(customTags);
-  const vocabulary = createVocabulary(lexicon);
+  const {lexicon, vocabulary} = getLanguage(customTags.join('\n'));
   const uncorrectedWords = new Set(expandPhrases(UNCORRECTED_WORDS));
   const correctedWords = splitWords(question)
     .map(word =>

@@ -1,6 +1,6 @@
 import {textOf} from '../../../i18n';
 import {MAX_BREAKDOWN_LENGTH, type Aggregate} from '../../../models/finding';
-import type {Query, Subject} from '../../../models/query';
+import type {Query} from '../../../models/query';
 import {dayCount} from '../../calendar/ranges';
 import {isDefined} from '../../collections';
 import type {Formatter} from '../../format/formatter';
@@ -12,20 +12,16 @@ import {
   isNightly,
   usesSingleReadings,
 } from '../subjects';
-import {describeDifference} from './describeDifference';
+import {comparesTotals, describeComparison} from './describeComparison';
 import {
-  describeFilter,
-  describeRange,
   describeSelection,
   formatQuantity,
   formatRecordCount,
   formatValue,
   getSubjectNoun,
+  type Sentences,
   type WordingContext,
 } from './phrases';
-
-/** Absent sentences are skipped. */
-export type Sentences = (string | undefined)[];
 
 const t = textOf('assistant');
 
@@ -201,113 +197,6 @@ export function describeAggregate(
     ];
   }
   return [t('answer.level', values)];
-}
-
-/** Whether a comparison is between totals rather than means. */
-export function comparesTotals(
-  {subject, statistic}: Query,
-  aggregates: readonly Aggregate[],
-): boolean {
-  const {aggregation, recordUnit} = getTraits(subject);
-  if (
-    aggregation === 'level' ||
-    (aggregation === 'occasional' &&
-      recordUnit === 'workout' &&
-      statistic === 'average')
-  ) {
-    return false;
-  }
-  return (
-    statistic === 'total' ||
-    aggregation !== 'daily' ||
-    aggregates.every(({range}) => range.from === range.to)
-  );
-}
-
-export function describeVerdict(
-  {expectedSign}: Query,
-  sign: number,
-): string | undefined {
-  return expectedSign && t(sign === expectedSign ? 'answer.yes' : 'answer.no');
-}
-
-function describeComparison(
-  query: Query,
-  sides: readonly Aggregate[],
-  context: WordingContext,
-): Sentences {
-  const {subject} = query;
-  const {format} = context;
-  const {aggregation, recordUnit} = getTraits(subject);
-  const isTotal = comparesTotals(query, sides);
-  const comparesFilters = query.filters.length > 1;
-  const values = sides.map(side => (isTotal ? side.total : side.average) ?? 0);
-  const [first, second] = sides.map((side, index) => {
-    const {range, filter} = side;
-    const isOneDay = range.from === range.to;
-    const amount =
-      index === 0 && aggregation !== 'level'
-        ? formatQuantity(subject, values[index], format)
-        : formatValue(subject, values[index], format, side.diastolic);
-    const countsAllDays = isTotal && isIntermittent(subject);
-    const coverage = countsAllDays
-      ? formatRecordCount({id: 'steps'}, dayCount(range), format)
-      : formatRecordCount(
-          subject,
-          (isTotal ? side.recordCount : side.averagedCount) ?? 0,
-          format,
-        );
-    return [
-      amount,
-      isTotal || isOneDay || aggregation === 'level'
-        ? undefined
-        : t(`per.${recordUnit}`),
-      comparesFilters && filter
-        ? describeFilter(filter, subject, format)
-        : describeSelection(side, subject, context),
-      isOneDay || (countsAllDays && filter) ? undefined : `(${coverage})`,
-    ]
-      .filter(isDefined)
-      .join(' ');
-  });
-  const {sign, text: difference} = describeDifference(
-    subject,
-    values[0],
-    values[1],
-    format,
-  );
-  const verb = isTotal ? 'recorded' : 'averaged';
-  const addsOtherFigure =
-    aggregation === 'daily' &&
-    !comparesFilters &&
-    (isTotal || isGrowing(subject)) &&
-    sides.every(({recordCount}) => recordCount > 1);
-  const [firstOther, secondOther] = sides.map(side =>
-    formatValue(subject, (isTotal ? side.average : side.total) ?? 0, format),
-  );
-  return [
-    describeVerdict(query, sign),
-    t(`comparison.${aggregation === 'level' ? 'level' : verb}`, {
-      noun: getSubjectNoun(subject),
-      first,
-      second,
-      difference,
-    }),
-    addsOtherFigure
-      ? t(isTotal ? 'comparison.averages' : 'comparison.totals', {
-          first: firstOther,
-          second: secondOther,
-        })
-      : undefined,
-    comparesFilters
-      ? t('comparison.period', {
-          when: describeRange(sides[0].range, subject, context),
-        })
-      : undefined,
-    comparesFilters && query.filters[0].kind === 'condition'
-      ? t('comparison.notCause')
-      : undefined,
-  ];
 }
 
 /** Yes or no for "did I walk 10,000 steps yesterday?". */

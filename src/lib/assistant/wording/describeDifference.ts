@@ -1,4 +1,5 @@
 import {textOf} from '../../../i18n';
+import type {Aggregate} from '../../../models/finding';
 import type {Measure} from '../../../models/measure';
 import type {Subject} from '../../../models/query';
 import type {Formatter} from '../../format/formatter';
@@ -79,5 +80,23 @@ export function describeDifference(
       subject.id === 'bloodPressure'
         ? t('difference.systolic', {change: text})
         : text,
+  };
+}
+
+/** Totals over unequal numbers of days are compared by their daily rates. */
+export function describeRateDifference(
+  sides: readonly Aggregate[],
+): Difference {
+  const [first, second] = sides.map(
+    ({total = 0, selectedDayCount}) => total / (selectedDayCount || 1),
+  );
+  const sign = Math.sign(first - second);
+  return {
+    sign,
+    text: t(
+      sign === 0
+        ? 'difference.same'
+        : `difference.rate.${sign > 0 ? 'up' : 'down'}`,
+    ),
   };
 }

@@ -7,8 +7,12 @@ import {
   formatPeriodCount,
 } from '../../goals/goalText';
 import {isSummed} from '../../goals/periods';
-import type {Sentences} from './describeAggregates';
-import {describeRange, getSubjectNoun, type WordingContext} from './phrases';
+import {
+  describeRange,
+  getSubjectNoun,
+  type Sentences,
+  type WordingContext,
+} from './phrases';
 
 const t = textOf('assistant');
 

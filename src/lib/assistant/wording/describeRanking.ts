@@ -4,11 +4,7 @@ import {ALL_TIME_START, type Query, type Subject} from '../../../models/query';
 import {oneDay} from '../../calendar/ranges';
 import {ranksByTotal} from '../evaluation/rank';
 import {getTraits} from '../subjects';
-import {
-  describeAggregate,
-  describeExtent,
-  type Sentences,
-} from './describeAggregates';
+import {describeAggregate, describeExtent} from './describeAggregates';
 import {
   describeFilter,
   describeRange,
@@ -19,6 +15,7 @@ import {
   formatValue,
   getSubjectNoun,
   nameCalendarUnit,
+  type Sentences,
   type WordingContext,
 } from './phrases';
 

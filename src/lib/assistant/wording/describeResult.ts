@@ -7,11 +7,8 @@ import {dayCount} from '../../calendar/ranges';
 import {createFormatter} from '../../format/formatter';
 import {joinSentences} from '../../reports/comparison';
 import {isNightly} from '../subjects';
-import {
-  describeAggregates,
-  describeVerdict,
-  type Sentences,
-} from './describeAggregates';
+import {describeAggregates} from './describeAggregates';
+import {describeVerdict} from './describeComparison';
 import {describeDifference} from './describeDifference';
 import {describeGoal} from './describeGoal';
 import {describeGroup, describeRecord} from './describeRanking';
@@ -21,6 +18,7 @@ import {
   describeThreshold,
   formatRecordCount,
   getSubjectNoun,
+  type Sentences,
   type WordingContext,
 } from './phrases';
 
@@ -36,11 +34,14 @@ function describeCount(
     noun: getSubjectNoun(subject),
     when: describeSelection(finding, subject, context),
     matches: format.number(finding.matchCount),
-    records: formatRecordCount(
-      statistic === 'countWithout' ? {id: 'tags'} : subject,
-      finding.recordCount,
-      format,
+    share: format.amount(
+      'percent',
+      (100 * finding.matchCount) / (finding.recordCount || 1),
     ),
+    records:
+      statistic === 'countWithout'
+        ? textOf('common')('count.day', {count: finding.recordCount})
+        : formatRecordCount(subject, finding.recordCount, format),
   };
   if (statistic === 'countWithout') {
     return [t('count.without', values)];

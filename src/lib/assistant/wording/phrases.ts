@@ -23,6 +23,9 @@ export interface WordingContext {
   today: LocalDate;
 }
 
+/** Absent sentences are skipped. */
+export type Sentences = (string | undefined)[];
+
 const t = textOf('assistant');
 
 export const capitalize = (text: string): string =>

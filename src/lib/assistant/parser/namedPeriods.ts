@@ -1,53 +1,25 @@
 import {casual, GB} from 'chrono-node/en';
-import {ALL_TIME_START} from '../../../models/query';
-import type {DateRange, LocalDate, Weekday} from '../../../models/time';
+import type {DateRange, Weekday} from '../../../models/time';
 import {addDays, startOfWeek, yearOf} from '../../calendar/dates';
 import {oneDay} from '../../calendar/ranges';
 import {twoDigits} from '../../format/numbers';
 import {writesMonthFirst} from '../../format/regions';
+import {addUnits, getMonthsRange, getTrailingRange} from './periodMath';
 import {
-  addUnits,
-  getMonthsRange,
-  getTrailingRange,
-  getUnitRange,
-  shiftRange,
-  type PeriodUnit,
-} from './periodMath';
-
-export interface Period {
-  /** It can extend past today. */
-  range: DateRange;
-  /** Set if `range` is one whole calendar unit. */
-  unit?: PeriodUnit;
-  /** How often the name recurs, where the text leaves the occurrence open, as "Monday" and "March" do. */
-  recurrence?: 'week' | 'year';
-  /** How far the period lies before another one, if the question or the previous one has one. */
-  offset?: {unit: PeriodUnit; count: number; keepsLength?: boolean};
-  dayPart?: 'night' | 'morning';
-}
-
-export interface DateContext {
-  today: LocalDate;
-  weekStart: Weekday;
-  region: string;
-}
-
-type PeriodRule = [
-  pattern: string,
-  resolve: (groups: string[], context: DateContext) => Period | undefined,
-];
+  parseUnit,
+  resolveUnitsAgo,
+  type DateContext,
+  type Period,
+  type PeriodRule,
+} from './period';
 
 const MONTH =
   'january|february|march|april|may|june|july|august|september|october|november|december|jan|feb|mar|apr|jun|jul|aug|sept|sep|oct|nov|dec';
 export const WEEKDAY =
   'sunday|monday|tuesday|wednesday|thursday|friday|saturday|sun|mon|tues|tue|wed|thurs|thu|fri|sat';
-const UNIT = '(day|night|week|month|quarter|year)s?';
 const YEAR = '20[1-3]\\d';
 const YEAR_SUFFIX = `(?: (?:of |in )?(${YEAR}|this year|last year))?`;
 const DAY = '\\d{1,2}(?:st|nd|rd|th)?';
-const TRAILING =
-  '(?:(?:over )?the (?:last|past)|(?:over |this )?past|over last)';
-
 const SEASON_START_MONTHS: Record<string, number> = {
   spring: 2,
   summer: 5,
@@ -69,9 +41,6 @@ const HOLIDAYS: Record<string, string> = {
 
 const findNameIndex = (names: string, name: string): number =>
   names.split('|').findIndex(each => each.startsWith(name));
-const parseUnit = (word: string): PeriodUnit =>
-  word === 'night' ? 'day' : (word as PeriodUnit);
-
 export const parseWeekday = (name: string): Weekday =>
   findNameIndex(WEEKDAY, name) as Weekday;
 
@@ -150,30 +119,6 @@ function resolveDaysOfMonth(
   return resolveAnnual(getRange, yearText, context);
 }
 
-function resolveUnitsAgo(
-  unit: PeriodUnit,
-  count: number,
-  {today, weekStart}: DateContext,
-): Period {
-  return {
-    range: getUnitRange(addUnits(today, unit, -count), unit, weekStart),
-    unit,
-  };
-}
-
-function resolvePreceding(
-  [countText, unitText]: string[],
-  context: DateContext,
-): Period {
-  const offset = {unit: parseUnit(unitText), count: Number(countText ?? 1)};
-  return offset.count === 1
-    ? {...resolveUnitsAgo(offset.unit, 1, context), offset}
-    : {
-        range: getTrailingRange(context.today, offset.unit, offset.count),
-        offset,
-      };
-}
-
 function resolveWeekdayOfWeek(
   name: string,
   modifier: string,
@@ -187,110 +132,25 @@ function resolveWeekdayOfWeek(
   return {range: oneDay(startOfWeek(week.to, parseWeekday(name))), unit: 'day'};
 }
 
-const RELATIVE_RULES: PeriodRule[] = [
-  ['(?:today)s?|my day', (_, context) => resolveUnitsAgo('day', 0, context)],
-  ['(?:yesterday)s?', (_, context) => resolveUnitsAgo('day', 1, context)],
+/** Periods that have a name or a date. */
+export const NAMED_RULES: PeriodRule[] = [
   [
-    '(?:last night|yesterday night|overnight)s?',
-    (_, {today}) => ({range: oneDay(today), unit: 'day', dayPart: 'night'}),
-  ],
-  [
-    'this morning',
-    (_, {today}) => ({range: oneDay(today), unit: 'day', dayPart: 'morning'}),
-  ],
-  [
-    `${UNIT} before (?:last|yesterday)`,
-    ([unit], context) =>
-      resolveUnitsAgo(parseUnit(unit), unit === 'night' ? 1 : 2, context),
-  ],
-  [
-    '(?:this|current) (week|month|quarter|year)s?',
-    ([unit], context) => resolveUnitsAgo(parseUnit(unit), 0, context),
-  ],
-  [
-    '(week|month|year) to date',
-    ([unit], context) => resolveUnitsAgo(parseUnit(unit), 0, context),
-  ],
-  [
-    'last (week|month|quarter|year)s?',
-    ([unit], context) => resolveUnitsAgo(parseUnit(unit), 1, context),
-  ],
-  [
-    `(?:${TRAILING}|my) (week|month|quarter|year)`,
-    ([unit], {today}) => ({
-      range:
-        unit === 'month'
-          ? getTrailingRange(today, 'day', 30)
-          : getTrailingRange(today, parseUnit(unit), 1),
-    }),
-  ],
-  [
-    `(?:(?:${TRAILING}|last|over|in|for) )([1-9]\\d{0,2}) ?${UNIT}`,
-    ([count, unit], {today}) => ({
-      range: getTrailingRange(today, parseUnit(unit), Number(count)),
-    }),
-  ],
-  [
-    `([1-9]\\d{0,2}) ${UNIT}(?= average| trend)`,
-    ([count, unit], {today}) => ({
-      range: getTrailingRange(today, parseUnit(unit), Number(count)),
-    }),
-  ],
-  [
-    `(?:${TRAILING}|last) few ${UNIT}`,
-    ([unit], {today}) => ({range: getTrailingRange(today, parseUnit(unit), 3)}),
-  ],
-  [
-    'recently|lately|recent|these days|nowadays',
-    (_, {today}) => ({range: getTrailingRange(today, 'day', 30)}),
-  ],
-  [
-    `(a|[1-9]\\d{0,2}) ${UNIT} (?:ago|back)`,
-    ([countText, unitText], context) => {
-      const count = Number(countText) || 1;
-      // One night ago is the night that ended today.
-      const date = addUnits(
-        context.today,
-        parseUnit(unitText),
-        unitText === 'night' ? 1 - count : -count,
+    `(start|beginning|end) of (?:(${MONTH})${YEAR_SUFFIX}|(${YEAR}|the year|this year|last year))`,
+    ([edge, month, monthYear, yearText], context) => {
+      const whole = month
+        ? resolveMonth([undefined, month, monthYear], context)
+        : resolveAnnual(year => getMonthsRange(year, 0, 12), yearText, context);
+      return (
+        whole && {
+          range: getTrailingRange(
+            edge === 'end' ? whole.range.to : addDays(whole.range.from, 6),
+            'week',
+            1,
+          ),
+        }
       );
-      const unit = unitText === 'year' ? 'month' : parseUnit(unitText);
-      return {range: getUnitRange(date, unit, context.weekStart), unit};
     },
   ],
-  [
-    `(?:previous|prior|preceding) (?:([1-9]\\d{0,2}) )?${UNIT}`,
-    resolvePreceding,
-  ],
-  [
-    `the (?:([1-9]\\d{0,2}) )?${UNIT} (?:before|prior|earlier)(?: that| it)?(?! last| yesterday)`,
-    resolvePreceding,
-  ],
-  [
-    `(?:same|this) (time|period|day|week|month) (?:last|a) (week|month|year)(?: ago)?`,
-    ([part, unitText], context) => {
-      const unit = parseUnit(unitText);
-      const base =
-        part === 'time' || part === 'period'
-          ? getTrailingRange(context.today, 'day', unit === 'week' ? 1 : 7)
-          : getUnitRange(context.today, parseUnit(part), context.weekStart);
-      return {
-        range: shiftRange(base, unit, -1),
-        offset: {unit, count: 1, keepsLength: true},
-      };
-    },
-  ],
-  [
-    'ever|all time|on record|to date|lifetime|since (?:i started|the start|the beginning|records began)',
-    (_, {today}) => ({range: {from: ALL_TIME_START, to: today}}),
-  ],
-  [
-    'since (?:the )?(?:start|beginning) of (?:the|this) (week|month|year)',
-    ([unit], context) => resolveUnitsAgo(parseUnit(unit), 0, context),
-  ],
-];
-
-const NAMED_RULES: PeriodRule[] = [
   [
     '(this|last|this past|over the) weekend',
     ([modifier], {today}) => {
@@ -408,5 +268,3 @@ const NAMED_RULES: PeriodRule[] = [
       resolveDaysOfMonth([first, last, month, yearText], context),
   ],
 ];
-
-export const PERIOD_RULES = [...RELATIVE_RULES, ...NAMED_RULES];
