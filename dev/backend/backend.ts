@@ -31,7 +31,10 @@ export async function startBackend(
     verifyReceipt: createDevReceiptVerifier(now),
     ...overrides,
   };
-  const app = await createApp(context, {logLevel: 'error'});
+  const app = await createApp(context, {
+    logLevel: 'error',
+    trustProxy: 'loopback',
+  });
   const url = await app.listen({host: '127.0.0.1', port: 0});
   return {
     url,

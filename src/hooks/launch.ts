@@ -2,6 +2,7 @@ import {useEffect, useState} from 'react';
 import {useCore} from '../contexts/CoreContext';
 import {sharedCore, type Core} from '../data/core';
 import {FOCUS_PLAN} from '../data/focus/focusPlan';
+import {SIGN_OUT_MARK} from '../data/sync/ownership';
 import type {Services} from '../services';
 import type {Load} from './useCoreQuery';
 
@@ -13,7 +14,7 @@ export function useLaunch(services: Services): Load<Core> {
   });
   useEffect(() => {
     sharedCore(services)
-      .then(core => core.records.get(FOCUS_PLAN).then(() => core))
+      .then(core => loadSetupStage(core).then(() => core))
       .then(
         core => setLaunch({state: 'ready', data: core}),
         () =>
@@ -23,15 +24,24 @@ export function useLaunch(services: Services): Load<Core> {
   return launch;
 }
 
-/** Whether onboarding is done, or `undefined` for the moment that it takes to know. */
-export function useHasPlan(): boolean | undefined {
-  const {records} = useCore();
-  const [hasPlan, setHasPlan] = useState<boolean>();
+/** `signedOut`: the focus plan left with its account, so only a new focus is needed. */
+export type SetupStage = 'firstRun' | 'signedOut' | 'done';
+
+async function loadSetupStage({records}: Core): Promise<SetupStage> {
+  if (await records.get(FOCUS_PLAN)) {
+    return 'done';
+  }
+  return (await records.get(SIGN_OUT_MARK)) ? 'signedOut' : 'firstRun';
+}
+
+/** `undefined` until the first load finishes. */
+export function useSetupStage(): SetupStage | undefined {
+  const core = useCore();
+  const [stage, setStage] = useState<SetupStage>();
   useEffect(() => {
-    const look = (): void =>
-      void records.get(FOCUS_PLAN).then(plan => setHasPlan(plan !== undefined));
-    look();
-    return records.subscribe(look);
-  }, [records]);
-  return hasPlan;
+    const updateStage = (): void => void loadSetupStage(core).then(setStage);
+    updateStage();
+    return core.records.subscribe(updateStage);
+  }, [core]);
+  return stage;
 }

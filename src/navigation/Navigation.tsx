@@ -18,7 +18,7 @@ import {Linking} from 'react-native';
 import {useToday} from '../contexts/CoreContext';
 import {navigationRef} from '../contexts/navigationRef';
 import {useLook} from '../contexts/ThemeContext';
-import {useHasPlan} from '../hooks/launch';
+import {useSetupStage, type SetupStage} from '../hooks/launch';
 import {useLinkListener} from '../hooks/surfaces';
 import {getLinkPath, LINK_PREFIX} from '../lib/links/links';
 import type {LocalDate} from '../models/time';
@@ -33,7 +33,7 @@ import {LaunchScreen} from '../screens/launch/LaunchScreen';
 import {logRoutes} from '../screens/log/routes';
 import {mealsRoutes} from '../screens/meals/routes';
 import {notificationsRoutes} from '../screens/notifications/routes';
-import {onboardingRoutes} from '../screens/onboarding/routes';
+import {onboardingRoutes, signedOutRoutes} from '../screens/onboarding/routes';
 import {planRoutes} from '../screens/plan/routes';
 import {reportsRoutes} from '../screens/reports/routes';
 import {settingsRoutes} from '../screens/settings/routes';
@@ -43,14 +43,16 @@ import {guardScreen} from './guardScreen';
 import {createLinkAction, createLinkState, resolvePath} from './linking';
 import {Tabs} from './Tabs';
 
-const HasPlanContext = createContext(false);
-const useIsOnboarded = (): boolean => useContext(HasPlanContext);
-const useIsOnboarding = (): boolean => !useContext(HasPlanContext);
+const StageContext = createContext<SetupStage>('firstRun');
+const useIsSignedOut = (): boolean => useContext(StageContext) === 'signedOut';
+const useIsOnboarded = (): boolean => useContext(StageContext) === 'done';
+const useIsOnboarding = (): boolean => !useIsOnboarded();
 
 const RootStack = createNativeStackNavigator({
   screenOptions: {headerShown: false},
   screenLayout: guardScreen,
   groups: {
+    SignedOut: {if: useIsSignedOut, screens: signedOutRoutes},
     Onboarding: {if: useIsOnboarding, screens: onboardingRoutes},
     Main: {
       if: useIsOnboarded,
@@ -120,15 +122,15 @@ export function Navigation(): ReactElement {
   const {t} = useTranslation();
   const {scheme} = useLook();
   const today = useToday();
-  const hasPlan = useHasPlan();
+  const stage = useSetupStage();
   const [isReady, setIsReady] = useState(false);
   const linking = useMemo(() => createLinkingOptions(today), [today]);
   useLinkListener(isReady ? openLink : undefined);
-  if (hasPlan === undefined) {
+  if (stage === undefined) {
     return <LaunchScreen />;
   }
   return (
-    <HasPlanContext value={hasPlan}>
+    <StageContext value={stage}>
       <StaticNavigation
         ref={navigationRef}
         linking={linking}
@@ -136,6 +138,6 @@ export function Navigation(): ReactElement {
         theme={scheme === 'dark' ? DarkTheme : DefaultTheme}
         documentTitle={{formatter: () => t('appName')}}
       />
-    </HasPlanContext>
+    </StageContext>
   );
 }

@@ -34,21 +34,29 @@ test('a wrong code is refused, and the mailed one signs in and syncs', async ({
   await expectAccessible(page);
 });
 
-test('after signing out, signing in during onboarding brings the plan back', async ({
-  page,
-}) => {
-  const account = createEmail();
-  await open(page, '/account', {persona: 'empty', focus: 'sleep', account});
+async function signOut(page) {
   await tap(page, 'Sign out');
   await page
     .getByRole('dialog')
     .getByRole('button', {name: 'Sign out'})
     .click();
-  await tap(page, 'I understand, continue');
-  await tap(page, 'Allow health access');
-  await tap(page, 'Allow photo access');
-  await tap(page, 'Allow notifications');
-  await tap(page, 'Sign in');
+}
+
+test('after signing out, a new focus leads back to Today', async ({page}) => {
+  await open(page, '/account', FAKE_ACCOUNT);
+  await signOut(page);
+  await tap(page, /Sleep better/, 'radio');
+  await expectAccessible(page);
+  await tap(page, 'Fit my plan');
+  await tap(page, /^Start/);
+  await expectHeading(page, 'Today');
+});
+
+test('after signing out, signing in brings the plan back', async ({page}) => {
+  const account = createEmail();
+  await open(page, '/account', {persona: 'empty', focus: 'sleep', account});
+  await signOut(page);
+  await tap(page, /You are signed out/);
   await signIn(page, account);
   await expectHeading(page, 'Today');
   await tap(page, 'Goals', 'tab');

@@ -1,8 +1,6 @@
-import {addDays} from '../../lib/calendar/dates';
 import type {NewTrainingPlan} from '../../lib/plan/planProposal';
 import {getDaysChangeDate} from '../../lib/plan/weeks';
 import type {TrainingDays, WeekEdits} from '../../models/plan';
-import type {LocalDate} from '../../models/time';
 import type {Core} from '../core';
 import {ONLY_KEY} from '../storage/collection';
 import {deleting, saving, type RecordChange} from '../storage/records';
@@ -62,22 +60,6 @@ export function changeTrainingDays(
         trainingDays: [...earlier, {...days, from}],
       }),
     ];
-  });
-}
-
-/** Removes the sessions from `from` to yesterday, so that a plan that was locked is neither missed nor adapted. */
-export function recordPlanSuspension(
-  core: Core,
-  from: LocalDate,
-): Promise<void> {
-  return core.records.runTransaction(async () => {
-    const plan = await core.records.get(TRAINING_PLAN);
-    const to = addDays(core.today(), -1);
-    if (!plan || from > to) {
-      return [];
-    }
-    const suspensions = [...(plan.suspensions ?? []), {from, to}];
-    return [saving(TRAINING_PLAN, {...plan, suspensions})];
   });
 }
 

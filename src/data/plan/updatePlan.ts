@@ -10,6 +10,7 @@ import {
   type ActivePlan,
 } from './loadPlan';
 import {PLAN_WEEKS, TRAINING_PLAN} from './collections';
+import {trackPlanSuspension} from './suspension';
 import {updateWatch} from './watch';
 
 const DEBOUNCE_MS = 500;
@@ -51,6 +52,7 @@ function saveProgress(core: Core, overview: ActivePlan): Promise<void> {
 /** Saves the started weeks for sync, and updates the watch. It writes nothing if nothing has changed. */
 export async function updateTrainingPlan(core: Core): Promise<void> {
   if (await core.records.get(TRAINING_PLAN)) {
+    await trackPlanSuspension(core);
     const overview = await loadTrainingPlan(core);
     if (overview.status === 'active' && !overview.readState.fault) {
       await saveProgress(core, overview);

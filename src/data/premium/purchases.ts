@@ -6,7 +6,7 @@ import type {
 import type {Billing} from '../../services/billing';
 import {isSignedIn} from '../account/account';
 import type {Core} from '../core';
-import {recordPlanSuspension} from '../plan/editPlan';
+import {recordPlanSuspension} from '../plan/suspension';
 import {isPremium, loadPremiumStatus} from './premium';
 import {redeemNewReceipts, redeemReceipts} from './receipts';
 

@@ -6,7 +6,7 @@ import {LINKED_ACCOUNT, loadAccount} from '../account/account';
 import type {Core} from '../core';
 import {FOCUS_PLAN} from '../focus/focusPlan';
 import {GOALS} from '../goals/goals';
-import {ONLY_KEY, type Collection} from '../storage/collection';
+import {ONLY_KEY, singleRecord, type Collection} from '../storage/collection';
 import {createErasure, deleting, saving} from '../storage/records';
 import {
   listLocalRecords,
@@ -37,6 +37,9 @@ const STASHED_RECORDS: Collection<z.infer<typeof stashedRecordSchema>> = {
   keyOf: ({accountId, collectionName, record}) =>
     `${accountId}/${collectionName}/${record.key}`,
 };
+
+/** Exists once an account has left this phone, whose user has then already seen onboarding. */
+export const SIGN_OUT_MARK = singleRecord('signOutMark', 1, z.literal(true));
 
 /** Backdates a record that onboarding wrote, so that it cannot replace the account's own. */
 export function backdateDefault(record: LocalRecord): LocalRecord {
@@ -117,6 +120,7 @@ export function unlinkAccount(
       ...stashed,
       ...records.map(({collection, key}) => createErasure(collection, key)),
       deleting(LINKED_ACCOUNT, ONLY_KEY),
+      saving(SIGN_OUT_MARK, true),
     ];
   });
 }

@@ -30,7 +30,7 @@ export function startForegroundRefresh(core: Core): () => void {
     void deleteExpiredExports(core);
   }
   const isDue = (): boolean =>
-    core.now() - refreshedAt > POLL_MS ||
+    Math.abs(core.now() - refreshedAt) > POLL_MS ||
     core.calendar.dateOf(refreshedAt) !== core.today();
   const timer = setInterval(
     () => AppState.currentState === 'active' && isDue() && refreshApp(),

@@ -2,11 +2,13 @@ import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
 import Store from 'lucide-react-native/icons/store';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Loaded} from '../../components/Loaded';
 import {Row} from '../../components/Row';
 import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
 import {usePremiumStatus, usePrices, useSubscribe} from '../../hooks/premium';
 import {
   PREMIUM_FEATURES,
@@ -17,7 +19,7 @@ import {CreditsCard} from './components/CreditsCard';
 import {FeatureList} from './components/FeatureList';
 import {PlanPicker} from './components/PlanPicker';
 import {PremiumHero} from './components/PremiumHero';
-import {RestoreCard} from './components/RestoreCard';
+import {TermsCard} from './components/TermsCard';
 import {SubscriptionDetails} from './components/SubscriptionDetails';
 
 function SubscribeButton({
@@ -40,11 +42,20 @@ function SubscribeButton({
   }
 
   return (
-    <Button
-      label={t(`plan.${plan}.subscribe`, {price})}
-      busy={subscribe.isPending}
-      onPress={() => void startPurchase()}
-    />
+    <View className="gap-1.5">
+      <Button
+        label={t(`plan.${plan}.subscribe`, {price})}
+        busy={subscribe.isPending}
+        onPress={() => void startPurchase()}
+      />
+      <Text
+        variant="caption"
+        color="ink"
+        maxFontSizeMultiplier={1.4}
+        className="text-center">
+        {t(`plan.${plan}.renewal`)}
+      </Text>
+    </View>
   );
 }
 
@@ -94,7 +105,7 @@ export function PaywallScreen({route}: Props): ReactElement {
       </Loaded>
       {feature === 'credits' && <CreditsCard status={status} />}
       <FeatureList firstFeature={feature} />
-      {prices.data && <RestoreCard />}
+      {prices.data && <TermsCard />}
     </Screen>
   );
 }

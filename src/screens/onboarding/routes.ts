@@ -4,6 +4,7 @@ import {FirstPlanScreen} from './FirstPlanScreen';
 import {HealthAccessScreen} from './HealthAccessScreen';
 import {NotificationAccessScreen} from './NotificationAccessScreen';
 import {PhotoAccessScreen} from './PhotoAccessScreen';
+import {SignedOutScreen} from './SignedOutScreen';
 import {WelcomeScreen} from './WelcomeScreen';
 
 export const onboardingRoutes = {
@@ -15,3 +16,6 @@ export const onboardingRoutes = {
   OnboardingSignIn: {screen: SignInScreen},
   FirstPlan: {screen: FirstPlanScreen},
 };
+
+/** Precedes `onboardingRoutes` after a sign-out, which skips the welcome and the permissions. */
+export const signedOutRoutes = {SignedOut: {screen: SignedOutScreen}};

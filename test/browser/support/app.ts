@@ -1,15 +1,39 @@
+import {randomBytes} from 'node:crypto';
 import AxeBuilder from '@axe-core/playwright';
 import {test as base, expect, type Page} from '@playwright/test';
 
 export {expect};
 
-/** Fails a test whose page threw an error. */
+/** An address in its own /64 of the IPv6 documentation range. */
+function createClientAddress() {
+  const groups = randomBytes(4).toString('hex').match(/.{4}/g);
+  return `2001:db8:${groups.join(':')}::1`;
+}
+
 export const test = base.extend({
-  async page({page}, run) {
+  // Each test is its own client, so the suite does not share one sign-in rate limit.
+  async context({context}, run) {
+    await context.setExtraHTTPHeaders({
+      'x-forwarded-for': createClientAddress(),
+    });
+    await run(context);
+  },
+  // Fails a test whose page threw an error or called any host but the preview's.
+  async page({page, context, baseURL}, run) {
     const errors = [];
+    const foreignUrls = [];
+    const checkUrl = (url: string) => {
+      const {host} = new URL(url);
+      if (host !== '' && host !== new URL(baseURL).host) {
+        foreignUrls.push(url);
+      }
+    };
     page.on('pageerror', error => errors.push(error.stack));
+    page.on('websocket', socket => checkUrl(socket.url()));
+    context.on('request', request => checkUrl(request.url()));
     await run(page);
     expect(errors).toEqual([]);
+    expect(foreignUrls).toEqual([]);
   },
 });
 

@@ -12,7 +12,7 @@ import {usePremiumStatus, usePrices} from '../../../hooks/premium';
 import {CreditsCard} from './CreditsCard';
 import {FeatureList} from './FeatureList';
 import {PremiumHero} from './PremiumHero';
-import {RestoreCard} from './RestoreCard';
+import {TermsCard} from './TermsCard';
 
 function StatusCard({isPremium, endsOn}: PremiumStatus): ReactElement {
   const {t} = useTranslation('premium');
@@ -51,7 +51,7 @@ export function SubscriptionDetails(): ReactElement {
           <StatusCard {...status} />
           <CreditsCard status={status} />
           {status.isPremium && <FeatureList />}
-          {hasStore && <RestoreCard />}
+          {hasStore && <TermsCard />}
         </>
       )}
     </Loaded>
