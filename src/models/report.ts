@@ -124,6 +124,8 @@ export interface ReportSeries {
   isTotal: boolean;
   /** The period's sum leads, because days without a record had no event. */
   isSummed?: boolean;
+  /** How to read a day's value. Files carry it beside the series. */
+  note?: string;
   /** Never empty, and only days of the report's range. */
   days: DayMap;
   /** Days that could not be read in full, which averages leave out. */

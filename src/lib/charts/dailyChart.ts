@@ -4,10 +4,11 @@ import type {DayMap} from '../../models/days';
 import type {Measure, ValueRange} from '../../models/measure';
 import type {ColorName} from '../../models/tone';
 import type {Formatter} from '../format/formatter';
-import {daySlot, valueAxis} from './axes';
+import {valueAxis} from './axes';
 import {findColumn, type Column} from './columns';
 import {
   computeGoalSteps,
+  createBandLayer,
   createBarLayers,
   createLineLayer,
   createRangeLayers,
@@ -36,7 +37,6 @@ export interface DailyChartOptions extends DateChartOptions {
   trend?: DayMap;
 }
 
-const BAND_OPACITY = 0.13;
 const MAX_TREND_GAP_DAYS = 45;
 
 const t = textOf('common');
@@ -95,7 +95,6 @@ export function dailyChart(
     ...[...goalSteps, ...trendPoints].map(({y}) => y),
     ...(usual ? [usual.min, usual.max] : []),
   ];
-  const band = usual && {...daySlot(range), low: usual.min, high: usual.max};
   const trendLayer: Layer = {
     kind: 'line',
     color,
@@ -113,13 +112,7 @@ export function dailyChart(
         style === 'bars',
       ),
       layers: [
-        {
-          kind: 'blocks',
-          color,
-          opacity: BAND_OPACITY,
-          isBackdrop: true,
-          blocks: band ? [band] : [],
-        },
+        createBandLayer(range, usual, color),
         ...createDataLayers(columns, options),
         ...(trendPoints.length > 0 ? [trendLayer] : []),
         {kind: 'rule', color: 'ink', steps: goalSteps},

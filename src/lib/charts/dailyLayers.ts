@@ -1,4 +1,5 @@
 import type {Block, Layer, Point} from '../../models/chart';
+import type {ValueRange} from '../../models/measure';
 import type {DateRange, LocalDate} from '../../models/time';
 import type {ColorName} from '../../models/tone';
 import {dateOfDayNumber, dayNumber} from '../calendar/dates';
@@ -11,12 +12,28 @@ export type GoalLookup = (date: LocalDate) => number | undefined;
 type GoalStep = Extract<Layer, {kind: 'rule'}>['steps'][number];
 
 export const PALE_OPACITY = 0.4;
+const BAND_OPACITY = 0.13;
 
 export function getColumnPoints(columns: readonly Column[]): Point[] {
   return columns.map(({range, value}) => ({
     x: getRangeCentre(range),
     y: value,
   }));
+}
+
+/** `band` across the whole of `range`. Empty without one. */
+export function createBandLayer(
+  range: DateRange,
+  band: ValueRange | undefined,
+  color: ColorName,
+): Layer {
+  return {
+    kind: 'blocks',
+    color,
+    opacity: BAND_OPACITY,
+    isBackdrop: true,
+    blocks: band ? [{...daySlot(range), low: band.min, high: band.max}] : [],
+  };
 }
 
 /** The line breaks at a missing column, unless most columns are missing. */

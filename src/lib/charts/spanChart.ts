@@ -1,10 +1,11 @@
 import type {Axis, ChartModel, Layer} from '../../models/chart';
 import type {DayMap} from '../../models/days';
+import type {ValueRange} from '../../models/measure';
 import type {ColorName} from '../../models/tone';
 import type {Formatter} from '../format/formatter';
 import {daySlot} from './axes';
 import {findColumn} from './columns';
-import {getColumnPoints} from './dailyLayers';
+import {createBandLayer, getColumnPoints} from './dailyLayers';
 import {
   computeChartColumns,
   createDateChart,
@@ -19,6 +20,8 @@ interface SpanChartOptions extends DateChartOptions {
   color: ColorName;
   /** Draws a dot of each colour on the ends of a paler bar. */
   endColors?: {low: ColorName; high: ColorName};
+  /** Usual ranges, drawn behind the data. */
+  bands?: readonly (ValueRange & {color: ColorName})[];
   createAxis(values: readonly number[]): Axis;
   formatValue(value: number): string;
   formatSpan(low: number, high: number): string;
@@ -29,7 +32,14 @@ export function createSpanChart(
   options: SpanChartOptions,
   format: Formatter,
 ): ChartModel {
-  const {color, endColors, createAxis, formatValue, formatSpan} = options;
+  const {
+    color,
+    endColors,
+    bands = [],
+    createAxis,
+    formatValue,
+    formatSpan,
+  } = options;
   const lows = computeChartColumns(options.lows, options, format);
   const highs = computeChartColumns(options.highs, options, format);
   const values = [...lows, ...highs].map(({value}) => value);
@@ -48,8 +58,11 @@ export function createSpanChart(
   return createDateChart(
     options,
     {
-      y: createAxis(values),
-      layers,
+      y: createAxis([...values, ...bands.flatMap(({min, max}) => [min, max])]),
+      layers: [
+        ...bands.map(band => createBandLayer(options.range, band, band.color)),
+        ...layers,
+      ],
       values,
       formatValue,
       describeColumn(date) {

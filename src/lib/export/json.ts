@@ -41,10 +41,11 @@ export function serialiseExport(
   return `${JSON.stringify(document)}\n`;
 }
 
-function convertSeries({id, name, measure, days}: ReportSeries): object {
+function convertSeries({id, name, note, measure, days}: ReportSeries): object {
   return {
     id,
     name,
+    note,
     unit: measure === 'clock' ? CLOCK_UNIT : BASE_UNITS[measure],
     days: Array.from(days, ([date, {value, min, max}]) => ({
       date,

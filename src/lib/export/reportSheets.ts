@@ -126,8 +126,11 @@ function buildSummaryRows(
 }
 
 function describeReport(report: ExportedReport, format: Formatter): Fact[] {
-  const {title, states, range} = report;
+  const {title, series, states, range} = report;
   return [
+    ...series.flatMap(({name, note}) =>
+      note === undefined ? [] : [{label: name, value: note}],
+    ),
     ...describeSources(report).map(({label, value}) => ({
       label: `${title}: ${label.toLowerCase()}`,
       value,

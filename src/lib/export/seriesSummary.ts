@@ -7,7 +7,7 @@ import {isDefined} from '../collections';
 import {computeMeanClockMinute, subtractClockMinutes} from '../sleep/timing';
 import {extent, mean, sum} from '../stats';
 
-/** All but `total` leave out incomplete days: unreadable ones, and today for a daily total. */
+/** All but `total` and the highest day leave out incomplete days: unreadable ones, and today for a daily total. */
 export interface SeriesSummary {
   dayCount: number;
   average?: number;
@@ -53,11 +53,17 @@ export function summariseSeries(
   if (measure === 'clock') {
     return summariseClockMinutes(values);
   }
+  const completeExtremes = extent(values);
+  const recordedExtremes = extent(recordedDays.map(({value}) => value));
   const hasReadings = completeDays.some(({min}) => min !== undefined);
   return {
     dayCount: values.length,
     average: mean(values),
-    dayExtremes: extent(values),
+    dayExtremes: completeExtremes &&
+      recordedExtremes && {
+        min: completeExtremes.min,
+        max: recordedExtremes.max,
+      },
     readingExtremes: hasReadings
       ? extent(
           completeDays.flatMap(({value, min = value, max = value}) => [

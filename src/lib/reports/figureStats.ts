@@ -5,7 +5,7 @@ import {laterOf} from '../calendar/dates';
 import {dayCount, includesDate} from '../calendar/ranges';
 import {maxBy} from '../collections';
 import type {Figure} from '../format/numbers';
-import {latestOf, recordedIn, type DayValue} from '../health/series';
+import {latestOf, type DayValue} from '../health/series';
 import {getFirstRecordDate, type DailyFigure} from './dailyFigure';
 import {createGoalLookup, sumDays, type ReportScope} from './scope';
 import {createRatioFigure, formatRangeDate} from './statBlocks';
@@ -64,11 +64,13 @@ function createExtremeDayStat(
   edge: Edge,
   input: StatInput,
 ): ReportStat | undefined {
-  const {figure, completeDays, scope} = input;
+  const {figure, days, completeDays} = input;
   return createExtremeStat(
     t(`stat.${figure.kind === 'sleep' ? 'night' : 'day'}.${edge}`),
     edge,
-    edge === 'max' ? recordedIn(figure, scope.range) : completeDays,
+    edge === 'max'
+      ? Array.from(days, ([date, {value}]) => ({date, value}))
+      : completeDays,
     input,
   );
 }

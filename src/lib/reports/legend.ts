@@ -1,10 +1,18 @@
 import {textOf} from '../../i18n';
 import type {LegendItem} from '../../models/chart';
+import type {ColorName} from '../../models/tone';
 import {columnUnit} from '../charts/columns';
 import {formatValueRange, type DailyChartOptions} from '../charts/dailyChart';
 import type {Formatter} from '../format/formatter';
 
 const t = textOf('reports');
+
+export function createUsualLegendItem(
+  label: string,
+  color: ColorName,
+): LegendItem {
+  return {label, color, opacity: 0.2, role: 'usualRange'};
+}
 
 /** Explains a daily chart's weekly or monthly columns, its usual range and its goal. */
 export function createLegend(
@@ -23,14 +31,10 @@ export function createLegend(
     });
   }
   if (usual) {
-    legend.push({
-      label: t(style === 'ranges' ? 'legend.usualMean' : 'legend.usual', {
-        range: formatValueRange(usual, measure, format),
-      }),
-      color,
-      opacity: 0.2,
-      role: 'usualRange',
+    const label = t(style === 'ranges' ? 'legend.usualMean' : 'legend.usual', {
+      range: formatValueRange(usual, measure, format),
     });
+    legend.push(createUsualLegendItem(label, color));
   }
   if (target !== undefined) {
     legend.push({

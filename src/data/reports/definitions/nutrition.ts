@@ -1,3 +1,4 @@
+import {textOf} from '../../../i18n';
 import {addDays} from '../../../lib/calendar/dates';
 import {dayCount} from '../../../lib/calendar/ranges';
 import {
@@ -9,6 +10,7 @@ import {
   createMacronutrientSection,
 } from '../../../lib/reports/sections/nutrition';
 import {createReadingsReducer} from '../../../lib/reports/readingReducers';
+import {createMissingStat} from '../../../lib/reports/statBlocks';
 import {SLEEP_DAYS} from '../../../lib/sleep/sleepDays';
 import {MACRONUTRIENTS} from '../../../models/meal';
 import type {ReportStat} from '../../../models/report';
@@ -33,8 +35,15 @@ async function readBedtimeCaffeine(
 ): Promise<ReportStat | undefined> {
   const {core, scope, signal} = reader;
   const {range} = scope;
-  if (dayCount(range) > MAX_INTRADAY_DAYS || (await readIsPregnant(reader))) {
+  if (await readIsPregnant(reader)) {
     return undefined;
+  }
+  if (dayCount(range) > MAX_INTRADAY_DAYS) {
+    const t = textOf('reports');
+    return createMissingStat(
+      t('nutrition.caffeineLeft'),
+      t('nutrition.caffeineLimit'),
+    );
   }
   const [doses, nights] = await Promise.all([
     core.health.reduce(

@@ -69,7 +69,7 @@ describe('nutrition', () => {
       (await readSections('nutrition', {samples: coffees})).caffeine.stats[
         'Left at bedtime'
       ],
-    ).toBe('45 mg');
+    ).toBe('about 45 mg');
   });
 
   test('remaining caffeine is hidden in pregnancy', async () => {

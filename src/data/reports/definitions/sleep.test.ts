@@ -145,3 +145,25 @@ test('the mean bedtime counts each night’s seconds', async () => {
     }));
   expect((await readSleep(nights)).timing.stats.Bedtime).toBe('23:01');
 });
+
+test('last night’s stages show from the cache while the store fails', async () => {
+  const phone = await phoneWith({
+    samples: [createNight(0, 450, '23:00', core)],
+  });
+  await readReport(phone.core, 'sleep');
+  phone.store.conditions.failing = true;
+  await phone.restart();
+  expect((await readReport(phone.core, 'sleep')).byId).toHaveProperty(
+    'lastNight',
+  );
+});
+
+test('a waking that syncs late reaches last night’s card', async () => {
+  const phone = await phoneWith({samples: [createNight(0, 450)]});
+  await readReport(phone.core, 'sleep');
+  phone.store.add({samples: [createNight(0, 30, '03:00', awake)]});
+  await phone.core.refresh();
+  expect(
+    (await readReport(phone.core, 'sleep')).byId.lastNight.aside,
+  ).toContain('7 h asleep');
+});

@@ -1,4 +1,3 @@
-import {oneDay, widen} from '../../../lib/calendar/ranges';
 import {selectDays} from '../../../lib/reports/scope';
 import {
   createDurationSection,
@@ -13,30 +12,21 @@ import {
 } from '../../../lib/reports/sections/sleepStages';
 import {createTimingSection} from '../../../lib/reports/sections/sleepTiming';
 import {createWeekdaySection} from '../../../lib/reports/sections/weekdays';
-import {sleepEpisodes} from '../../../lib/sleep/episodes';
 import type {DetailedEpisode} from '../../../models/sleep';
 import {defineSection, type ReportDefinition} from '../definition';
+import {loadDetailedNight} from '../lastNight';
 import type {ReportReader} from '../reader';
 import {readNights} from '../sharedReads';
 
-/** The range's last main sleep with its segments, which the day cache does not hold. */
 async function readLastNight(
   reader: ReportReader,
 ): Promise<DetailedEpisode | undefined> {
   const {core, scope} = reader;
   const {days} = await reader.loadShared(readNights);
-  const last = [...selectDays(days, scope.range)].findLast(
-    ([, {main}]) => main,
-  );
-  if (!last) {
-    return undefined;
-  }
-  const [date, {main}] = last;
-  const {samples} = await core.health.samples(
-    'sleep',
-    core.calendar.spanOf(widen(oneDay(date), 1)),
-  );
-  return sleepEpisodes(samples).find(({end}) => end === main?.end);
+  const night = [...selectDays(days, scope.range).values()].findLast(
+    ({main}) => main,
+  )?.main;
+  return night && loadDetailedNight(core, night);
 }
 
 export const SLEEP_DURATION = defineSection(readNights, createDurationSection);

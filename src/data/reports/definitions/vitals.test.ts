@@ -53,6 +53,24 @@ test('a reading after midnight belongs to the evening before', async () => {
   expect(bloodPressure.caption).toBe('Home average of 12 readings');
 });
 
+test('blood pressure has a usual range for each of its two figures', async () => {
+  const offsets = Array.from({length: 28}, (_, index) => index);
+  const {bloodPressure} = await readVitals([
+    ...createDailySamples(
+      'systolic',
+      offsets.map(offset => 110 + offset),
+    ),
+    ...createDailySamples(
+      'diastolic',
+      offsets.map(offset => 60 + offset),
+    ),
+  ]);
+  expect(bloodPressure.legend.slice(2, 4)).toEqual([
+    'Usual 112 to 128 mmHg',
+    'Usual 62 to 78 mmHg',
+  ]);
+});
+
 test('mornings alone are no home average', async () => {
   expect((await readVitals(MORNINGS)).bloodPressure.caption).toBe(
     'Average of 6 readings',

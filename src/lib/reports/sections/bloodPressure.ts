@@ -4,11 +4,13 @@ import type {DayMap} from '../../../models/days';
 import type {Change, ReportBlock, ReportStat} from '../../../models/report';
 import {DAY_MS, type DateRange} from '../../../models/time';
 import {valueAxis} from '../../charts/axes';
+import {formatValueRange} from '../../charts/dailyChart';
 import {createSpanChart} from '../../charts/spanChart';
 import {mapValues, maxBy} from '../../collections';
 import type {Formatter} from '../../format/formatter';
 import {figureText, type Figure} from '../../format/numbers';
 import {metricName} from '../../health/names';
+import {usualRange} from '../../health/series';
 import {findHelpTopic, type HelpContext} from '../../help/helpRules';
 import {extent, sum} from '../../stats';
 import {
@@ -19,6 +21,7 @@ import {
 } from '../../vitals/bloodPressure';
 import {createAdviceBlock} from '../advice';
 import {describeChange, explainChange, isComparable} from '../comparison';
+import {createUsualLegendItem} from '../legend';
 import {
   createMissingStat,
   createStatBlocks,
@@ -66,17 +69,20 @@ function summariseComponent(
   });
 }
 
-function createChartBlock(
-  highs: DayMap,
-  lows: DayMap,
-  scope: ReportScope,
-): ReportBlock {
-  const {format} = scope;
+/** `days` include those before the range, from which the usual ranges come. */
+function createChartBlock(days: PressureDays, scope: ReportScope): ReportBlock {
+  const {range, format} = scope;
+  const [highs, lows] = COMPONENTS.map(id => summariseComponent(days, id));
+  const bands = [highs, lows].flatMap((means, index) => {
+    const usual = usualRange({days: means, unreadable: new Set()}, range.from);
+    return usual ? [{...usual, color: COLORS[COMPONENTS[index]]}] : [];
+  });
   const chart = createSpanChart(
     {
       ...getChartOptions(t('pressure.title'), scope),
       lows,
       highs,
+      bands,
       color: 'heart',
       endColors: {low: COLORS.diastolic, high: COLORS.systolic},
       createAxis: values => valueAxis(values, 'pressure', format),
@@ -90,7 +96,13 @@ function createChartBlock(
     label: metricName(id),
     color: COLORS[id],
   }));
-  return {kind: 'chart', chart, legend};
+  const bandLegend = bands.map(band =>
+    createUsualLegendItem(
+      t('legend.usual', {range: formatValueRange(band, 'pressure', format)}),
+      band.color,
+    ),
+  );
+  return {kind: 'chart', chart, legend: [...legend, ...bandLegend]};
 }
 
 function createAverageStat(
@@ -193,7 +205,7 @@ export function createPressureSection(
     summary: t('summary.named', {name: title, amount: figureText(figure)}),
     leadSentence: explainChange(change, range, t('pressure.subject')),
     blocks: [
-      createChartBlock(series[0].days, series[1].days, scope),
+      createChartBlock(allDays, scope),
       ...createStatBlocks(readings.length > 1 ? stats : []),
       ...createHelpBlocks(readings[readings.length - 1], helpContext, scope),
     ],

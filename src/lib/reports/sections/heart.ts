@@ -1,7 +1,9 @@
 import {textOf} from '../../../i18n';
+import {dayNumber} from '../../calendar/dates';
 import {valueAxis} from '../../charts/axes';
 import {formatValueRange} from '../../charts/dailyChart';
 import {createSpanChart} from '../../charts/spanChart';
+import {maxBy} from '../../collections';
 import {figureText} from '../../format/numbers';
 import {explainChange} from '../comparison';
 import {createSeries, listCompleteDays, type DailyFigure} from '../dailyFigure';
@@ -94,7 +96,7 @@ export function createHeartRangeSection(
       ),
     ],
     readings: {kind, date: lastDate},
-    series: [series],
+    series: [{...series, note: t('heart.meanNote')}],
   };
 }
 
@@ -114,6 +116,13 @@ export function createHeartEventsSection(
       ? [[name, scope.format.number(count), formatRangeDate(lastDate, scope)]]
       : [];
   });
+  const readings = maxBy(
+    figures.flatMap(({kind}, index) => {
+      const date = getLastDate(series[index].days);
+      return date ? [{kind, date}] : [];
+    }),
+    ({date}) => dayNumber(date),
+  );
   const columns = [t('column.type'), t('column.count'), t('stat.latest')];
   return rows.length === 0
     ? undefined
@@ -124,6 +133,7 @@ export function createHeartEventsSection(
           {kind: 'table', columns, rows},
           {kind: 'note', text: t('heart.eventsNote')},
         ],
+        readings,
         series,
       };
 }

@@ -105,11 +105,12 @@ export function createBedtimeCaffeineStat(
     );
     return bedtime > now ? [] : [computeRemainingCaffeine(doses, bedtime)];
   });
+  const {value, unit} = format.figure('milligrams', mean(amounts));
   return amounts.length === 0
     ? undefined
     : {
         label: t('nutrition.caffeineLeft'),
-        figure: format.figure('milligrams', mean(amounts)),
+        figure: {value: t('nutrition.about', {value}), unit},
         note: t('nutrition.caffeineAt', {time: format.clock(bedtimeMin)}),
       };
 }

@@ -126,5 +126,6 @@ export function createLastNightSection(
       date: formatRangeDate(date, scope),
     }),
     blocks: [createHypnogramBlock(episode, format)],
+    readings: {kind: 'sleep', date},
   };
 }

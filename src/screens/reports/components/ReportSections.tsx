@@ -5,6 +5,7 @@ import {Card} from '../../../components/Card';
 import {RangeStepper} from '../../../components/RangeStepper';
 import {useFormat} from '../../../contexts/CoreContext';
 import type {ReportPage} from '../../../data/reports/loadReport';
+import {useRefresh} from '../../../hooks/health';
 import type {PeriodSelection} from '../../../hooks/period';
 import {groupStates} from '../../../lib/reports/kindStates';
 import {InsightsCard} from '../../insights/InsightsCard';
@@ -27,6 +28,7 @@ export function ReportSections({
 }: Props): ReactElement {
   const format = useFormat();
   const insets = useSafeAreaInsets();
+  const refresh = useRefresh();
   const {id, range, sections} = report;
   const {period, offset, select} = selection;
   const {limited, restricted, unrecorded, unsupported} = groupStates(
@@ -48,6 +50,8 @@ export function ReportSections({
       contentContainerStyle={{paddingBottom: insets.bottom}}
       initialNumToRender={CARDS_PER_BATCH}
       maxToRenderPerBatch={CARDS_PER_BATCH}
+      refreshing={refresh.isPending}
+      onRefresh={() => refresh.mutate()}
       data={sections}
       keyExtractor={section => `${section.id}/${range.from}/${range.to}`}
       renderItem={({item, index}) => (
