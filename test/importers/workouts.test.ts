@@ -169,6 +169,14 @@ describe('in a GPX file', () => {
     expect([...skipped]).toEqual([['a place that is not on Earth', 1]]);
   });
 
+  it('takes a run with a long stop for a run', async () => {
+    const times = ['09:00:00', '09:00:35', '09:01:10', '09:20:00'];
+    const {workouts} = await load(
+      gpx(track(...times.map((time, index) => point(index, time)))),
+    );
+    expect(workouts[0].sport).toBe('run');
+  });
+
   it('trusts the track’s type over its speed', async () => {
     const slow = track(point(0, '09:00:00'), point(1, '09:05:00'));
     const {workouts} = await load(

@@ -70,9 +70,10 @@ export function valueAxis(
     ? 0
     : Math.max(0, (MIN_SPAN_DIGITS * finest - shownSpan) / 2);
   const floor = min >= 0 ? 0 : -Infinity;
+  const ceiling = measure === 'percent' && max <= 100 ? 100 : Infinity;
   const range = {
     min: Math.max(floor, toUnit(min, unit) - margin),
-    max: toUnit(max, unit) + margin,
+    max: Math.min(ceiling, toUnit(max, unit) + margin),
   };
   if (measure === 'duration') {
     const hourSteps = roundSteps(
@@ -88,7 +89,12 @@ export function valueAxis(
   }
   const thousand = unit.id === 'mL' ? ` ${unitLabel(LITRE.id)}` : 'k';
   const inThousands = range.max >= 2000 && range.max - range.min >= 300;
-  const step = selectStep(range, roundSteps(range, finest));
+  const step = selectStep(
+    range,
+    roundSteps(range, finest).filter(
+      size => Math.ceil(range.max / size) * size <= ceiling,
+    ),
+  );
   // Every label has the step's decimals: 36.8 and 37.0, not 36.8 and 37.
   const [, stepFraction = ''] = String(
     Number(step.toFixed(unit.decimals)),

@@ -57,7 +57,7 @@ type UnlabelledFigure = Omit<DocumentFigure, 'label'>;
 const getUnitSuffix = ({unit}: UnlabelledFigure): string =>
   unit ? ` ${unit}` : '';
 
-export function measureFigure(figure: UnlabelledFigure, size: number): number {
+function measureFigure(figure: UnlabelledFigure, size: number): number {
   return (
     measureText(figure.value, {size, weight: 'semibold'}) +
     measureText(getUnitSuffix(figure), {size: size * UNIT_SIZE_RATIO})

@@ -36,7 +36,7 @@ function startPage(group: readonly Fragment[]): Fragment[] {
 }
 
 /** The total height, without the first fragment's top margin. */
-export function measureFragments(fragments: readonly Fragment[]): number {
+function measureFragments(fragments: readonly Fragment[]): number {
   return fragments.reduce(
     (total, {height, marginTop = 0}, index) =>
       total + (index === 0 ? 0 : marginTop) + height,

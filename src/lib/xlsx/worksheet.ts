@@ -1,4 +1,3 @@
-import {memoize} from '../memoize';
 import {clamp} from '../stats';
 import {SPREADSHEET_NAMESPACE, STYLE_INDEXES, XML_DECLARATION} from './parts';
 import type {Cell, Sheet} from './sheet';

@@ -114,9 +114,16 @@ function buildDailyBlocks(
   const hasRunningTotal = series.some(
     ({isTotal, days}) => isTotal && days.has(today),
   );
-  const aside = hasRunningTotal
-    ? t('table.incompleteDay', {date: format.date(today)})
-    : undefined;
+  const hasExtremes = series.some(
+    each =>
+      DAILY_EXTREMES_SERIES_IDS.includes(each.id) && !isShownAsRange(each),
+  );
+  const aside = [
+    hasExtremes && t('table.periodLegend'),
+    hasRunningTotal && t('table.incompleteDay', {date: format.date(today)}),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   return createTableBlocks(t('table.day'), {columns, rows}, aside);
 }
 
