@@ -9,6 +9,9 @@ import {
 } from './support/app';
 import {findText, pickDate} from './support/forms';
 
+/** Leaves out the control panel, whose widgets repeat a goal's progress. */
+const findAppText = (page, text) => findText(page.locator('#root'), text);
+
 /** Opens Goals on a phone with these step counts from Monday 1 June on, and a goal of 8,000 set that day. */
 async function openWithStepGoal(page, dailySteps) {
   const rows = dailySteps.map((steps, index) => {
@@ -37,7 +40,7 @@ async function openWithStepGoal(page, dailySteps) {
   await tap(page, 'Steps', 'radio');
   await page.getByRole('textbox', {name: 'Target'}).fill('8 000');
   await tap(page, 'Save goal');
-  await expect(findText(page, 'of 8,000 today')).toBeVisible();
+  await expect(findAppText(page, 'of 8,000 today')).toBeVisible();
 }
 
 async function advanceDays(page, dayCount) {
@@ -60,10 +63,10 @@ test('acceptance 3: a break for tomorrow shows as scheduled and keeps a 3-day st
   await expect(findText(page, 'Break scheduled')).toBeVisible();
 
   await advanceDays(page, 1);
-  await expect(findText(page, 'On a break')).toBeVisible();
+  await expect(findAppText(page, 'On a break')).toBeVisible();
   await advanceDays(page, 1);
   await page.reload();
-  await expect(findText(page, '1,200 of 8,000 today')).toBeVisible();
+  await expect(findAppText(page, '1,200 of 8,000 today')).toBeVisible();
   await expect(streak).toHaveText('3 days');
 });
 
@@ -75,7 +78,7 @@ test('a check-in raises a target, and can be reread', async ({page}) => {
     findText(page, 'on 6 of 7 days. Raise it from 8,000 to 8,800?'),
   ).toBeVisible();
   await tap(page, 'Raise it');
-  await expect(findText(page, '700 of 8,800 today')).toBeVisible();
+  await expect(findAppText(page, '700 of 8,800 today')).toBeVisible();
   await tap(page, 'Past check-ins', 'link');
   await page.reload();
   await expect(
