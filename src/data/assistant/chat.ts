@@ -19,7 +19,7 @@ export const CHAT_MESSAGES: Collection<ChatMessage> = {
   keyOf: ({id}) => id,
 };
 
-const CONSENTS: Collection<{accountId: string}> = {
+export const CONSENTS: Collection<{accountId: string}> = {
   name: 'assistantConsents',
   version: 1,
   schema: z.object({accountId: z.string()}),

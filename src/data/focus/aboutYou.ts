@@ -8,7 +8,11 @@ import {
 import type {Core} from '../core';
 import {singleRecord} from '../storage/collection';
 
-const PERSONAL_DETAILS = singleRecord('aboutYou', 1, personalDetailsSchema);
+export const PERSONAL_DETAILS = singleRecord(
+  'aboutYou',
+  1,
+  personalDetailsSchema,
+);
 
 /** What the user entered, with each missing field taken from the health store. */
 export async function loadAboutYou(core: Core): Promise<AboutYou> {

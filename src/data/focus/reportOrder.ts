@@ -19,7 +19,7 @@ const customOrderSchema = z.object({
   reports: z.array(z.enum(REPORT_IDS)).length(REPORT_IDS.length),
 });
 
-const CUSTOM_ORDERS: Collection<z.infer<typeof customOrderSchema>> = {
+export const CUSTOM_ORDERS: Collection<z.infer<typeof customOrderSchema>> = {
   name: 'reportOrders',
   version: 1,
   schema: customOrderSchema,

@@ -7,7 +7,7 @@ import type {RefreshContext} from '../surfaces/refreshContext';
 import {loadCandidates} from './candidates';
 
 /** A record, not a cache entry: losing it would repeat notifications. */
-const NOTIFICATION_LEDGER = singleRecord(
+export const NOTIFICATION_LEDGER = singleRecord(
   'notificationLedger',
   1,
   z.array(plannedNotificationSchema),

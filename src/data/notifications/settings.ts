@@ -6,7 +6,7 @@ import {
 import type {Core} from '../core';
 import {singleRecord} from '../storage/collection';
 
-const NOTIFICATION_SETTINGS = singleRecord(
+export const NOTIFICATION_SETTINGS = singleRecord(
   'notificationSettings',
   1,
   notificationSettingsSchema,

@@ -8,7 +8,7 @@ import {deleting, saving} from '../storage/records';
 import {TRAINING_PLAN} from './collections';
 
 /** The first date on which this phone found the plan locked. It does not sync. */
-const PLAN_LOCK = singleRecord(
+export const PLAN_LOCK = singleRecord(
   'planLock',
   1,
   z.object({planId: z.string(), from: localDateSchema}),

@@ -20,7 +20,11 @@ const watchDeliverySchema = z.object({
 });
 export type WatchDelivery = z.infer<typeof watchDeliverySchema>;
 
-const WATCH_DELIVERY = singleRecord('watchDelivery', 1, watchDeliverySchema);
+export const WATCH_DELIVERY = singleRecord(
+  'watchDelivery',
+  1,
+  watchDeliverySchema,
+);
 
 export type WatchRefusal = 'denied' | 'unavailable';
 export type SendResult =

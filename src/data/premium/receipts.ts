@@ -11,7 +11,7 @@ const sentReceiptSchema = z.object({
 });
 
 /** The session in which the server last accepted or refused each receipt. */
-const SENT_RECEIPTS: Collection<z.infer<typeof sentReceiptSchema>> = {
+export const SENT_RECEIPTS: Collection<z.infer<typeof sentReceiptSchema>> = {
   name: 'sentReceipts',
   version: 1,
   schema: sentReceiptSchema,

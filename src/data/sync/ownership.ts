@@ -30,13 +30,14 @@ const stashedRecordSchema = z.object({
 });
 
 /** Changes that were pending when their account left the phone. */
-const STASHED_RECORDS: Collection<z.infer<typeof stashedRecordSchema>> = {
-  name: 'stashedRecords',
-  version: 1,
-  schema: stashedRecordSchema,
-  keyOf: ({accountId, collectionName, record}) =>
-    `${accountId}/${collectionName}/${record.key}`,
-};
+export const STASHED_RECORDS: Collection<z.infer<typeof stashedRecordSchema>> =
+  {
+    name: 'stashedRecords',
+    version: 1,
+    schema: stashedRecordSchema,
+    keyOf: ({accountId, collectionName, record}) =>
+      `${accountId}/${collectionName}/${record.key}`,
+  };
 
 /** Exists once an account has left this phone, whose user has then already seen onboarding. */
 export const SIGN_OUT_MARK = singleRecord('signOutMark', 1, z.literal(true));

@@ -9,7 +9,7 @@ import {deleting, saving, type RecordChange} from '../storage/records';
 import {DAY_TAGS} from './dayTags';
 
 /** Keeps a custom tag in the list while no day carries it. */
-const CUSTOM_TAGS: Collection<{tag: string}> = {
+export const CUSTOM_TAGS: Collection<{tag: string}> = {
   name: 'customTags',
   version: 1,
   schema: z.object({tag: tagSchema}),

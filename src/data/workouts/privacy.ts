@@ -16,21 +16,21 @@ import {singleRecord, type Collection} from '../storage/collection';
 import {saving} from '../storage/records';
 import {createQueue} from '../tasks';
 
-const PRIVACY_OFFSETS: Collection<PrivacyOffset> = {
+export const PRIVACY_OFFSETS: Collection<PrivacyOffset> = {
   name: 'routeOffsets',
   version: 1,
   schema: privacyOffsetSchema,
   keyOf: ({lat, lon}) => `${lat},${lon}`,
 };
 
-const WORKOUT_TRIMS: Collection<{workoutId: string; trimM: number}> = {
+export const WORKOUT_TRIMS: Collection<{workoutId: string; trimM: number}> = {
   name: 'workoutTrims',
   version: 1,
   schema: z.object({workoutId: z.string(), trimM: trimSchema}),
   keyOf: ({workoutId}) => workoutId,
 };
 
-const DEFAULT_TRIM = singleRecord('defaultTrim', 1, trimSchema);
+export const DEFAULT_TRIM = singleRecord('defaultTrim', 1, trimSchema);
 
 /** Serialises offset creation, so that concurrent loads cannot draw two offsets for one location. */
 const enqueue = createQueue();
