@@ -48,17 +48,21 @@ async function addPlateItems(
   const content = uploads
     .reduce((hash, upload) => hash.update(upload), createHash('sha256'))
     .digest('hex');
-  await requireCredit(context, account, {requestKey, content});
   const platePhotos = labels.unreadPhotos.map(index => photos[index]);
-  const plates = await readPlates(context.model, platePhotos, signal).catch(
-    (cause: unknown) => {
-      if (labels.items.length === 0) {
-        throw new HttpError('unavailable', 'The model gave no valid reply', {
-          cause,
-        });
-      }
-    },
-  );
+  let plates: Awaited<ReturnType<typeof readPlates>> | undefined;
+  try {
+    await requireCredit(context, account, {requestKey, content});
+    plates = await readPlates(context.model, platePhotos, signal);
+  } catch (cause) {
+    // Labels are free, so those that were read are returned even if the plates are not.
+    if (labels.items.length === 0) {
+      throw cause instanceof HttpError
+        ? cause
+        : new HttpError('unavailable', 'The plate photos were not read', {
+            cause,
+          });
+    }
+  }
   if (!plates || plates.items.length === 0) {
     return {...labels, creditsUsed: 0};
   }

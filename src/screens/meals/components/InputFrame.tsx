@@ -4,7 +4,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useRef, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {AlertRegion} from '../../../components/Announcements';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {RequestFailure} from '../../../components/RequestFailure';
@@ -121,14 +121,14 @@ export function InputFrame({
       />
       {isOffline && (
         <Card>
-          <View role="alert">
+          <AlertRegion announcement={t('common:needsConnection')}>
             <Row
               icon={WifiOff}
               color="caution"
               title={t('common:needsConnection')}
               subtitle={t('input.offline')}
             />
-          </View>
+          </AlertRegion>
         </Card>
       )}
       {request.error && !isOffline && (

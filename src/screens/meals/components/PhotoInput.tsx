@@ -3,7 +3,7 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import Soup from 'lucide-react-native/icons/soup';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {AlertRegion} from '../../../components/Announcements';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Row} from '../../../components/Row';
@@ -58,14 +58,15 @@ export function PhotoInput(props: InputProps): ReactElement {
         photos.length > 0 &&
         analysis.data?.items.length === 0 && (
           <Card>
-            <View role="alert">
+            <AlertRegion
+              announcement={t('photos.unreadTitle', {count: photos.length})}>
               <Row
                 icon={ImageOff}
                 color="caution"
                 title={t('photos.unreadTitle', {count: photos.length})}
                 subtitle={t('photos.unreadBody')}
               />
-            </View>
+            </AlertRegion>
             <Button
               compact
               look="tinted"

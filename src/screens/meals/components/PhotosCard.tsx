@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, View} from 'react-native';
+import {ErrorText} from '../../../components/Announcements';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Icon, IconDisc} from '../../../components/Icon';
@@ -84,11 +85,7 @@ export function PhotosCard({
           ))}
         </View>
       )}
-      {message !== undefined && (
-        <Text role="alert" variant="small" color="bad">
-          {message}
-        </Text>
-      )}
+      {message !== undefined && <ErrorText>{message}</ErrorText>}
       {refusal === 'denied' && (
         <Button
           compact
