@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
 import {phoneWith} from '../../../test/support/phone';
-import {loadPermissionOverview} from './permissions';
+import {changePermission, loadPermissionOverview} from './permissions';
 
 test.each([
   ['android', 'denied'],
@@ -16,3 +16,21 @@ test.each([
     {kind: 'steps', status: 'allowed'},
   ]);
 });
+
+test.each([
+  ['android', 'blocked', 1],
+  ['android', 'askable', 0],
+  ['ios', 'blocked', 0],
+])(
+  'on %s, a request that ends as %s opens Settings %i times',
+  async (platform, state, expected) => {
+    const {core, services} = await phoneWith({
+      persona: 'empty',
+      conditions: {platform},
+    });
+    services.permissions.states.notifications = 'askable';
+    services.permissions.request = async () => state;
+    await changePermission(core, 'notifications');
+    expect(services.permissions.settingsOpened).toBe(expected);
+  },
+);

@@ -70,10 +70,13 @@ export async function changePermission(
   kind: PermissionKind,
 ): Promise<void> {
   const {permissions} = core.services;
-  if ((await permissions.check(kind)) === 'askable') {
-    await permissions.request(kind);
-    await core.refresh();
-  } else {
-    await permissions.openSettings();
+  if ((await permissions.check(kind)) !== 'askable') {
+    return permissions.openSettings();
   }
+  const state = await permissions.request(kind);
+  // Android reports a blocked permission as askable, then refuses the request without a prompt.
+  if (state === 'blocked' && core.health.platform === 'android') {
+    return permissions.openSettings();
+  }
+  await core.refresh();
 }

@@ -2,6 +2,7 @@ import type {Workout} from '../../models/workout';
 import type {MediaAsset} from '../../models/workoutRecording';
 import type {PermissionState} from '../../services/permissions';
 import type {Core} from '../core';
+import {changePermission} from '../settings/permissions';
 
 export type PhotoAccess = PermissionState | 'failed';
 
@@ -27,13 +28,10 @@ export async function extendPhotoAccess(
   core: Core,
   photoAccess: PhotoAccess,
 ): Promise<void> {
-  const {permissions, photoLibrary} = core.services;
   if (photoAccess === 'limited') {
-    await photoLibrary.changeSelection();
-  } else if (photoAccess === 'askable') {
-    await permissions.request('photos');
-  } else if (photoAccess === 'blocked') {
-    await permissions.openSettings();
+    await core.services.photoLibrary.changeSelection();
+  } else if (photoAccess === 'askable' || photoAccess === 'blocked') {
+    await changePermission(core, 'photos');
   }
   await core.refresh();
 }

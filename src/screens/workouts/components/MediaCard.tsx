@@ -30,17 +30,14 @@ function PhotoAccessNote({
   photoAccess: Exclude<PhotoAccess, 'granted'>;
 }): ReactElement {
   const {t} = useTranslation(['workouts', 'common']);
-  const {mutate: extendAccess, isSuccess: wasAsked} = useExtendPhotoAccess();
-  // Android reports a permanently denied permission as still askable.
-  const access =
-    photoAccess === 'askable' && wasAsked ? 'blocked' : photoAccess;
-  const {text, link} = ACCESS_TEXTS[access];
+  const {mutate: extendAccess} = useExtendPhotoAccess();
+  const {text, link} = ACCESS_TEXTS[photoAccess];
   return (
     <Note
       icon={Images}
       text={t(text)}
       link={t(link)}
-      onPress={() => extendAccess(access)}
+      onPress={() => extendAccess(photoAccess)}
     />
   );
 }
