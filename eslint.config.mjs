@@ -1,5 +1,6 @@
 import {relative, resolve} from 'node:path';
 import reactNative from '@react-native/eslint-config/flat';
+import ts from 'typescript';
 import typescript from 'typescript-eslint';
 
 const SOURCE = ['{src,server,dev}/**/*.{ts,tsx}'];
@@ -82,6 +83,59 @@ const importDirection = {
   },
 };
 
+const TEXT_TYPE_FLAGS = [
+  ts.TypeFlags.String,
+  ts.TypeFlags.StringLiteral,
+  ts.TypeFlags.TemplateLiteral,
+  ts.TypeFlags.Number,
+  ts.TypeFlags.NumberLiteral,
+];
+
+/** A browser draws text anywhere, but a phone only inside `Text`. It also catches the 0 of `count && <View />`. */
+const noBareText = {
+  meta: {messages: {bareText: 'A string or number must be inside Text.'}},
+  create(context) {
+    const services = context.sourceCode.parserServices;
+    const isTextType = type =>
+      TEXT_TYPE_FLAGS.includes(type.flags) && type.value !== '';
+    function canRenderText(child) {
+      if (child.type === 'JSXText') {
+        return child.value.trim() !== '';
+      }
+      if (!child.expression || child.expression.type === 'JSXEmptyExpression') {
+        return false;
+      }
+      const type = services.getTypeAtLocation(child.expression);
+      const members = type.isUnion() ? type.types : [type];
+      const isReactNode = members.some(
+        ({symbol}) => symbol?.name === 'Iterable',
+      );
+      return !isReactNode && members.some(isTextType);
+    }
+    return {
+      'JSXElement[openingElement.name.name!=/Text$/]'({children}) {
+        for (const node of children.filter(canRenderText)) {
+          context.report({node, messageId: 'bareText'});
+        }
+      },
+    };
+  },
+};
+
+/** Markup that works in a browser and not on a phone. */
+const BROWSER_ONLY_MARKUP = [
+  {
+    selector: 'JSXAttribute[name.name="role"][value.value="alert"]',
+    message:
+      'A phone does not announce this role. Use AlertRegion or ErrorText.',
+  },
+  {
+    selector:
+      'JSXOpeningElement[name.name="Text"] > JSXAttribute[name.name="aria-live"]',
+    message: 'A phone ignores aria-live on Text. Use LiveText.',
+  },
+];
+
 const NOT_ON_HERMES = 'Hermes lacks this.';
 const MISSING_GLOBALS =
   'Buffer TextDecoder URL URLSearchParams WebAssembly crypto document localStorage process structuredClone window'.split(
@@ -142,7 +196,14 @@ export default [
   {
     files: ['{src,server}/**'],
     ignores: TESTS,
-    plugins: {daykeel: {rules: {'import-direction': importDirection}}},
+    plugins: {
+      daykeel: {
+        rules: {
+          'import-direction': importDirection,
+          'no-bare-text': noBareText,
+        },
+      },
+    },
     rules: {
       'daykeel/import-direction': 'error',
       'no-console': 'error',
@@ -153,6 +214,12 @@ export default [
     files: ['src/{models,lib,api,data}/**'],
     ignores: TESTS,
     rules: {'no-restricted-imports': ['error', {patterns: [STAND_INS, REACT]}]},
+  },
+  {files: ['src/**/*.tsx'], rules: {'daykeel/no-bare-text': 'error'}},
+  {
+    files: ['src/**/*.tsx'],
+    ignores: ['src/components/Announcements.tsx'],
+    rules: {'no-restricted-syntax': ['error', ...BROWSER_ONLY_MARKUP]},
   },
   {
     files: ['src/**'],

@@ -4,7 +4,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, View} from 'react-native';
 import {Button} from '../components/Button';
-import {Sheet} from '../components/Sheet';
+import {StackedSheet} from '../components/Sheet';
 import type {LocalDate} from '../models/time';
 import type {DatePickerProps, TimePickerProps} from '../services/views';
 
@@ -54,7 +54,7 @@ function Picker({
     );
   }
   return (
-    <Sheet
+    <StackedSheet
       title={label}
       onClose={onClose}
       footer={
@@ -69,7 +69,7 @@ function Picker({
           onValueChange={(_, moment) => onPick(moment)}
         />
       </View>
-    </Sheet>
+    </StackedSheet>
   );
 }
 

@@ -4,8 +4,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useHoldRepeat} from '../../hooks/useHoldRepeat';
+import {LiveText} from '../Announcements';
 import {IconButton} from '../IconButton';
-import {Text} from '../Text';
 
 interface Props {
   /** What is being changed, for the buttons' names. */
@@ -30,12 +30,9 @@ export function Stepper({name, shown, onLess, onMore}: Props): ReactElement {
         onPress={() => onLess?.()}
         {...lessHoldHandlers}
       />
-      <Text
-        variant="cardTitle"
-        aria-live="polite"
-        className="min-w-16 shrink text-center">
+      <LiveText variant="cardTitle" className="min-w-16 shrink text-center">
         {shown}
-      </Text>
+      </LiveText>
       <IconButton
         icon={Plus}
         ground="inset"
