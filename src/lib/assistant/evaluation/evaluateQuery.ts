@@ -66,7 +66,12 @@ function compareSelections(
       data,
     ),
   );
-  const isEmpty = aggregates.every(({recordCount}) => recordCount === 0);
+  // The other days alone do not answer a question about the days that meet a condition.
+  const askedAggregates =
+    query.filters[0]?.kind === 'condition'
+      ? aggregates.slice(0, query.ranges.length)
+      : aggregates;
+  const isEmpty = askedAggregates.every(({recordCount}) => recordCount === 0);
   return isEmpty && (selections.length === 1 || !isIntermittent(query.subject))
     ? {kind: 'missing', reason: 'empty', ...selections[0]}
     : {kind: 'aggregates', aggregates};

@@ -191,8 +191,8 @@ export function resolveCondition(
   const threshold = resolveThreshold(tokens, subject, format);
   const isMedianSplit = !threshold && !isIntermittent(subject);
   const isUnqualified =
-    hasKeyword(tokens, 'when', 'onDays', 'after', 'with') &&
-    !hasKeyword(tokens, 'more', 'less');
+    !hasKeyword(tokens, 'more', 'less', 'affects', 'dependsOn') &&
+    hasKeyword(tokens, 'when', 'onDays', 'after', 'with', 'day');
   // "Heart rate while running" and "glucose after eating" are about moments, not days.
   const isIntraday = hasText(tokens, /^while$/) && !subject.tag;
   if ((isMedianSplit && isUnqualified) || isIntraday) {

@@ -76,7 +76,7 @@ export const KEYWORD_PHRASES = {
   perMonth: 'per|a|each|every month, monthly',
   perWorkout: 'per, per walk',
   overview:
-    'summary, summarise, summarize, sum up, overview, recap, review, report, stat, health, how am|have i been? doing, how did i do, how was|is|has',
+    'summary, summarise, summarize, sum up, overview, recap, review, report, stat, health, how am|have i been? doing, how did i do, how was|is|has|my',
   advice:
     'why, should, advice, advise, tip, suggest, suggestion, recommend, recommendation, explain, how can|could i, how to, what can|could i do, help me, how do i improve|lower|reduce|increase|lose|get, enough',
   greeting:

@@ -92,6 +92,7 @@ test.each([
   'Steps on 31 February',
   'Steps excluding weekends',
   'Steps before June',
+  'How many steps on my worst sleep day?',
   'Steps next week',
   'My heart rate at night',
   'My heart rate while sleeping',

@@ -6,17 +6,11 @@ import {isDefined} from '../../collections';
 import type {Formatter} from '../../format/formatter';
 import {getPeriodRange} from '../../reports/periods';
 import {getComparedWeeks} from '../../today/compareWeeks';
-import {getTraits, isIntermittent} from '../subjects';
-import {buildQueries, type Clause, type QueryContext} from './buildQueries';
-import {splitCondition} from './extractCondition';
-import {
-  findWorkoutFigure,
-  mentionsSubject,
-  resolveSubjects,
-} from './resolveSubjects';
+import {isIntermittent} from '../subjects';
+import {buildQueries, type QueryContext} from './buildQueries';
+import {listClauses, OVERVIEW_SUBJECTS} from './listClauses';
 import {rewriteIdioms} from './rewriteIdioms';
-import {splitClauses} from './splitClauses';
-import {hasKeyword, hasText, isKeyword, tokenize, type Token} from './tokenize';
+import {hasKeyword, hasText, tokenize, type Token} from './tokenize';
 import {UnclearQuestionError, type UnclearReason} from './unclearQuestion';
 
 export interface ParseContext {
@@ -37,13 +31,6 @@ export type ParsedQuestion =
       subject?: Subject;
     };
 
-const OVERVIEW_SUBJECTS: Subject[] = [
-  {id: 'steps'},
-  {id: 'sleep'},
-  {id: 'workouts'},
-  {id: 'restingHeartRate'},
-];
-
 const UNIT_WORDS: [RegExp, Partial<Units>][] = [
   [/(\b|\d)(miles?|mi)$/, {distance: 'mi'}],
   [/(\b|\d)(kms?|kilomet\w+)$/, {distance: 'km'}],
@@ -58,132 +45,6 @@ const UNIT_WORDS: [RegExp, Partial<Units>][] = [
 
 function removeDuplicates<Item>(items: readonly Item[]): Item[] {
   return [...new Map(items.map(item => [JSON.stringify(item), item])).values()];
-}
-
-/** The clauses of a question that names no subject: it is about goals, the previous subjects or everything. */
-function listImpliedClauses(
-  tokens: Token[],
-  previousQueries: readonly Query[],
-  today: LocalDate,
-): Omit<Clause, 'conditionTokens'>[] {
-  const isFollowUp = startsAsFollowUp(tokens) && previousQueries.length > 0;
-  const periodCount = tokens.filter(({period}) => period).length;
-  if (hasKeyword(tokens, 'goal', 'streak') && !isFollowUp) {
-    return [{tokens, subject: {id: 'goals'}}];
-  }
-  if (
-    (hasKeyword(tokens, 'overview') && !isFollowUp) ||
-    (previousQueries.length === 0 &&
-      periodCount > 0 &&
-      hasKeyword(tokens, 'versus'))
-  ) {
-    const lastWeek: Token = {
-      text: 'my week',
-      keywords: [],
-      period: {range: getPeriodRange('7d', today)},
-    };
-    return OVERVIEW_SUBJECTS.map(subject => ({
-      tokens: periodCount > 0 ? tokens : [...tokens, lastWeek],
-      subject,
-    }));
-  }
-  if (
-    tokens.every(token =>
-      isKeyword(
-        token,
-        'filler',
-        'auxiliary',
-        'conjunction',
-        'greeting',
-        'thanks',
-        'followUp',
-        'affects',
-      ),
-    )
-  ) {
-    throw new UnclearQuestionError(
-      hasKeyword(tokens, 'thanks') ? 'thanks' : 'greeting',
-    );
-  }
-  if (previousQueries.length === 0) {
-    throw new UnclearQuestionError('noSubject');
-  }
-  return previousQueries.map(base => ({tokens, subject: base.subject, base}));
-}
-
-function startsAsFollowUp(tokens: readonly Token[]): boolean {
-  return tokens[0]?.text === 'and' || hasKeyword(tokens, 'followUp');
-}
-
-/** "How far?" or "and my pace?" after a question about workouts. */
-function findWorkoutFollowUp(
-  tokens: Token[],
-  [base]: readonly Query[],
-): Omit<Clause, 'conditionTokens'> | undefined {
-  const isElliptical =
-    startsAsFollowUp(tokens) || !tokens.some(({period}) => period);
-  if (
-    !base ||
-    getTraits(base.subject).recordUnit !== 'workout' ||
-    !isElliptical ||
-    tokens.some(({subject}) => subject) ||
-    hasKeyword(
-      tokens,
-      'walk',
-      'move',
-      'eat',
-      'drink',
-      'mass',
-      'volume',
-      'weightChange',
-    )
-  ) {
-    return undefined;
-  }
-  const id = findWorkoutFigure(tokens, base.subject.sport);
-  if (id === 'workoutSpeed' && !base.subject.sport) {
-    throw new UnclearQuestionError('needsSport');
-  }
-  return id && {tokens, subject: {...base.subject, id}, base};
-}
-
-function listClauses(
-  tokens: Token[],
-  {previousQueries, today}: ParseContext,
-): Clause[] {
-  const workoutFollowUp = findWorkoutFollowUp(tokens, previousQueries);
-  const hasOnlyUnitHint =
-    previousQueries.length === 0 &&
-    hasKeyword(tokens, 'mass', 'distance', 'volume');
-  if (workoutFollowUp || !(mentionsSubject(tokens) || hasOnlyUnitHint)) {
-    const clauses = workoutFollowUp
-      ? [workoutFollowUp]
-      : listImpliedClauses(tokens, previousQueries, today);
-    return clauses.map(clause => ({...clause, conditionTokens: []}));
-  }
-  const {mainTokens, conditionTokens} = splitCondition(tokens);
-  const bases =
-    startsAsFollowUp(tokens) && previousQueries.length > 0
-      ? previousQueries
-      : [undefined];
-  return splitClauses(mainTokens).flatMap(clauseTokens =>
-    resolveSubjects(clauseTokens).flatMap(subject =>
-      bases.map(base => {
-        // "And cycling?" keeps the previous question's figure.
-        const keepsFigure =
-          base &&
-          subject.id === 'workouts' &&
-          getTraits(base.subject).recordUnit === 'workout' &&
-          !hasKeyword(clauseTokens, 'howMany', 'howOften');
-        return {
-          tokens: clauseTokens,
-          conditionTokens,
-          subject: keepsFigure ? {...subject, id: base.subject.id} : subject,
-          base,
-        };
-      }),
-    ),
-  );
 }
 
 /** The 30-day trends that a model may quote. */
@@ -246,8 +107,8 @@ function buildFigureQueries(
     );
   }
   const queries = removeDuplicates(
-    listClauses(tokens, context).flatMap(clause =>
-      buildQueries(clause, context),
+    listClauses(tokens, context.previousQueries, context.today).flatMap(
+      clause => buildQueries(clause, context),
     ),
   );
   if (queries.length === 0 || queries.length > MAX_QUERY_COUNT) {

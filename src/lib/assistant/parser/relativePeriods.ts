@@ -39,7 +39,7 @@ export const RELATIVE_RULES: PeriodRule[] = [
   ],
   ['(?:yesterday)s?', (_, context) => resolveUnitsAgo('day', 1, context)],
   [
-    '(?:last night|yesterday night|overnight)s?',
+    '(?:last night|yesterday night|overnight)s?(?! shift)',
     (_, {today}) => ({range: oneDay(today), unit: 'day', dayPart: 'night'}),
   ],
   [

@@ -17,6 +17,14 @@ function joinPeriods(first: Period, last: Period): Period {
   return {range: {from: range.from, to: last.range.to}};
 }
 
+function isNextDay(period: Period, previous: Period | undefined): boolean {
+  return (
+    period.unit === 'day' &&
+    previous?.unit === 'day' &&
+    period.range.from === addDays(previous.range.to, 1)
+  );
+}
+
 /** Resolves "the month before" or "the same time last year" against `base`. */
 export function applyOffset(
   period: Period,
@@ -91,7 +99,9 @@ export function resolvePeriods(
       tokens.filter(token => token.period).length === 2;
     const isRangeEnd =
       isKeyword(before, 'rangeEnd') ||
-      (before?.text === 'and' && opener?.text === 'between');
+      (before?.text === 'and' &&
+        (opener?.text === 'between' ||
+          (isNextDay(period, previous) && !hasKeyword(tokens, 'versus'))));
     const isOpenEnded =
       before?.text === 'from' &&
       !hasKeyword(tokens, 'versus') &&

@@ -157,8 +157,9 @@ function findSoleStatistic(
     throw new UnclearQuestionError('unsupported');
   }
   if (has('negation')) {
+    const asksAboutLogging = hasText(tokens, /^(log|logged|recorded|tracked)$/);
     if (
-      !isIntermittent(subject) ||
+      !(isIntermittent(subject) || asksAboutLogging) ||
       subject.id === 'medicationDose' ||
       has(
         'streak',

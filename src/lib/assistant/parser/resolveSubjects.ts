@@ -2,7 +2,7 @@ import type {Subject, SubjectId} from '../../../models/query';
 import type {Sport} from '../../../models/sport';
 import {isDefined} from '../../collections';
 import {isSymptom} from '../../symptoms/symptoms';
-import {getTraits, isNightly} from '../subjects';
+import {isNightly} from '../subjects';
 import type {Keyword} from './keywords';
 import {hasKeyword, hasText, type Token} from './tokenize';
 import {UnclearQuestionError} from './unclearQuestion';

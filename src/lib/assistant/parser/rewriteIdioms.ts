@@ -61,9 +61,11 @@ function removePeriodThreshold(tokens: Token[]): Token[] {
 
 /** Replaces wording whose tokens, taken one by one, would mean something else. */
 export function rewriteIdioms(original: readonly Token[]): Token[] {
-  const tokens = original.flatMap(token =>
-    isKeyword(token, 'restDay') ? REST_DAY_TOKENS : token,
-  );
+  // Gaining elevation is no trend.
+  const isAscent = hasKeyword(original, 'climb');
+  const tokens = original
+    .filter(token => !(isAscent && isKeyword(token, 'weightChange')))
+    .flatMap(token => (isKeyword(token, 'restDay') ? REST_DAY_TOKENS : token));
   const impliesSleep =
     !mentionsSubject(tokens) &&
     hasText(tokens, /\bnights?$/) &&

@@ -1,6 +1,7 @@
 import {textOf} from '../../../i18n';
 import type {FindingOf} from '../../../models/finding';
 import {ALL_TIME_START, type Query, type Subject} from '../../../models/query';
+import {daysBetween} from '../../calendar/dates';
 import {oneDay} from '../../calendar/ranges';
 import {ranksByTotal} from '../evaluation/rank';
 import {getTraits} from '../subjects';
@@ -117,15 +118,19 @@ export function describeRecord(
           }),
     ];
   }
+  const levelKey =
+    recordUnit === 'workout' ? 'extreme.workoutLevel' : 'extreme.level';
   const valueKey =
-    aggregation === 'level' && recordUnit !== 'workout' && !threshold
-      ? 'extreme.level'
-      : 'extreme.value';
+    aggregation === 'level' && !threshold ? levelKey : 'extreme.value';
+  const daysAgo = daysBetween(record.date, context.today);
   return [
     t(aggregation === 'event' ? 'extreme.event' : valueKey, {
       ...values,
       what: namePosition(query, finding, context),
     }),
+    statistic === 'latest' && aggregation === 'event' && daysAgo > 1
+      ? t('extreme.daysAgo', {daysAgo})
+      : undefined,
     ...notes,
   ];
 }

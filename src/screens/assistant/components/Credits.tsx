@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import Coins from 'lucide-react-native/icons/coins';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Chip} from '../../../components/Chip';
 import {Text} from '../../../components/Text';
@@ -10,9 +10,13 @@ import {useIsSignedIn} from '../../../hooks/account';
 import {usePremiumStatus} from '../../../hooks/premium';
 import {DAILY_CREDITS} from '../../../models/premium';
 
+/** Below this width, in points at the default text size, the header has room only for the total. */
+const MIN_FULL_COUNTER_WIDTH = 350;
+
 export function CreditCounter(): ReactElement | null {
   const {t} = useTranslation('assistant');
   const navigation = useNavigation();
+  const {width, fontScale} = useWindowDimensions();
   const isSignedIn = useIsSignedIn();
   const {credits, isPremium} = usePremiumStatus().data ?? {};
   if (isSignedIn === false) {
@@ -34,10 +38,14 @@ export function CreditCounter(): ReactElement | null {
   ];
   const balance = parts.filter(Boolean).join(' · ') || t('credits.none');
   return (
-    <View className="max-w-[46%]">
+    <View className="max-w-[46%] shrink">
       <Chip
         icon={Coins}
-        label={balance}
+        label={
+          width / fontScale < MIN_FULL_COUNTER_WIDTH
+            ? String(creditsToday + trialCredits + extraCredits)
+            : balance
+        }
         name={t('credits.label', {balance})}
         onPress={() => navigation.navigate('Subscription')}
       />

@@ -44,7 +44,7 @@ export function ReplyBubble({message, onAsk}: Props): ReactElement {
   const isEmergency = kind === 'emergency';
   return (
     <View
-      className={`mt-2.5 w-[92%] gap-3 rounded-card bg-card p-4 ${isEmergency ? 'border-2 border-bad' : ''}`}>
+      className={`mt-2.5 w-[92%] min-w-[296px] gap-3 rounded-card bg-card p-4 ${isEmergency ? 'border-2 border-bad' : ''}`}>
       {isEmergency && (
         <View className="flex-row items-center gap-2.5">
           <IconDisc icon={PhoneCall} color="bad" />
