@@ -1,11 +1,6 @@
 import {fork, type ChildProcess} from 'node:child_process';
 import {once} from 'node:events';
-import {
-  availableParallelism,
-  constants,
-  getPriority,
-  setPriority,
-} from 'node:os';
+import {availableParallelism} from 'node:os';
 import {join} from 'node:path';
 import {MINUTE_MS} from '../../../src/models/time';
 import {HttpError} from '../../errors';
@@ -21,7 +16,7 @@ const MAX_WORKER_COUNT = availableParallelism() >= 4 ? 2 : 1;
 const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 
 function startWorker(): ChildProcess {
-  const worker = fork(join(__dirname, 'ocrWorker.ts'), {
+  return fork(join(__dirname, 'ocrWorker.ts'), {
     cwd: __dirname,
     execArgv: ['--import', 'tsx'],
     // The worker parses uploaded images, so it inherits none of the server's secrets.
@@ -33,14 +28,6 @@ function startWorker(): ChildProcess {
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
-  if (worker.pid !== undefined) {
-    // Requests go first when cores are scarce. A higher value is a lower priority.
-    setPriority(
-      worker.pid,
-      Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL),
-    );
-  }
-  return worker;
 }
 
 async function runOnWorker(
