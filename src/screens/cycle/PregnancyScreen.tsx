@@ -19,6 +19,7 @@ import type {PregnancyInterval} from '../../models/lifeStage';
 import {GoalOffers} from '../goals/components/GoalOffers';
 import {ConditionsCard} from './components/ConditionsCard';
 import {EndPregnancySheet} from './components/EndPregnancySheet';
+import {FocusChangeOffer} from './components/FocusChangeOffer';
 import {MilestonesCard} from './components/MilestonesCard';
 import {PregnancyProgressCard} from './components/PregnancyProgressCard';
 import {PregnancySheet} from './components/PregnancySheet';
@@ -67,6 +68,7 @@ export function PregnancyScreen({
               <>
                 <PregnancyProgressCard progress={pregnancy} />
                 <GoalOffers kind="gentle" />
+                <FocusChangeOffer />
                 <PregnancyWeightCard progress={pregnancy} />
                 <MilestonesCard progress={pregnancy} />
                 <ConditionsCard />
