@@ -3,8 +3,8 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput, View} from 'react-native';
+import {ErrorText} from '../../../components/Announcements';
 import {IconButton} from '../../../components/IconButton';
-import {Text} from '../../../components/Text';
 import {useLook} from '../../../contexts/ThemeContext';
 import {MAX_QUESTION_LENGTH} from '../../../models/assistant';
 import {OptionsSheet} from './OptionsSheet';
@@ -51,7 +51,7 @@ export function Composer({
           onSubmitEditing={canSend ? onSend : undefined}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          className="min-h-11 w-0 flex-1 pr-2 font-regular text-lead text-ink web:outline-none"
+          className="min-h-11 w-0 flex-1 pr-2 font-regular text-[1rem] text-ink web:outline-none"
         />
         <IconButton
           icon={ArrowUp}
@@ -62,9 +62,9 @@ export function Composer({
         />
       </View>
       {isTooLong && (
-        <Text role="alert" variant="small" color="bad" className="px-4 pb-2">
+        <ErrorText className="px-4 pb-2">
           {t('composer.tooLong', {length, maxLength: MAX_QUESTION_LENGTH})}
-        </Text>
+        </ErrorText>
       )}
       {showsOptions && <OptionsSheet onClose={() => setShowsOptions(false)} />}
     </View>
