@@ -42,10 +42,12 @@ async function setUp({
   workouts = [],
   services = {},
   region = 'DE',
+  platform = 'ios',
 } = {}) {
   const run = createRun(612, {distanceM: 2224, ...overrides});
   const phone = await phoneWith({
     region,
+    conditions: {platform},
     person: {birthDate: '1986-06-01', sex: 'male'},
     workouts: [run, ...workouts],
     routes: {[run.id]: ROUTE},
@@ -146,6 +148,21 @@ describe('the doctor summary', () => {
     expect(text).toContain('|17 to 23 Dec|1|1 h 30 min|15,0 km|');
     expect(text).toContain(
       '|Symptoms logged|Headache (mild)|Recording device|Chest strap|',
+    );
+  });
+
+  it('says why it has no zones without a maximum', async () => {
+    const exportRun = await setUp({platform: 'android'});
+    expect(listTexts(await exportRun({format: 'doctor'}))).toContain(
+      'Zones need your birth date or maximum heart rate.',
+    );
+  });
+
+  it('estimates the maximum from the birth date typed for it', async () => {
+    const exportRun = await setUp({platform: 'android'});
+    const person = {name: '', note: '', birthDate: '1986-06-01'};
+    expect(listTexts(await exportRun({format: 'doctor', person}))).toContain(
+      'Based on a maximum of 180 bpm, estimated from age.',
     );
   });
 

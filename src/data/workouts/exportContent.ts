@@ -1,4 +1,5 @@
 import {textOf} from '../../i18n';
+import {fullYearsBetween} from '../../lib/calendar/dates';
 import {daysEnding, oneDay} from '../../lib/calendar/ranges';
 import {writeCsv} from '../../lib/workouts/export/csv';
 import {
@@ -18,7 +19,10 @@ import {
   getReportMapSize,
   layoutTrainingReport,
 } from '../../lib/workouts/export/trainingReport';
+import {buildHeartRateHistogram} from '../../lib/workouts/heartRate';
 import {formatWorkoutTime, getWorkoutTitle} from '../../lib/workouts/names';
+import {summariseWorkout} from '../../lib/workouts/summary';
+import {getMaxHeartRate} from '../../lib/workouts/zones';
 import type {PersonDetails} from '../../models/document';
 import type {DataContent, ImageContent, PdfContent} from '../../models/export';
 import type {MemoryLayout} from '../../models/workoutExport';
@@ -85,6 +89,27 @@ export async function buildTrainingReport(
   );
 }
 
+/** Health Connect holds no birth date, so the one typed for the document can supply the maximum heart rate. */
+function addZonesFromBirthDate(
+  core: Core,
+  {analysis, sensors}: ExportSource,
+  {birthDate}: PersonDetails,
+): ExportSource['analysis'] {
+  if (analysis.maxHeartRate || !birthDate) {
+    return analysis;
+  }
+  const {workout} = analysis;
+  const maxHeartRate = getMaxHeartRate(
+    undefined,
+    fullYearsBetween(birthDate, core.today()),
+  );
+  const {zones} = summariseWorkout(workout, workout.date, {
+    histogram: buildHeartRateHistogram(sensors.heartRate, workout),
+    maxBpm: maxHeartRate?.bpm,
+  });
+  return {...analysis, maxHeartRate, workout: {...workout, zones}};
+}
+
 export async function buildDoctorSummary(
   core: Core,
   source: ExportSource,
@@ -97,7 +122,12 @@ export async function buildDoctorSummary(
     loadSymptomDays(core, oneDay(date)),
   ]);
   const symptoms = symptomDays.get(date) ?? [];
-  return layoutDoctorSummary(source, {person, recent, symptoms}, core.format);
+  const analysis = addZonesFromBirthDate(core, source, person);
+  return layoutDoctorSummary(
+    {...source, analysis},
+    {person, recent, symptoms},
+    core.format,
+  );
 }
 
 /** `resolution` scales the size at which photos are read; a preview needs less than 1. */
