@@ -3,7 +3,6 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {Note} from '../../components/AccessNote';
 import {AlertRegion} from '../../components/Announcements';
 import {Button} from '../../components/Button';

@@ -8,7 +8,6 @@ import {MomentField} from '../../../components/forms/MomentField';
 import {Slider} from '../../../components/forms/Slider';
 import {IconButton} from '../../../components/IconButton';
 import {Segmented} from '../../../components/Segmented';
-import {Text} from '../../../components/Text';
 import {useEntryForm} from '../../../hooks/useEntryForm';
 import {MOOD_FORM} from '../../../lib/log/forms/moodForm';
 import {
