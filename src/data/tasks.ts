@@ -13,12 +13,8 @@ let timeSliceStart = 0;
 // Concurrent tasks resume through a queue, so that they share one time slice.
 const enqueueYield = createQueue();
 
-function isTimeSliceExpired(): boolean {
-  return performance.now() - timeSliceStart > TIME_SLICE_MS;
-}
-
 async function renewExpiredTimeSlice(): Promise<void> {
-  if (isTimeSliceExpired()) {
+  if (performance.now() - timeSliceStart > TIME_SLICE_MS) {
     await new Promise<void>(resolve => setTimeout(resolve, 0));
     timeSliceStart = performance.now();
   }
@@ -26,9 +22,7 @@ async function renewExpiredTimeSlice(): Promise<void> {
 
 /** Yields to the event loop once the time slice has expired. Throws `Cancelled` if `signal` is aborted. */
 export async function breathe(signal?: AbortSignal): Promise<void> {
-  if (isTimeSliceExpired()) {
-    await enqueueYield(renewExpiredTimeSlice);
-  }
+  await enqueueYield(renewExpiredTimeSlice);
   if (signal?.aborted) {
     throw new Cancelled();
   }

@@ -86,3 +86,16 @@ test('every kind’s day has clean text', async () => {
     expect(findBrokenTexts({sections, summary}), kind).toEqual([]);
   }
 }, 30_000);
+
+test('a day with several blood pressure readings leads with their average', async () => {
+  const {core} = await phoneWith({
+    samples: [
+      sample('systolic', 124, '2027-01-06T07:00'),
+      sample('diastolic', 80, '2027-01-06T07:00'),
+      sample('systolic', 118, '2027-01-06T21:00'),
+      sample('diastolic', 74, '2027-01-06T21:00'),
+    ],
+  });
+  const {sections} = await loadDayReadings(core, 'systolic', '2027-01-06');
+  expect(sections[0].headline.figure.value).toBe('121/77');
+});

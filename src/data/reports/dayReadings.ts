@@ -2,7 +2,10 @@ import {oneDay, widen} from '../../lib/calendar/ranges';
 import {byStart, overlapMs} from '../../lib/calendar/spans';
 import {getFreeRange} from '../../lib/premium/freeRange';
 import type {ReadingRow} from '../../lib/reports/readingRows';
-import {createMetricDaySection} from '../../lib/reports/sections/day';
+import {
+  createMetricDaySection,
+  createPressureDaySections,
+} from '../../lib/reports/sections/day';
 import {createEpisodeSections} from '../../lib/reports/sections/sleepEpisodes';
 import {sleepEpisodes, staysInBed} from '../../lib/sleep/episodes';
 import {isSymptom} from '../../lib/symptoms/symptoms';
@@ -52,14 +55,16 @@ async function loadSleepDay(
 }
 
 async function loadPressureDay(
-  {health}: Core,
-  span: TimeSpan,
+  {health, calendar, format}: Core,
+  date: LocalDate,
 ): Promise<DayReadings> {
+  const span = calendar.spanOf(oneDay(date));
   const [{samples, ...state}, diastolic] = await Promise.all([
     health.samples('systolic', span),
     health.samples('diastolic', span),
   ]);
-  return {state, sections: [], rows: pairPressures(samples, diastolic.samples)};
+  const rows = pairPressures(samples, diastolic.samples);
+  return {state, sections: createPressureDaySections(rows, date, format), rows};
 }
 
 async function loadWorkoutDay(
@@ -146,7 +151,7 @@ export async function loadDayReadings(
       return loadSleepDay(core, date);
     case 'systolic':
     case 'diastolic':
-      return loadPressureDay(core, span);
+      return loadPressureDay(core, date);
     case 'mood':
     case 'medicationDose':
       return loadEntryDay(core, [kind], span);

@@ -73,6 +73,16 @@ test('trend cards follow the focus’s report order', async () => {
   ]);
 });
 
+test('an empty trend card knows whether an earlier period has records', async () => {
+  const {core} = await phoneWith({
+    samples: [sample('weight', 80, '2026-06-01T08:00')],
+  });
+  const {cards} = await loadTrends(core, '7d');
+  expect(
+    cards.filter(card => card.hasHistory).map(card => card.metric),
+  ).toEqual(['weight']);
+});
+
 test('previews say why a report is empty', async () => {
   const {core} = await phoneWith({
     samples: [sample('weight', 80, '2026-06-01T08:00')],

@@ -129,17 +129,6 @@ export async function loadFirstDate(
   return dates.flat().filter(isDefined).sort().at(0);
 }
 
-/** The days of `period` up to today. `all` starts with the reports' first record. */
-export async function loadPeriodRange(
-  core: Core,
-  ids: readonly ReportId[],
-  period: PeriodId,
-): Promise<DateRange> {
-  const firstDate =
-    period === 'all' ? await loadFirstDate(core, ids) : undefined;
-  return getPeriodRange(period, core.today(), firstDate);
-}
-
 export interface ReportPage {
   report: Report;
   /** The report's first recorded day, in any period. */

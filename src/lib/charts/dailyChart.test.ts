@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {formatterFor} from '../../../test/support/phone';
 import {addDays, dayNumber} from '../calendar/dates';
+import {valueAxis} from './axes';
 import {dailyChart} from './dailyChart';
 import {createMultiSeriesChart} from './multiSeriesChart';
 
@@ -122,4 +123,14 @@ test('the value axis contains every value and has distinct labels', () => {
       },
     ),
   );
+});
+
+test('the labels of a value axis have the same decimals', () => {
+  const {ticks} = valueAxis([36.45, 36.95], 'temperature', format);
+  expect(ticks.map(({label}) => label)).toEqual([
+    '36.4',
+    '36.6',
+    '36.8',
+    '37.0',
+  ]);
 });

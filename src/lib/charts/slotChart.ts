@@ -23,7 +23,7 @@ interface SlotChartOptions {
 }
 
 /** The index of the slot under `x` on a `slotAxis` of `slotCount` slots. */
-export function getSlotIndex(x: number, slotCount: number): number {
+function getSlotIndex(x: number, slotCount: number): number {
   return clamp(Math.round(x), 0, slotCount - 1);
 }
 
@@ -57,12 +57,20 @@ export function createSlotChart(
 
 /** The label and title of the hour that starts at `clockMinute`. Every sixth hour is labelled. */
 export function describeHourSlot(clockMinute: number, format: Formatter): Slot {
-  const from = format.clock(clockMinute);
   return {
-    label: clockMinute % 360 === 0 ? from : '',
+    label: clockMinute % 360 === 0 ? formatHourLabel(clockMinute, format) : '',
     title: textOf('common')('date.range', {
-      from,
+      from: format.clock(clockMinute),
       to: format.clock(clockMinute + 60),
     }),
   };
+}
+
+/** A whole hour on an axis: `06:00`, or `6 AM` on a 12-hour clock. */
+export function formatHourLabel(
+  clockMinute: number,
+  format: Formatter,
+): string {
+  const text = format.clock(clockMinute);
+  return format.locale.uses24HourClock ? text : text.replace(':00', '');
 }

@@ -144,8 +144,8 @@ export function createFigureSection(
       !isSummed && average !== undefined,
     ),
     overviewText: isTotal
-      ? t(isSummed ? 'summary.inTotal' : 'summary.daily', {
-          subject: figureText(headline.figure),
+      ? t(isSummed ? 'overview.total' : 'overview.daily', {
+          amount: figureText(headline.figure),
         })
       : undefined,
     status:

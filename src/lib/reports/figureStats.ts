@@ -42,7 +42,10 @@ function createDayStat(
     day && {
       label,
       figure: createStatFigure(day.value, input),
-      note: formatRangeDate(day.date, input.scope),
+      note:
+        input.days.size > 1
+          ? formatRangeDate(day.date, input.scope)
+          : undefined,
     }
   );
 }

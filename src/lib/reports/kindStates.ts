@@ -29,7 +29,7 @@ export function isDenied({state}: KindState): boolean {
 }
 
 /** The phone has no such type, and the user cannot log it either. */
-export function isUnsupported({kind, state}: KindState): boolean {
+function isUnsupported({kind, state}: KindState): boolean {
   return state.access === 'unsupported' && !isLogged(kind);
 }
 

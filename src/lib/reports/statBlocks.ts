@@ -39,6 +39,15 @@ export function formatSubrange(
   return format.range(subrange, isYearAmbiguous(range) ? 'withYear' : 'short');
 }
 
+/** `1,440 readings`. */
+export function formatCount(
+  noun: 'night' | 'reading' | 'record',
+  count: number,
+  format: Formatter,
+): string {
+  return t(`count.${noun}`, {count, number: format.number(count)});
+}
+
 /** `3 of 7`. */
 export function createRatioFigure(
   count: number,

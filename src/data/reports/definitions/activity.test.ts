@@ -203,8 +203,8 @@ test('the overview tells daily averages from totals, and omits unchanged figures
     ],
   });
   expect(overview.rows).toEqual([
-    ['Active energy', '450 kcal a day', '50 kcal more'],
-    ['Exercise', '140 min in total', '70 min more'],
+    ['Active energy', '450 kcal a\u00a0day', '50 kcal more'],
+    ['Exercise', '140 min in\u00a0total', '70 min more'],
   ]);
 });
 

@@ -25,6 +25,7 @@ import {createUsualLegendItem} from '../legend';
 import {
   createMissingStat,
   createStatBlocks,
+  formatCount,
   formatRangeDate,
 } from '../statBlocks';
 import {getPreviousRange} from '../periods';
@@ -114,7 +115,7 @@ function createAverageStat(
     ? {
         label,
         figure: {...createPressureFigure(average, format), unit: ''},
-        note: t('count.reading', {count: average.readingCount}),
+        note: formatCount('reading', average.readingCount, format),
       }
     : createMissingStat(label, t('pressure.noReadings'));
 }

@@ -8,14 +8,20 @@ import {HOUR_MS, MINUTE_MS, type LocalDate} from '../../../models/time';
 import {oneDay} from '../../calendar/ranges';
 import {valueAxis} from '../../charts/axes';
 import {formatValueRange} from '../../charts/dailyChart';
-import {createSlotChart, describeHourSlot} from '../../charts/slotChart';
+import {
+  createSlotChart,
+  describeHourSlot,
+  formatHourLabel,
+} from '../../charts/slotChart';
 import {maxBy, nearest, unique} from '../../collections';
 import type {Formatter} from '../../format/formatter';
 import type {Figure} from '../../format/numbers';
 import {metricName} from '../../health/names';
+import {averagePressures, type Pressure} from '../../vitals/bloodPressure';
 import {createNoteBlocks} from '../figureSection';
 import {createRangeFigure, createStatBlocks} from '../statBlocks';
 import type {TimedValue} from '../readingReducers';
+import {createPressureFigure} from './bloodPressure';
 
 export interface MetricDay {
   metric: MetricId;
@@ -75,7 +81,7 @@ function createSamplesChart(
       max: end,
       ticks: LABELLED_HOURS.map(hour => ({
         at: format.calendar.instantAt(date, hour * 60),
-        label: format.clock(hour * 60),
+        label: formatHourLabel(hour * 60, format),
       })),
     },
     y: valueAxis(
@@ -170,4 +176,23 @@ export function createMetricDaySection(
         figure,
         blocks,
       );
+}
+
+/** Empty with under two `readings`, as the list then shows the same figure. */
+export function createPressureDaySections(
+  readings: readonly Pressure[],
+  date: LocalDate,
+  format: Formatter,
+): ReportSection[] {
+  const average = averagePressures(readings);
+  if (!average || readings.length < 2) {
+    return [];
+  }
+  const headline = {
+    figure: createPressureFigure(average, format),
+    caption: t('day.caption.average', {date: format.date(date, 'withWeekday')}),
+  };
+  return [
+    {id: 'bloodPressure', title: t('pressure.title'), headline, blocks: []},
+  ];
 }

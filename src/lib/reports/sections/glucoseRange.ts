@@ -21,6 +21,7 @@ import {
   createMissingStat,
   createRatioFigure,
   createStatBlocks,
+  formatCount,
 } from '../statBlocks';
 import type {ReportScope, SectionResult} from '../scope';
 
@@ -146,9 +147,11 @@ export function createGlucoseRangeSection(
     share: summary.bands[band] / 100,
     text: isContinuous
       ? format.amount('finePercent', summary.bands[band])
-      : t('count.reading', {
-          count: Math.round((summary.bands[band] * summary.readingCount) / 100),
-        }),
+      : formatCount(
+          'reading',
+          Math.round((summary.bands[band] * summary.readingCount) / 100),
+          format,
+        ),
   }));
   const mornings = days.map(({morning}) => morning).filter(isDefined);
   const morningStat = {

@@ -14,7 +14,7 @@ import {
   MIN_REGULARITY_PAIRS,
 } from '../../sleep/quality';
 import {mean} from '../../stats';
-import {createMissingStat, createStatBlocks} from '../statBlocks';
+import {createMissingStat, createStatBlocks, formatCount} from '../statBlocks';
 import {
   createGoalLookup,
   pluckDays,
@@ -34,7 +34,7 @@ function createEfficiencyStat(days: DayMap, {format}: ReportScope): ReportStat {
     : {
         label,
         figure: format.figure('percent', efficiency),
-        note: t('count.night', {count: days.size}),
+        note: formatCount('night', days.size, format),
       };
 }
 
@@ -50,7 +50,7 @@ function createRegularityStat(
     : {
         label,
         figure: {value: format.number(index), unit: '/100'},
-        note: t('count.night', {count: pairCount + 1}),
+        note: formatCount('night', pairCount + 1, format),
       };
 }
 

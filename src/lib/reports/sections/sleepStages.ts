@@ -86,7 +86,10 @@ export function createStagesSection(
   return {
     id: 'stages',
     title,
-    aside: t('sleep.stagedNights', {count: nights.size}),
+    aside: t('sleep.stagedNights', {
+      count: nights.size,
+      number: format.number(nights.size),
+    }),
     blocks: [
       {kind: 'chart', chart},
       {kind: 'breakdown', rows: rows.reverse()},

@@ -65,6 +65,13 @@ export function EmptyReport({
           onPress={onShowAllTime}
         />
       )}
+      {id === 'nutrition' && (
+        <Button
+          look="tinted"
+          label={t('empty.log.meal')}
+          onPress={() => navigation.navigate('Meal', {mode: 'text'})}
+        />
+      )}
       {ENTRY_KINDS[id]?.map(kind => (
         <Button
           key={kind}

@@ -16,6 +16,7 @@ import {
   describeReadingRow,
   type ReadingRow,
 } from '../../../lib/reports/readingRows';
+import {formatCount} from '../../../lib/reports/statBlocks';
 import type {DataKind} from '../../../models/catalogue';
 import type {LocalDate} from '../../../models/time';
 import {LimitedDataNote} from './MissingData';
@@ -28,6 +29,7 @@ interface Props extends DayReadings {
 
 function ListHeader({kind, date, sections, rows, state}: Props): ReactElement {
   const {t} = useTranslation('reports');
+  const format = useFormat();
   if (sections.length + rows.length === 0) {
     return (
       <Notice
@@ -50,7 +52,7 @@ function ListHeader({kind, date, sections, rows, state}: Props): ReactElement {
       {rows.length > 0 && (
         <View className="rounded-t-card bg-card px-4 pb-1 pt-4">
           <Text variant="cardTitle" role="heading" aria-level={2}>
-            {t('day.records', {count: rows.length})}
+            {formatCount('record', rows.length, format)}
           </Text>
         </View>
       )}
