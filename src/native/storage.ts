@@ -1,4 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {Platform} from 'react-native';
 import {
   ACCESSIBLE,
   getGenericPassword,
@@ -6,10 +7,19 @@ import {
   setGenericPassword,
   STORAGE_TYPE,
 } from 'react-native-keychain';
+import {createBatchedStorage} from '../data/storage/batchedStorage';
 import type {KeyValueStorage, Secrets} from '../services/storage';
 
-export const recordStorage: KeyValueStorage = createAsyncStorage('records');
-export const cacheStorage: KeyValueStorage = createAsyncStorage('cache');
+/** AsyncStorage binds one SQL variable per key, and SQLite rejects a statement with more than this. */
+const MAX_KEY_COUNT =
+  Platform.OS === 'android' && Platform.Version < 31 ? 999 : 32_766;
+
+function openStorage(name: string): KeyValueStorage {
+  return createBatchedStorage(createAsyncStorage(name), MAX_KEY_COUNT);
+}
+
+export const recordStorage = openStorage('records');
+export const cacheStorage = openStorage('cache');
 
 const serviceOf = (name: string): {service: string} => ({
   service: `app.daykeel.${name}`,

@@ -2,7 +2,7 @@
 export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;
-  /** Writes all of them or none. */
+  /** Atomic for up to 999 entries. A larger write may be split into several transactions. */
   setMany(entries: Record<string, string>): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
 }
