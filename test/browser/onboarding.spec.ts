@@ -18,14 +18,11 @@ async function openFreshInstall(page, flags) {
 }
 
 async function allowEverything(page) {
-  for (const label of [
-    'I understand, continue',
-    'Allow health access',
-    'Allow photo access',
-    'Allow notifications',
-  ]) {
-    await tap(page, label);
-  }
+  await tap(page, 'I understand, continue');
+  await tap(page, /^Continue/);
+  await expect(findText(page, 'See photos on your routes')).toBeVisible();
+  await tap(page, /^Continue/);
+  await tap(page, 'Allow notifications');
 }
 
 async function chooseFocus(page, name) {
@@ -76,7 +73,7 @@ test('the suggested plan can be adjusted before it starts', async ({page}) => {
 });
 
 test('refusing every permission still leads to Today', async ({page}) => {
-  await openFreshInstall(page, {photos: 'blocked'});
+  await openFreshInstall(page, {platform: 'android', photos: 'blocked'});
   await tap(page, 'I understand, continue');
   await expectAccessible(page);
   await tap(page, 'Not now');
