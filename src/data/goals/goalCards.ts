@@ -33,7 +33,8 @@ async function loadGoalCard(
     loadGoalSeries(core, goal.metric, range, options),
     core.records.list(BREAKS),
   ]);
-  const context = {today, breaks, weekStart: core.calendar.weekStart};
+  const {weekStart, shortDates} = core.calendar;
+  const context = {today, breaks, weekStart, shortDates};
   return buildGoalCard(goal, series, context, core.format);
 }
 

@@ -3,7 +3,7 @@ import {typeNames} from '../../lib/health/accessRequest';
 import {toNewRow} from '../../lib/health/storeRows';
 import {METRICS} from '../../models/catalogue';
 import type {Reading} from '../../models/sample';
-import {deleting, saving} from '../storage/records';
+import {deleting, saving, type RecordChange} from '../storage/records';
 import {isReadable} from './access';
 import {callStore, faultOf, StoreError} from './faults';
 import {ERRANDS, journalOf, type Errand} from './journal';
@@ -137,6 +137,7 @@ export async function changeEntry(
   entryId: string,
   before: readonly Reading[],
   wanted: Reading[],
+  relatedChanges: readonly RecordChange[] = [],
 ): Promise<void> {
   const waiting = await parts.records.get(ERRANDS, entryId);
   const outdated = [
@@ -156,6 +157,7 @@ export async function changeEntry(
       saving(journalOf(reading.metric), {...reading, entryId}),
     ),
     saving(ERRANDS, errand),
+    ...relatedChanges,
   ]);
   await runErrand(parts, errand);
 }

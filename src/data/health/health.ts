@@ -11,7 +11,7 @@ import type {DateRange, Instant, LocalDate, TimeSpan} from '../../models/time';
 import type {RoutePoint, SensorValue, Workout} from '../../models/workout';
 import type {Services} from '../../services';
 import type {Characteristics} from '../../services/healthStore';
-import type {Records} from '../storage/records';
+import type {RecordChange, Records} from '../storage/records';
 import type {Vault} from '../storage/vault';
 import {createQueue, type TaskOptions} from '../tasks';
 import {createStoreAccess, isReadable} from './access';
@@ -83,9 +83,16 @@ export interface Health {
   /** The first day with a record of any of the kinds. */
   firstDate(kinds: readonly DataKind[]): Promise<LocalDate | undefined>;
   characteristics(): Promise<Characteristics>;
-  /** Saving an id again replaces that entry. To edit, also give the entry as it was. */
-  save(entry: Entry, before?: Entry): Promise<void>;
-  remove(entry: Entry): Promise<void>;
+  /**
+   * Saving an id again replaces that entry. To edit, also give the entry as it was.
+   * `relatedChanges` are committed atomically with the entry.
+   */
+  save(
+    entry: Entry,
+    before?: Entry,
+    relatedChanges?: readonly RecordChange[],
+  ): Promise<void>;
+  remove(entry: Entry, relatedChanges?: readonly RecordChange[]): Promise<void>;
   stateOf(kind: DataKind): Promise<ReadState>;
   /** Shows the system's main sheet, or the kind's own if it has one. */
   requestAccess(kind?: DataKind): Promise<void>;
@@ -180,12 +187,20 @@ export async function openHealth({
       return starts && calendar().dateOf(starts.min);
     },
     characteristics: () => bridge.readCharacteristics().catch(() => ({})),
-    save: (entry, before) =>
+    save: (entry, before, relatedChanges) =>
       inTurn(() =>
-        changeEntry(parts, entry.id, before?.readings ?? [], entry.readings),
+        changeEntry(
+          parts,
+          entry.id,
+          before?.readings ?? [],
+          entry.readings,
+          relatedChanges,
+        ),
       ),
-    remove: entry =>
-      inTurn(() => changeEntry(parts, entry.id, entry.readings, [])),
+    remove: (entry, relatedChanges) =>
+      inTurn(() =>
+        changeEntry(parts, entry.id, entry.readings, [], relatedChanges),
+      ),
     async stateOf(kind) {
       const {log: _log, ...state} = await standingOf(parts, kind);
       return state;

@@ -36,16 +36,18 @@ export async function saveMeal(
   await core.health.save(
     createMealEntry(record, core.format),
     original && createMealEntry(original, core.format),
+    [
+      ...(original ? buildMealChanges(core, 'delete', original) : []),
+      ...buildMealChanges(core, 'save', record),
+    ],
   );
-  await core.records.apply([
-    ...(original ? buildMealChanges(core, 'delete', original) : []),
-    ...buildMealChanges(core, 'save', record),
-  ]);
 }
 
 export async function deleteMeal(core: Core, meal: Meal): Promise<void> {
-  await core.records.apply(buildMealChanges(core, 'delete', meal));
-  await core.health.remove(createMealEntry(meal, core.format));
+  await core.health.remove(
+    createMealEntry(meal, core.format),
+    buildMealChanges(core, 'delete', meal),
+  );
 }
 
 /** Newest first, without repeats of the same foods. */

@@ -17,6 +17,8 @@ import {zoneNamed, type Zone} from './zone';
 /** Local days as the user lived them, each in the zone that the device was in. */
 export interface Calendar {
   weekStart: Weekday;
+  /** Dates that a change of zone cut to under 12 hours, such as one skipped at the date line. */
+  shortDates: ReadonlySet<LocalDate>;
   zoneOn(date: LocalDate): string;
   /** Text that differs whenever the range's days would be cut differently. */
   zonesOver(range: DateRange): string;
@@ -64,6 +66,13 @@ export function createCalendar(
 
   return {
     weekStart,
+    shortDates: new Set(
+      history
+        .slice(1)
+        .map(({from}) => dayNumber(from) - 1)
+        .filter(day => dayStart(day + 1) - dayStart(day) < DAY_MS / 2)
+        .map(day => dateOfDayNumber(day)),
+    ),
     zoneOn: date => zoneName(dayNumber(date)),
     zonesOver: ({from, to}) =>
       [

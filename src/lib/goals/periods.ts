@@ -17,7 +17,7 @@ export type PeriodStatus =
   | 'open'
   /** Overlaps a break. */
   | 'paused'
-  /** Could not be read, or has no weigh-in. */
+  /** Could not be read, has no weigh-in, or is a short date. */
   | 'unknown'
   /** The goal was retired throughout. */
   | 'inactive'
@@ -38,6 +38,8 @@ export interface PeriodContext {
   today: LocalDate;
   weekStart: Weekday;
   breaks: readonly Break[];
+  /** See `Calendar.shortDates`. A daily goal is never missed on one. */
+  shortDates?: ReadonlySet<LocalDate>;
 }
 
 interface Measurement {
@@ -90,7 +92,7 @@ function judgePeriod(
   {value, isReached}: Measurement,
   dates: LocalDate[],
   {days, unreadable}: GoalSeries,
-  today: LocalDate,
+  {today, shortDates}: PeriodContext,
 ): PeriodStatus {
   const lastDate = dates[dates.length - 1];
   if (dates[0] > today) {
@@ -106,7 +108,8 @@ function judgePeriod(
     return 'met';
   }
   const lacksWeighIn = goal.metric === 'weight' && value === undefined;
-  return lacksWeighIn || dates.some(date => unreadable.has(date))
+  const isShortDate = dates.length === 1 && shortDates?.has(lastDate);
+  return lacksWeighIn || isShortDate || dates.some(date => unreadable.has(date))
     ? 'unknown'
     : 'missed';
 }
@@ -116,8 +119,9 @@ export function evaluatePeriods(
   goal: Goal,
   series: GoalSeries,
   range: DateRange,
-  {today, weekStart, breaks}: PeriodContext,
+  context: PeriodContext,
 ): GoalPeriod[] {
+  const {weekStart, breaks} = context;
   const periods = periodsIn(range, goal.period, weekStart);
   const breakDates = getBreakDates(breaks, {
     from: periods.at(0)?.from ?? range.from,
@@ -135,7 +139,7 @@ export function evaluatePeriods(
       range: period,
       status: dates.some(date => breakDates.has(date))
         ? 'paused'
-        : judgePeriod(goal, measurement, dates, {...series, days}, today),
+        : judgePeriod(goal, measurement, dates, {...series, days}, context),
       value: measurement.value,
       target: measurement.target,
       isPartial: dates.length < dayCount(period),

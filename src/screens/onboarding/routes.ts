@@ -1,3 +1,4 @@
+import {PrivacyScreen} from '../account/PrivacyScreen';
 import {SignInScreen} from '../account/SignInScreen';
 import {ChooseFocusScreen} from './ChooseFocusScreen';
 import {FirstPlanScreen} from './FirstPlanScreen';
@@ -14,6 +15,7 @@ export const onboardingRoutes = {
   NotificationAccess: {screen: NotificationAccessScreen},
   ChooseFocus: {screen: ChooseFocusScreen},
   OnboardingSignIn: {screen: SignInScreen},
+  OnboardingPrivacy: {screen: PrivacyScreen},
   FirstPlan: {screen: FirstPlanScreen},
 };
 

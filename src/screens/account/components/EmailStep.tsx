@@ -1,3 +1,4 @@
+import {useNavigation, useRoute} from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {useState, type ReactElement} from 'react';
@@ -27,6 +28,9 @@ export function EmailStep({
   onCodeSent,
 }: Props): ReactElement {
   const {t} = useTranslation('account');
+  const navigation = useNavigation();
+  const privacyRouteName =
+    useRoute().name === 'SignIn' ? 'Privacy' : 'OnboardingPrivacy';
   const request = useRequestCode();
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const validEmail = emailSchema.safeParse(email).data;
@@ -76,6 +80,7 @@ export function EmailStep({
           color="good"
           title={t('signIn.privacyTitle')}
           subtitle={t('signIn.privacyBody')}
+          onPress={() => navigation.navigate(privacyRouteName)}
         />
       </Card>
     </Screen>

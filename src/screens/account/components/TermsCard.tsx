@@ -34,7 +34,7 @@ export function TermsCard(): ReactElement {
       <Button
         compact
         look="tinted"
-        className="mb-3 mt-1"
+        className="mb-2.5 mt-1"
         label={t('restore')}
         busy={restore.isPending}
         onPress={() => restore.mutate()}
