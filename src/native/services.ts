@@ -9,7 +9,7 @@ import {photoLibrary} from './photoLibrary';
 import {DatePicker, TimePicker} from './pickers';
 import appSupport from './specs/NativeAppSupport';
 import healthStore from './specs/NativeHealthStoreBridge';
-import systemModel from './specs/NativeSystemModel';
+import systemModel from './specs/NativeSystemModelIOS';
 import watchScheduler from './specs/NativeWatchScheduler';
 import {cacheStorage, recordStorage, secrets} from './storage';
 import {surfaceServices} from './surfaces';
@@ -31,7 +31,7 @@ export const nativeServices: Services = {
   photoLibrary,
   mapSnapshots,
   watchScheduler,
-  systemModel,
+  systemModel: systemModel ?? undefined,
 };
 
 export const nativeViews: PlatformViews = {DatePicker, TimePicker, StreetMap};

@@ -5,4 +5,4 @@ export interface Spec extends TurboModule {
   generateText(instructions: string, prompt: string): Promise<string | null>;
 }
 
-export default TurboModuleRegistry.getEnforcing<Spec>('SystemModel');
+export default TurboModuleRegistry.get<Spec>('SystemModelIOS');
