@@ -24,13 +24,14 @@ async function runGrant(): Promise<void> {
       email: {type: 'string'},
       'premium-days': {type: 'string'},
       credits: {type: 'string'},
+      help: {type: 'boolean'},
     },
   });
   const {data: grant} = optionsSchema.safeParse({
     ...values,
     premiumDays: values['premium-days'],
   });
-  if (!grant) {
+  if (!grant || values.help) {
     throw new Error(USAGE);
   }
   const {DATABASE_URL} = parseSettings(

@@ -25,12 +25,13 @@ export const settingsSchema = z.object({
     .optional(),
 });
 
-/** Throws one line that names each invalid variable, and never its value. */
+/** An empty variable counts as unset. Throws one line that names each invalid variable, and never its value. */
 export function parseSettings<Settings>(
   schema: ZodType<Settings>,
   environment: NodeJS.ProcessEnv,
 ): Settings {
-  const result = schema.safeParse(environment);
+  const variables = Object.entries(environment).filter(([, value]) => value);
+  const result = schema.safeParse(Object.fromEntries(variables));
   if (!result.success) {
     const problems = result.error.issues.map(
       ({path, message}) => `${path.join('.')} ${message}`,

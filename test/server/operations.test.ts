@@ -80,6 +80,14 @@ test('invalid settings are named in one line, without their values', () => {
   );
 });
 
+test('an empty optional setting takes its default', () => {
+  const environment = {...getEnvironment(), PORT: '', HOST: '', MODEL_URL: ''};
+  expect(parseSettings(settingsSchema, environment)).toMatchObject({
+    PORT: 3000,
+    HOST: '127.0.0.1',
+  });
+});
+
 test('no acknowledged write is lost when an instance is killed', async () => {
   const instance = await startInstance();
   const user = await server.signIn();

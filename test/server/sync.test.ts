@@ -266,16 +266,19 @@ test('a response that arrives after a change of account is discarded', async () 
   expect(await listTags(second)).toEqual([]);
 });
 
-test('signing in again uploads what a restored database lacks', async () => {
-  const email = createEmail();
-  const phone = await connectPhone(server, email);
-  await addTag(phone, 'travel');
-  await syncInOrder(phone);
-  await server.runSql('delete from records');
-  await revokeSessions(phone);
-  await signInPhone(server, phone, email);
-  expect(await listAccountTags(email)).toEqual(['travel']);
-});
+test.each(['records', 'accounts'])(
+  'signing in again repairs a restored database that lacks %s',
+  async tableName => {
+    const email = createEmail();
+    const phone = await connectPhone(server, email);
+    await addTag(phone, 'travel');
+    await syncInOrder(phone);
+    await server.runSql(`delete from ${tableName}`);
+    await revokeSessions(phone);
+    await signInPhone(server, phone, email);
+    expect(await listAccountTags(email)).toEqual(['travel']);
+  },
+);
 
 test('a deleted account’s records do not return with a new account', async () => {
   const email = createEmail();

@@ -37,7 +37,8 @@ export async function signIn(
   if (previous?.sessionId) {
     await expireSession(core, previous.sessionId);
   }
-  if (previous && previous.profile.id !== profile.id) {
+  // Compared by address, since a server restored from a backup can give the same user a new id.
+  if (previous && previous.profile.email !== profile.email) {
     await unlinkAccount(core, {stashesPending: true});
   }
   await core.services.secrets.set(TOKEN_SECRET_NAME, token);
