@@ -1,16 +1,16 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
 import {DateField} from '../../../components/forms/DateField';
 import {TextField} from '../../../components/forms/TextField';
 import {Segmented} from '../../../components/Segmented';
-import {FormSheet} from '../../../components/FormSheet';
 import {useToday} from '../../../contexts/CoreContext';
 import {useDraftId} from '../../../hooks/cycle';
 import {useUndoToast} from '../../../hooks/useUndoToast';
 import {useDeleteCondition, useSaveCondition} from '../../../hooks/diagnoses';
 import {validateCondition} from '../../../lib/diagnoses/conditionForm';
 import {conditionSchema, type Condition} from '../../../models/diagnosis';
+import {DeleteRecordButton} from './DeleteRecordButton';
+import {RecordSheet} from './RecordSheet';
 import {useValidatedForm} from './useValidatedForm';
 
 interface Props {
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function ConditionSheet({condition, onClose}: Props): ReactElement {
-  const {t} = useTranslation(['cycle', 'common']);
+  const {t} = useTranslation('cycle');
   const today = useToday();
   const id = useDraftId();
   const showUndoToast = useUndoToast();
@@ -32,10 +32,10 @@ export function ConditionSheet({condition, onClose}: Props): ReactElement {
     status: 'active',
     recordedDate: today,
   };
-  const {draft, errors, isDirty, updateDraft, submitDraft} = useValidatedForm(
-    initial,
-    form => validateCondition(form, today),
+  const form = useValidatedForm(initial, fields =>
+    validateCondition(fields, today),
   );
+  const {draft, errors, updateDraft} = form;
 
   function saveCondition(value: Condition): void {
     save.mutate(value, {
@@ -46,27 +46,13 @@ export function ConditionSheet({condition, onClose}: Props): ReactElement {
     });
   }
 
-  function deleteCondition(): void {
-    remove.mutate(draft.id, {
-      onSuccess(undo) {
-        onClose();
-        showUndoToast(t('condition.deleted'), undo);
-      },
-    });
-  }
-
   return (
-    <FormSheet
+    <RecordSheet
       title={t(condition ? 'condition.edit' : 'condition.add')}
-      isDirty={isDirty}
-      onClose={onClose}
-      footer={
-        <Button
-          label={t('common:action.save')}
-          busy={save.isPending}
-          onPress={() => submitDraft(saveCondition)}
-        />
-      }>
+      form={form}
+      isSaving={save.isPending}
+      onSave={saveCondition}
+      onClose={onClose}>
       <TextField
         label={t('condition.name')}
         value={draft.name}
@@ -97,14 +83,13 @@ export function ConditionSheet({condition, onClose}: Props): ReactElement {
         onChangeText={note => updateDraft({note})}
       />
       {condition && (
-        <Button
-          compact
-          look="danger"
-          label={t('common:action.delete')}
-          busy={remove.isPending}
-          onPress={deleteCondition}
+        <DeleteRecordButton
+          action={remove}
+          input={condition.id}
+          toastText={t('condition.deleted')}
+          onDeleted={onClose}
         />
       )}
-    </FormSheet>
+    </RecordSheet>
   );
 }

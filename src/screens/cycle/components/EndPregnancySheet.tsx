@@ -1,14 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
 import {DateField} from '../../../components/forms/DateField';
-import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {useFormat, useToday} from '../../../contexts/CoreContext';
 import {useSaveInterval} from '../../../hooks/cycle';
 import {useUndoToast} from '../../../hooks/useUndoToast';
 import {validateInterval} from '../../../lib/cycle/intervalForm';
 import type {PregnancyInterval} from '../../../models/lifeStage';
+import {RecordSheet} from './RecordSheet';
 import {RemoveIntervalButton} from './RemoveIntervalButton';
 import {useValidatedForm} from './useValidatedForm';
 
@@ -29,10 +28,10 @@ export function EndPregnancySheet({
   const today = useToday();
   const save = useSaveInterval();
   const showUndoToast = useUndoToast();
-  const {draft, errors, updateDraft, submitDraft} = useValidatedForm(
-    {...interval, end: today},
-    form => validateInterval(form, {intervals: [], today, format}),
+  const form = useValidatedForm({...interval, end: today}, fields =>
+    validateInterval(fields, {intervals: [], today, format}),
   );
+  const {draft, errors, updateDraft} = form;
 
   function finishEnding(): void {
     onClose();
@@ -49,24 +48,21 @@ export function EndPregnancySheet({
   }
 
   return (
-    <Sheet
+    <RecordSheet
       title={t('pregnancy.end.title')}
-      onClose={onClose}
-      footer={
-        <>
-          <Button
-            label={t('pregnancy.end.title')}
-            busy={save.isPending}
-            onPress={() => submitDraft(endPregnancy)}
-          />
-          <RemoveIntervalButton
-            look="quiet"
-            label={t('pregnancy.end.mistake')}
-            interval={interval}
-            onRemoved={finishEnding}
-          />
-        </>
-      }>
+      form={form}
+      saveLabel={t('pregnancy.end.title')}
+      secondaryButton={
+        <RemoveIntervalButton
+          look="quiet"
+          label={t('pregnancy.end.mistake')}
+          interval={interval}
+          onDeleted={finishEnding}
+        />
+      }
+      isSaving={save.isPending}
+      onSave={endPregnancy}
+      onClose={onClose}>
       <Text color="muted">{t('pregnancy.end.body')}</Text>
       <DateField
         label={t('pregnancy.end.date')}
@@ -76,6 +72,6 @@ export function EndPregnancySheet({
         error={errors.end}
         onChange={end => updateDraft({end})}
       />
-    </Sheet>
+    </RecordSheet>
   );
 }

@@ -1,18 +1,17 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
 import {Field} from '../../../components/forms/Field';
 import {MomentField} from '../../../components/forms/MomentField';
 import {AmountField} from '../../../components/forms/TextField';
 import {Segmented} from '../../../components/Segmented';
-import {FormSheet} from '../../../components/FormSheet';
 import {useFormat} from '../../../contexts/CoreContext';
-import type {Undo} from '../../../data/cycle/entryChanges';
 import {useDraftId} from '../../../hooks/cycle';
 import {useUndoToast} from '../../../hooks/useUndoToast';
 import {useClock, useDeleteFeed, useSaveFeed} from '../../../hooks/lactation';
 import {createFeedForm, validateFeed} from '../../../lib/lactation/feedForm';
 import {FEED_KINDS, FEED_SIDES, type Feed} from '../../../models/feed';
+import {DeleteRecordButton} from './DeleteRecordButton';
+import {RecordSheet} from './RecordSheet';
 import {useValidatedForm} from './useValidatedForm';
 
 /** A stored feed to edit, or the defaults of a new one. */
@@ -24,45 +23,36 @@ interface Props {
 }
 
 export function FeedSheet({selection, onClose}: Props): ReactElement {
-  const {t} = useTranslation(['cycle', 'common']);
+  const {t} = useTranslation('cycle');
   const format = useFormat();
   const getNow = useClock();
   const id = useDraftId();
   const showUndoToast = useUndoToast();
   const save = useSaveFeed();
   const remove = useDeleteFeed();
-  const {draft, errors, isDirty, updateDraft, submitDraft} = useValidatedForm(
+  const form = useValidatedForm(
     createFeedForm({id, start: getNow(), ...selection}, format),
-    form => validateFeed(form, getNow(), format),
+    fields => validateFeed(fields, getNow(), format),
   );
+  const {draft, errors, updateDraft} = form;
   const name = t(`lactation.kind.${draft.kind}`);
 
-  function finishEditing(outcome: 'saved' | 'deleted', undo: Undo): void {
-    onClose();
-    showUndoToast(t(`lactation.${outcome}`, {name}), undo);
+  function saveFeed(feed: Feed): void {
+    save.mutate(feed, {
+      onSuccess(undo) {
+        onClose();
+        showUndoToast(t('lactation.saved', {name}), undo);
+      },
+    });
   }
 
-  const saveFeed = (): void =>
-    submitDraft(feed =>
-      save.mutate(feed, {onSuccess: undo => finishEditing('saved', undo)}),
-    );
-  const deleteFeed = (): void =>
-    remove.mutate(draft.id, {
-      onSuccess: undo => finishEditing('deleted', undo),
-    });
-
   return (
-    <FormSheet
+    <RecordSheet
       title={name}
-      isDirty={isDirty}
-      onClose={onClose}
-      footer={
-        <Button
-          label={t('common:action.save')}
-          busy={save.isPending}
-          onPress={saveFeed}
-        />
-      }>
+      form={form}
+      isSaving={save.isPending}
+      onSave={saveFeed}
+      onClose={onClose}>
       <Segmented
         label={t('lactation.form.kind')}
         segments={FEED_KINDS.map(value => ({
@@ -109,14 +99,13 @@ export function FeedSheet({selection, onClose}: Props): ReactElement {
         onChange={start => updateDraft({start})}
       />
       {selection.id !== undefined && (
-        <Button
-          compact
-          look="danger"
-          label={t('common:action.delete')}
-          busy={remove.isPending}
-          onPress={deleteFeed}
+        <DeleteRecordButton
+          action={remove}
+          input={selection.id}
+          toastText={t('lactation.deleted', {name})}
+          onDeleted={onClose}
         />
       )}
-    </FormSheet>
+    </RecordSheet>
   );
 }

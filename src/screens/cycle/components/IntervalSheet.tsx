@@ -1,9 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
 import {DateField} from '../../../components/forms/DateField';
 import {SwitchRow} from '../../../components/Row';
-import {Sheet} from '../../../components/Sheet';
 import {useFormat, useToday} from '../../../contexts/CoreContext';
 import {showToast} from '../../../contexts/toast';
 import {useDraftId, useSaveInterval} from '../../../hooks/cycle';
@@ -18,6 +16,7 @@ import type {
 } from '../../../models/lifeStage';
 import type {LocalDate} from '../../../models/time';
 import {ContraceptionFields} from './ContraceptionFields';
+import {RecordSheet} from './RecordSheet';
 import {RemoveIntervalButton} from './RemoveIntervalButton';
 import {useValidatedForm} from './useValidatedForm';
 
@@ -36,17 +35,17 @@ export function IntervalSheet({
   switchDate,
   onClose,
 }: Props): ReactElement {
-  const {t} = useTranslation(['cycle', 'common']);
+  const {t} = useTranslation('cycle');
   const format = useFormat();
   const today = useToday();
   const newId = useDraftId();
   const showUndoToast = useUndoToast();
   const save = useSaveInterval();
   const [initial] = useState(() => getInitial(newId));
-  const {draft, errors, updateDraft, resetDraft, submitDraft} =
-    useValidatedForm(initial, form =>
-      validateInterval(form, {intervals, today, format}),
-    );
+  const form = useValidatedForm(initial, fields =>
+    validateInterval(fields, {intervals, today, format}),
+  );
+  const {draft, errors, updateDraft, resetDraft} = form;
   const isNew = draft.id === newId;
   const replaced = findReplacedContraception(draft, intervals);
 
@@ -80,16 +79,12 @@ export function IntervalSheet({
   }
 
   return (
-    <Sheet
+    <RecordSheet
       title={t(`stage.${draft.kind}`)}
-      onClose={onClose}
-      footer={
-        <Button
-          label={t('common:action.save')}
-          busy={save.isPending}
-          onPress={() => submitDraft(saveInterval)}
-        />
-      }>
+      form={form}
+      isSaving={save.isPending}
+      onSave={saveInterval}
+      onClose={onClose}>
       {draft.kind === 'contraception' && (
         <ContraceptionFields
           draft={draft}
@@ -133,8 +128,8 @@ export function IntervalSheet({
         />
       )}
       {!isNew && (
-        <RemoveIntervalButton interval={initial} onRemoved={onClose} />
+        <RemoveIntervalButton interval={initial} onDeleted={onClose} />
       )}
-    </Sheet>
+    </RecordSheet>
   );
 }

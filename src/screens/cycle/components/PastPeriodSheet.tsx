@@ -4,7 +4,6 @@ import {Button} from '../../../components/Button';
 import {DateField} from '../../../components/forms/DateField';
 import {Stepper} from '../../../components/forms/Stepper';
 import {Row} from '../../../components/Row';
-import {Sheet} from '../../../components/Sheet';
 import {useFormat, useToday} from '../../../contexts/CoreContext';
 import type {CycleOverview} from '../../../data/cycle/cycle';
 import {useSavePastPeriod} from '../../../hooks/cycle';
@@ -15,7 +14,8 @@ import {
   validatePastPeriod,
 } from '../../../lib/cycle/pastPeriod';
 import {computeCycleStatistics} from '../../../lib/cycle/statistics';
-import type {LocalDate} from '../../../models/time';
+import type {DateRange, LocalDate} from '../../../models/time';
+import {RecordSheet} from './RecordSheet';
 import {useValidatedForm} from './useValidatedForm';
 
 interface Props {
@@ -41,41 +41,43 @@ export function PastPeriodSheet({
         DEFAULT_PERIOD_DAYS,
     ),
   };
-  const {draft, value, errors, updateDraft, resetDraft, submitDraft} =
-    useValidatedForm(initial, form => validatePastPeriod(form, cycle, today));
+  const form = useValidatedForm(initial, fields =>
+    validatePastPeriod(fields, cycle, today),
+  );
+  const {draft, value, errors, updateDraft, resetDraft} = form;
   const {periodDays} = draft;
 
-  function savePeriod(onSaved: () => void): void {
-    submitDraft(range =>
-      save.mutate(range, {
-        onSuccess(undo) {
-          onSaved();
-          showUndoToast(
-            t('pastPeriod.saved', {range: format.range(range)}),
-            undo,
-          );
-        },
-      }),
-    );
+  function savePeriod(range: DateRange, onSaved = onClose): void {
+    save.mutate(range, {
+      onSuccess(undo) {
+        onSaved();
+        showUndoToast(
+          t('pastPeriod.saved', {range: format.range(range)}),
+          undo,
+        );
+      },
+    });
   }
 
-  const footer = (
-    <>
-      <Button
-        label={t('common:action.save')}
-        busy={save.isPending}
-        onPress={() => savePeriod(onClose)}
-      />
-      <Button
-        look="tinted"
-        label={t('pastPeriod.saveAndAdd')}
-        busy={save.isPending}
-        onPress={() => savePeriod(() => resetDraft({periodDays}))}
-      />
-    </>
-  );
+  function saveAndResetForm(range: DateRange): void {
+    savePeriod(range, () => resetDraft({periodDays}));
+  }
+
   return (
-    <Sheet title={t('pastPeriod.title')} onClose={onClose} footer={footer}>
+    <RecordSheet
+      title={t('pastPeriod.title')}
+      form={form}
+      secondaryButton={
+        <Button
+          look="tinted"
+          label={t('pastPeriod.saveAndAdd')}
+          busy={save.isPending}
+          onPress={() => form.submitDraft(saveAndResetForm)}
+        />
+      }
+      isSaving={save.isPending}
+      onSave={savePeriod}
+      onClose={onClose}>
       <DateField
         label={t('pastPeriod.firstDay')}
         value={draft.start}
@@ -104,6 +106,6 @@ export function PastPeriodSheet({
           />
         }
       />
-    </Sheet>
+    </RecordSheet>
   );
 }

@@ -1,8 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
 import {AmountField} from '../../../components/forms/TextField';
-import {FormSheet} from '../../../components/FormSheet';
 import {useFormat} from '../../../contexts/CoreContext';
 import {useSavePregnancyBaseline} from '../../../hooks/pregnancy';
 import {metricName} from '../../../lib/health/names';
@@ -12,6 +10,7 @@ import {
 } from '../../../lib/pregnancy/baselineForm';
 import type {PregnancyWeight} from '../../../lib/pregnancy/weightGain';
 import type {PregnancyInterval} from '../../../models/lifeStage';
+import {RecordSheet} from './RecordSheet';
 import {useValidatedForm} from './useValidatedForm';
 
 interface Props {
@@ -25,29 +24,22 @@ export function PregnancyBaselineSheet({
   weight,
   onClose,
 }: Props): ReactElement {
-  const {t} = useTranslation(['cycle', 'common']);
+  const {t} = useTranslation('cycle');
   const format = useFormat();
   const save = useSavePregnancyBaseline();
-  const {draft, errors, isDirty, updateDraft, submitDraft} = useValidatedForm(
-    createBaselineForm(weight, format),
-    form => validateBaseline(form, format),
+  const form = useValidatedForm(createBaselineForm(weight, format), fields =>
+    validateBaseline(fields, format),
   );
-  const saveBaseline = (): void =>
-    submitDraft(baseline =>
-      save.mutate({interval, ...baseline}, {onSuccess: onClose}),
-    );
+  const {draft, errors, updateDraft} = form;
   return (
-    <FormSheet
+    <RecordSheet
       title={t('pregnancy.weight.baseline')}
-      isDirty={isDirty}
-      onClose={onClose}
-      footer={
-        <Button
-          label={t('common:action.save')}
-          busy={save.isPending}
-          onPress={saveBaseline}
-        />
-      }>
+      form={form}
+      isSaving={save.isPending}
+      onSave={baseline =>
+        save.mutate({interval, ...baseline}, {onSuccess: onClose})
+      }
+      onClose={onClose}>
       <AmountField
         measure="mass"
         label={t('pregnancy.weight.baselineWeight')}
@@ -62,6 +54,6 @@ export function PregnancyBaselineSheet({
         error={errors.height}
         onChangeText={heightText => updateDraft({heightText})}
       />
-    </FormSheet>
+    </RecordSheet>
   );
 }

@@ -1,11 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
 import {DateField} from '../../../components/forms/DateField';
 import {Field} from '../../../components/forms/Field';
 import {SwitchRow} from '../../../components/Row';
 import {Segmented} from '../../../components/Segmented';
-import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {useFormat, useToday} from '../../../contexts/CoreContext';
 import {showToast} from '../../../contexts/toast';
@@ -23,6 +21,7 @@ import {
 import {formatGestationalAge} from '../../../lib/pregnancy/pregnancyText';
 import {computePregnancyProgress} from '../../../lib/pregnancy/progress';
 import type {PregnancyInterval} from '../../../models/lifeStage';
+import {RecordSheet} from './RecordSheet';
 import {RemoveIntervalButton} from './RemoveIntervalButton';
 import {useValidatedForm} from './useValidatedForm';
 
@@ -40,7 +39,7 @@ export function PregnancySheet({
   onClose,
   onSaved,
 }: Props): ReactElement {
-  const {t} = useTranslation(['cycle', 'common']);
+  const {t} = useTranslation('cycle');
   const format = useFormat();
   const today = useToday();
   const id = useDraftId();
@@ -53,10 +52,10 @@ export function PregnancySheet({
         basis: 'lastPeriod',
         date: suggestLastPeriod(cycles, intervals, today),
       };
-  const {draft, value, errors, updateDraft, submitDraft} = useValidatedForm(
-    initial,
-    form => validatePregnancy(form, {intervals, today, format}),
+  const form = useValidatedForm(initial, fields =>
+    validatePregnancy(fields, {intervals, today, format}),
   );
+  const {draft, value, errors, updateDraft} = form;
   const range = getDatingRange(draft.basis, today);
   const preview = value && computePregnancyProgress(value, today);
 
@@ -73,16 +72,13 @@ export function PregnancySheet({
   }
 
   return (
-    <Sheet
+    <RecordSheet
       title={t('pregnancy.mode')}
-      onClose={onClose}
-      footer={
-        <Button
-          label={interval ? t('common:action.save') : t('pregnancy.turnOn')}
-          busy={save.isPending}
-          onPress={() => submitDraft(savePregnancy)}
-        />
-      }>
+      form={form}
+      saveLabel={interval ? undefined : t('pregnancy.turnOn')}
+      isSaving={save.isPending}
+      onSave={savePregnancy}
+      onClose={onClose}>
       <Field label={t('pregnancy.form.basis')}>
         <Segmented
           label={t('pregnancy.form.basis')}
@@ -118,10 +114,10 @@ export function PregnancySheet({
         }
       />
       {interval ? (
-        <RemoveIntervalButton interval={interval} onRemoved={onClose} />
+        <RemoveIntervalButton interval={interval} onDeleted={onClose} />
       ) : (
         <Text variant="small">{t('pregnancy.form.effects')}</Text>
       )}
-    </Sheet>
+    </RecordSheet>
   );
 }

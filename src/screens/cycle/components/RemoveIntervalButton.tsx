@@ -1,40 +1,26 @@
-import type {ComponentProps, ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
 import {useRemoveInterval} from '../../../hooks/cycle';
-import {useUndoToast} from '../../../hooks/useUndoToast';
 import type {StageInterval} from '../../../models/lifeStage';
+import {DeleteRecordButton, type DeleteButtonProps} from './DeleteRecordButton';
 
-interface Props extends Partial<
-  Pick<ComponentProps<typeof Button>, 'label' | 'look'>
-> {
+interface Props extends DeleteButtonProps {
   interval: StageInterval;
-  onRemoved(): void;
 }
 
 export function RemoveIntervalButton({
   interval,
-  onRemoved,
-  label,
-  look = 'danger',
+  ...button
 }: Props): ReactElement {
   const {t} = useTranslation('cycle');
   const remove = useRemoveInterval();
-  const showUndoToast = useUndoToast();
   return (
-    <Button
-      compact
-      look={look}
-      label={label ?? t('interval.remove')}
-      busy={remove.isPending}
-      onPress={() =>
-        remove.mutate(interval, {
-          onSuccess(undo) {
-            onRemoved();
-            showUndoToast(t('interval.removed'), undo);
-          },
-        })
-      }
+    <DeleteRecordButton
+      label={t('interval.remove')}
+      action={remove}
+      input={interval}
+      toastText={t('interval.removed')}
+      {...button}
     />
   );
 }

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import type {FormResult} from '../../../lib/cycle/formResult';
 
-interface ValidatedForm<Draft, Value, Field extends string> {
+export interface ValidatedForm<Draft, Value, Field extends string> {
   draft: Draft;
   /** The draft's value while it is valid. */
   value?: Value;
