@@ -18,6 +18,7 @@ import {
   saveReportOrder,
 } from '../data/focus/reportOrder';
 import {loadSignals, type Signal} from '../data/focus/signals';
+import {correctBodyDetails} from '../data/goals/goals';
 import type {FocusChoices} from '../lib/focus/focusChoices';
 import {getPlanWeek} from '../lib/focus/mainMeasure';
 import type {PlanDraft, PlanProposal} from '../lib/focus/planDraft';
@@ -95,4 +96,11 @@ export function useAboutYou(): Load<AboutYou> {
 
 export function useSaveBodyDetails(): Action<BodyDetails> {
   return useCoreAction(saveBodyDetails);
+}
+
+export function useCorrectBodyDetails(): Action<
+  BodyDetails,
+  {hasRetiredGoal: boolean}
+> {
+  return useCoreAction(correctBodyDetails);
 }

@@ -7,7 +7,7 @@ import {
 } from '../../../test/support/goals';
 import {phoneWith} from '../../../test/support/phone';
 import {STAGE_INTERVALS} from '../cycle/lifeStage';
-import {GOALS, loadGoals, loadRetiredGoals} from './goals';
+import {correctBodyDetails, GOALS, loadGoals, loadRetiredGoals} from './goals';
 
 describe('a weight goal in pregnancy or lactation', () => {
   async function openWithInterval(interval, finalKg = 70) {
@@ -58,6 +58,40 @@ describe('a weight goal in pregnancy or lactation', () => {
       expect(await loadGoals(core)).toHaveLength(count);
     },
   );
+});
+
+describe('a goal to weigh 70 kg, set on 1 March 2026, after a correction', () => {
+  async function openWithLossGoal() {
+    const phone = await phoneWith({now: '2026-09-01T18:00'});
+    await storeWeightGoal(phone, 80, 70, '2026-03-01');
+    return phone.core;
+  }
+
+  it.each([
+    ['is retired at age 16', {birthDate: '2010-01-01'}, 0],
+    ['stays retired after the 18th birthday', {birthDate: '2008-03-02'}, 0],
+    ['runs if set on the 18th birthday', {birthDate: '2008-03-01'}, 1],
+    ['is retired at a final BMI of 18.4', {heightCm: 195}, 0],
+    ['runs at a final BMI of 18.6', {heightCm: 194}, 1],
+  ])('%s', async (_, details, activeCount) => {
+    const core = await openWithLossGoal();
+    await correctBodyDetails(core, details);
+    expect(await loadGoals(core)).toHaveLength(activeCount);
+  });
+
+  it('is reported as retired by that correction', async () => {
+    const core = await openWithLossGoal();
+    expect(await correctBodyDetails(core, {birthDate: '2010-01-01'})).toEqual({
+      hasRetiredGoal: true,
+    });
+  });
+
+  it('runs again once a mistyped birth date is corrected', async () => {
+    const core = await openWithLossGoal();
+    await correctBodyDetails(core, {birthDate: '2010-01-01'});
+    await correctBodyDetails(core, {birthDate: '2001-01-01'});
+    expect(await loadGoals(core)).toHaveLength(1);
+  });
 });
 
 describe('a sleep target that is raised after the night', () => {

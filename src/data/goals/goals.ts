@@ -1,8 +1,9 @@
 import {
+  applyBodyRetirement,
   applyMaternityRetirement,
   isActiveWeightGoal,
   isWeightLossGoal,
-} from '../../lib/goals/maternity';
+} from '../../lib/goals/weightRetirement';
 import {
   applyTarget,
   isActive,
@@ -18,6 +19,11 @@ import {
 } from '../../models/goal';
 import type {Core} from '../core';
 import {loadStageIntervals} from '../cycle/lifeStage';
+import {
+  loadAboutYou,
+  saveBodyDetails,
+  type BodyDetails,
+} from '../focus/aboutYou';
 import type {Collection} from '../storage/collection';
 
 export const GOALS: Collection<Goal> = {
@@ -45,17 +51,21 @@ export async function retireWeightLossGoal(core: Core): Promise<boolean> {
 }
 
 /**
- * Every goal, retired ones included. Another app can record a pregnancy or lactation
- * at any time, so its effect on weight goals is derived on each read.
+ * Every goal, retired ones included. Another app can change the life stage, birth date
+ * or height at any time, so their effect on weight goals is derived on each read.
  */
 export async function loadAllGoals(core: Core): Promise<Goal[]> {
   const goals = await core.records.list(GOALS);
-  const intervals = goals.some(isActiveWeightGoal)
-    ? await loadStageIntervals(core)
-    : [];
-  return goals.map(goal =>
-    applyMaternityRetirement(goal, intervals, core.today()),
-  );
+  if (!goals.some(isActiveWeightGoal)) {
+    return goals;
+  }
+  const [intervals, aboutYou] = await Promise.all([
+    loadStageIntervals(core),
+    loadAboutYou(core),
+  ]);
+  return goals
+    .map(goal => applyBodyRetirement(goal, aboutYou))
+    .map(goal => applyMaternityRetirement(goal, intervals, core.today()));
 }
 
 export async function loadGoal(
@@ -72,6 +82,16 @@ export async function loadGoals(core: Core): Promise<Goal[]> {
 
 export async function loadRetiredGoals(core: Core): Promise<Goal[]> {
   return (await loadAllGoals(core)).filter(goal => !isActive(goal));
+}
+
+/** Saves `details`, and reports whether they retired a weight goal. */
+export async function correctBodyDetails(
+  core: Core,
+  details: BodyDetails,
+): Promise<{hasRetiredGoal: boolean}> {
+  const activeCount = (await loadGoals(core)).length;
+  await saveBodyDetails(core, details);
+  return {hasRetiredGoal: (await loadGoals(core)).length < activeCount};
 }
 
 export interface GoalInput extends GoalKey {

@@ -9,9 +9,9 @@ import {shownUnit} from '../format/units';
 import {roundTo} from '../stats';
 import {roundDownTo, roundUpTo} from './goalLimits';
 
-const MIN_TARGET_BMI = 18.5;
+export const MIN_TARGET_BMI = 18.5;
 const MIN_LOSS_BMI = 20;
-const ADULT_AGE_YEARS = 18;
+export const ADULT_AGE_YEARS = 18;
 const MAX_WEEKLY_RATE_KG = 1;
 const MAX_WEIGH_IN_AGE_DAYS = 90;
 const SUGGESTED_LOSS_SHARE = 0.05;

@@ -11,7 +11,7 @@ import {Text} from '../../components/Text';
 import {UnsavedGuard, useLeave} from '../../components/UnsavedGuard';
 import {useFormat, useToday} from '../../contexts/CoreContext';
 import {showToast} from '../../contexts/toast';
-import {useAboutYou, useSaveBodyDetails} from '../../hooks/focus';
+import {useAboutYou, useCorrectBodyDetails} from '../../hooks/focus';
 import {fullYearsBetween} from '../../lib/calendar/dates';
 import {parseAboutYou, type AboutYouEdits} from '../../lib/focus/aboutYouForm';
 import {amountAsTyped} from '../../lib/input/parseAmount';
@@ -27,7 +27,7 @@ export function AboutYouScreen(): ReactElement {
   const today = useToday();
   const leave = useLeave();
   const load = useAboutYou();
-  const save = useSaveBodyDetails();
+  const save = useCorrectBodyDetails();
   const [edits, setEdits] = useState<AboutYouEdits>({});
   const [showsErrors, setShowsErrors] = useState(false);
 
@@ -43,8 +43,8 @@ export function AboutYouScreen(): ReactElement {
     birthDate ? fullYearsBetween(birthDate, today) : undefined,
   );
 
-  function closeForm(): void {
-    showToast({text: t('about.saved')});
+  function closeForm({hasRetiredGoal}: {hasRetiredGoal: boolean}): void {
+    showToast({text: t(hasRetiredGoal ? 'about.goalRetired' : 'about.saved')});
     leave();
   }
 

@@ -1,9 +1,12 @@
+import type {AboutYou} from '../../models/aboutYou';
 import type {Goal} from '../../models/goal';
 import type {StageInterval} from '../../models/lifeStage';
 import type {LocalDate} from '../../models/time';
-import {laterOf} from '../calendar/dates';
+import {computeBmi} from '../body/weightTrend';
+import {fullYearsBetween, laterOf} from '../calendar/dates';
 import {overlapsRange} from '../cycle/lifeStage';
 import {getLatestTarget, isActive, markRetired} from './targets';
+import {ADULT_AGE_YEARS, MIN_TARGET_BMI} from './weightTarget';
 
 export function isActiveWeightGoal(goal: Goal): boolean {
   return goal.metric === 'weight' && isActive(goal);
@@ -32,5 +35,27 @@ export function applyMaternityRetirement(
   );
   return conflict && isActiveWeightGoal(goal)
     ? markRetired(goal, laterOf(conflict.start, from))
+    : goal;
+}
+
+/**
+ * Marks a weight goal as retired from its latest target if a corrected `birthDate` or
+ * `heightCm` puts that target outside the safety limits: set for a minor, or a loss
+ * to under `MIN_TARGET_BMI`.
+ */
+export function applyBodyRetirement(
+  goal: Goal,
+  {birthDate, heightCm}: AboutYou,
+): Goal {
+  const {from, weightStage} = getLatestTarget(goal);
+  const wasMinor =
+    birthDate !== undefined &&
+    fullYearsBetween(birthDate, from) < ADULT_AGE_YEARS;
+  const isUnderMinBmi =
+    heightCm !== undefined &&
+    weightStage?.direction === 'lose' &&
+    computeBmi(weightStage.finalKg, heightCm) < MIN_TARGET_BMI;
+  return isActiveWeightGoal(goal) && (wasMinor || isUnderMinBmi)
+    ? markRetired(goal, from)
     : goal;
 }
