@@ -58,3 +58,11 @@ test('a run at vehicle speed is not the fastest run', async () => {
   });
   expect(bests.rows).toContainEqual(['Fastest run', '6:00/km', 'Mon 4 Jan']);
 });
+
+test('load shows from the cache while the store fails', async () => {
+  const phone = await openPhoneWithRuns({from: '2027-01-02', to: '2027-01-04'});
+  await loadReport(phone.core, 'workouts', WEEK);
+  phone.store.conditions.failing = true;
+  await phone.restart();
+  expect(await countLoadDays(phone, WEEK)).toBe(3);
+});

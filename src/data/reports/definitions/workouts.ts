@@ -44,7 +44,7 @@ function readWorkouts({
   });
 }
 
-/** `undefined` after a store fault, since a load without its heart rate would be an estimate. */
+/** `undefined` if a store fault hides a workout's heart rate, as its load would be an estimate. */
 async function readTraining(
   reader: ReportReader,
 ): Promise<Training | undefined> {
@@ -65,9 +65,13 @@ async function readTraining(
     await reader.readDays('workouts', () =>
       Promise.resolve({...workoutDays, fault}),
     );
-    return undefined;
   }
-  return {range, summaries, fitness};
+  const hasUnreadableWorkout = summaries.workouts.some(
+    ({date}) => date >= range.from && summaries.unreadable.has(date),
+  );
+  return fault && hasUnreadableWorkout
+    ? undefined
+    : {range, summaries, fitness};
 }
 
 function defineTrainingSection(
