@@ -23,11 +23,16 @@ function waitUnlessAborted(
   });
 }
 
-/** Answers in memory with canned JSON, and stores no record. */
+/** Answers in memory with canned JSON, and keeps no record. */
 export function createFakeServer(
   services: FakeServerState['services'],
 ): FakeServer {
-  const state: FakeServerState = {services, messages: [], codes: new Map()};
+  const state: FakeServerState = {
+    services,
+    messages: [],
+    codes: new Map(),
+    uploads: new Map(),
+  };
   const server: FakeServer = {
     delayMs: 0,
     messages: state.messages,

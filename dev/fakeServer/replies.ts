@@ -8,6 +8,7 @@ import {
   type Profile,
 } from '../../src/models/account';
 import {askRequestSchema} from '../../src/models/assistant';
+import type {SyncBatch} from '../../src/models/sync';
 import type {Services} from '../../src/services';
 import type {ApiRequest, ApiResponse} from '../../src/services/apiTransport';
 import {FAKE_MEAL_REPLIES} from './mealReplies';
@@ -17,6 +18,8 @@ export interface FakeServerState {
   messages: Mail[];
   /** The unused sign-in code of each address. */
   codes: Map<string, string>;
+  /** By path, the uploads that no download has returned yet. */
+  uploads: Map<string, SyncBatch[]>;
 }
 
 export type FakeReply = (
@@ -77,10 +80,21 @@ const replyWithProfile: FakeReply = async (request, state) => ({
   body: await buildFakeProfile(request, state),
 });
 
-const replyWithNoChanges: FakeReply = ({query}) => ({
-  status: 200,
-  body: {records: {}, cursor: query?.after, hasMore: false},
-});
+const replyToUpload: FakeReply = ({path, body}, {uploads}) => {
+  const {records} = body as {records: SyncBatch};
+  uploads.set(path, [...(uploads.get(path) ?? []), records]);
+  return {status: 204, body: ''};
+};
+
+/** Returns each upload once, since the app keeps a record queued until it is downloaded. */
+const replyToDownload: FakeReply = ({path, query}, {uploads}) => {
+  const records = uploads.get(path)?.shift();
+  const cursor = Number(query?.after) + (records ? 1 : 0);
+  return {
+    status: 200,
+    body: {records: records ?? {}, cursor, hasMore: records !== undefined},
+  };
+};
 
 const replyWithNoContent: FakeReply = () => ({status: 204, body: ''});
 
@@ -94,10 +108,10 @@ export const FAKE_REPLIES: Partial<Record<string, FakeReply>> = {
   'POST /receipts': replyWithProfile,
   'GET /account': replyWithProfile,
   'DELETE /account': replyWithNoContent,
-  'GET /goals': replyWithNoChanges,
-  'PUT /goals': replyWithNoContent,
-  'GET /plan': replyWithNoChanges,
-  'PUT /plan': replyWithNoContent,
+  'GET /goals': replyToDownload,
+  'PUT /goals': replyToUpload,
+  'GET /plan': replyToDownload,
+  'PUT /plan': replyToUpload,
   'GET /assistant/capabilities': () => ({
     status: 200,
     body: {answersOpenQuestions: false},

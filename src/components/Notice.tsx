@@ -38,7 +38,7 @@ export function Notice({
           {title}
         </Text>
         {body !== undefined && (
-          <Text color="muted" className="text-center">
+          <Text color="muted" className="max-w-full text-center">
             {body}
           </Text>
         )}

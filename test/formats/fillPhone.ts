@@ -59,7 +59,7 @@ async function signInAndConsent(
 }
 
 /** Leaves a deleted account, a stashed change and an unused code. */
-async function useOtherAccounts(phone: Phone, backend: Backend) {
+async function createOtherAccounts(phone: Phone, backend: Backend) {
   const {core, services} = phone;
   await signInAndConsent(phone, backend, 'deleted@example.org');
   await sendQuestion(core, QUESTION);
@@ -138,7 +138,7 @@ async function logEntries({core, store}: Phone) {
   store.set({writesDenied: false});
 }
 
-async function useTrainingPlan({core}: Phone) {
+async function saveTrainingRecords({core}: Phone) {
   const {planId, weekStart, sessions} = (
     await core.records.list(PLAN_WEEKS)
   ).at(-1);
@@ -159,7 +159,7 @@ async function useTrainingPlan({core}: Phone) {
   );
 }
 
-async function useServerFeatures({core}: Phone) {
+async function callServerFeatures({core}: Phone) {
   await buyCredits(core, 'small');
   await sendQuestion(core, QUESTION);
   const {messages} = await loadChat(core);
@@ -176,7 +176,7 @@ async function useServerFeatures({core}: Phone) {
 export async function fillPhone(phone: Phone, backend: Backend) {
   const {core, services, store} = phone;
   services.api.setTarget(createHttpTransport(backend.url));
-  await useOtherAccounts(phone, backend);
+  await createOtherAccounts(phone, backend);
   await signInAndConsent(phone, backend, EMAIL);
   await applyGrant(
     backend.context.database,
@@ -189,8 +189,8 @@ export async function fillPhone(phone: Phone, backend: Backend) {
 
   await phone.setClock('2027-01-07T17:00');
   await runForegroundTasks(phone);
-  await useTrainingPlan(phone);
-  await useServerFeatures(phone);
+  await saveTrainingRecords(phone);
+  await callServerFeatures(phone);
   await logEntries(phone);
   await runForegroundTasks(phone);
   await saveWomensHealth(phone);

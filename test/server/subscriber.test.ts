@@ -1,5 +1,6 @@
 import {describe, expect, test} from 'vitest';
 import {setConsent} from '../../src/data/assistant/chat';
+import {saveAboutYou} from '../../src/data/focus/aboutYou';
 import {startProposedPlan} from '../../src/data/focus/focusPlan';
 import {TRAINING_PLAN} from '../../src/data/plan/collections';
 import {loadTrainingPlan} from '../../src/data/plan/loadPlan';
@@ -15,6 +16,7 @@ import {at, workout} from '../support/phone';
 import {createPlan, loadWeeks} from '../support/trainingPlan';
 import {connectPhone} from './support/phones';
 import {createEmail, setUpServer} from './support/server';
+import {recordRequests} from './support/traffic';
 
 const server = setUpServer();
 const QUESTION = 'How many steps yesterday?';
@@ -114,4 +116,20 @@ describe.each(['ios', 'android'])('on %s', platform => {
       ]);
     },
   );
+});
+
+test('two phones with different maximum heart rates stop uploading the plan', async () => {
+  const email = createEmail();
+  const phones = [
+    await connectPhone(server, email, {premium: true}),
+    await connectPhone(server, email),
+  ];
+  await phones[0].core.records.put(TRAINING_PLAN, createPlan());
+  for (const [index, phone] of phones.entries()) {
+    await saveAboutYou(phone.core, {maxHeartRate: 180 + 10 * index});
+    await runForegroundTasks(phone);
+  }
+  const requests = recordRequests(phones[0], server.backend.url);
+  await runForegroundTasks(phones[0]);
+  expect(requests.map(({route}) => route)).not.toContain('PUT /plan');
 });

@@ -1,5 +1,6 @@
 import {isDefined} from '../../lib/collections';
 import {toPlanWeek} from '../../lib/plan/schedule';
+import type {PlanWeek} from '../../models/plan';
 import type {Core} from '../core';
 import {saving, type RecordChange} from '../storage/records';
 import {createQueue} from '../tasks';
@@ -19,12 +20,23 @@ function isSameJson(a: unknown, b: unknown): boolean {
   return JSON.stringify(a) === JSON.stringify(b);
 }
 
+/** Targets follow each phone's own maximum heart rate, so comparing them would make two phones rewrite a week in turn. */
+function serializeWithoutTargets(week: PlanWeek | undefined): string {
+  return JSON.stringify(week ?? null, (key, value: unknown) =>
+    key === 'targetBasis' || key === 'targetValue' ? undefined : value,
+  );
+}
+
 function listRecordChanges({input, weeks}: ActivePlan): RecordChange[] {
   const {plan, today, savedWeeks, localWorkoutIds} = input;
   const changes = weeks
     .filter(({range}) => range.from <= today)
     .map(week => toPlanWeek(plan.id, week))
-    .filter(week => !isSameJson(week, savedWeeks.get(week.weekStart)))
+    .filter(
+      week =>
+        serializeWithoutTargets(week) !==
+        serializeWithoutTargets(savedWeeks.get(week.weekStart)),
+    )
     .map(week => saving(PLAN_WEEKS, week));
   const workoutIds = weeks
     .flatMap(({sessions}) => sessions)
