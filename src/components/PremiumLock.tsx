@@ -3,6 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {PremiumFeature} from '../models/premium';
+import {Button} from './Button';
 import {Card} from './Card';
 import {Notice} from './Notice';
 import {Row} from './Row';
@@ -37,6 +38,18 @@ export function PremiumLock({
       title={title}
       body={body}
       action={{label: t('seePremium'), onPress: openPaywall}}
+    />
+  );
+}
+
+/** The footer of a screen that previews a locked `feature`. */
+export function PaywallButton({feature}: Pick<Props, 'feature'>): ReactElement {
+  const {t} = useTranslation('premium');
+  const navigation = useNavigation();
+  return (
+    <Button
+      label={t('seePremium')}
+      onPress={() => navigation.navigate('Paywall', {feature})}
     />
   );
 }

@@ -111,7 +111,7 @@ test.describe('in the panel', () => {
     await tap(page, 'Export report');
     await expect(page).toHaveURL(/\/export\?reportIds=sleep/);
     await expect(
-      getApp(page).getByRole('button', {name: /Premium/}),
+      getApp(page).getByRole('button', {name: 'See Premium'}),
     ).toBeVisible();
   });
 

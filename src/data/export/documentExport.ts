@@ -1,5 +1,6 @@
 import {textOf} from '../../i18n';
 import {earlierOf} from '../../lib/calendar/dates';
+import {PAGE_SIZES} from '../../lib/documents/paper';
 import {buildReportsJson, serialiseExport} from '../../lib/export/json';
 import {buildDiagnosisList} from '../../lib/export/diagnosisList';
 import {buildListPdf} from '../../lib/export/pdf/listPdf';
@@ -11,9 +12,12 @@ import {getReportSummary} from '../../lib/export/provenance';
 import {buildReportSheets} from '../../lib/export/reportSheets';
 import {buildListSheets} from '../../lib/export/sheets';
 import {buildTagList} from '../../lib/export/tagList';
+import {getFreeRange} from '../../lib/premium/freeRange';
 import {getPeriodRange} from '../../lib/reports/periods';
 import type {Sheet} from '../../lib/xlsx/sheet';
 import {writeWorkbook} from '../../lib/xlsx/workbook';
+import type {Size} from '../../models/chart';
+import {EMPTY_PERSON_DETAILS} from '../../models/document';
 import type {ExportFile, FileContent} from '../../models/export';
 import type {ReportId} from '../../models/report';
 import type {
@@ -119,6 +123,20 @@ async function loadReportsDocument(
     buildSheets: () => buildReportSheets(reports, metadata, format),
     buildJson: () => buildReportsJson(reports, metadata, format),
   };
+}
+
+/** The first PDF page of the report `id` over the free range, for display only. */
+export async function buildPreviewPage(
+  core: Core,
+  id: ReportId,
+): Promise<Size & {svg: string}> {
+  const range = getFreeRange(core.today());
+  const {pages, paper} = buildReportsPdf(
+    await loadExportedReports(core, [id], range, {}),
+    {createdAt: core.now(), range, person: EMPTY_PERSON_DETAILS},
+    core.format,
+  );
+  return {svg: pages[0], ...PAGE_SIZES[paper]};
 }
 
 function createListDocument(

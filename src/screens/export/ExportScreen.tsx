@@ -5,7 +5,6 @@ import {Card} from '../../components/Card';
 import {ExportActions} from '../../components/documents/ExportActions';
 import {PersonFields} from '../../components/documents/PersonFields';
 import {Loaded} from '../../components/Loaded';
-import {PremiumLock} from '../../components/PremiumLock';
 import {Screen} from '../../components/Screen';
 import {Segmented} from '../../components/Segmented';
 import {UnsavedGuard} from '../../components/UnsavedGuard';
@@ -21,6 +20,7 @@ import {
 } from '../../models/reportExport';
 import type {DateRange} from '../../models/time';
 import {FormatCard} from './components/FormatCard';
+import {LockedExportView} from './components/LockedExportView';
 import {PeriodCard} from './components/PeriodCard';
 import {ReportSelectionCard} from './components/ReportSelectionCard';
 import {DiagnosesSummaryCard, TagsSummaryCard} from './components/SubjectCards';
@@ -45,11 +45,8 @@ export function ExportScreen({
   const [changes, setChanges] = useState<Partial<DocumentExportOptions>>({});
 
   if (setup.data?.isPremium === false) {
-    return (
-      <Screen title={t('screen.title')}>
-        <PremiumLock feature="export" />
-      </Screen>
-    );
+    const reportId = params.reportIds?.[0] ?? setup.data.reportOrder[0];
+    return <LockedExportView reportId={reportId} />;
   }
 
   function changeOptions(change: Partial<DocumentExportOptions>): void {

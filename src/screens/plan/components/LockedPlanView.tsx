@@ -1,9 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
 import {Loaded} from '../../../components/Loaded';
-import {PremiumLock} from '../../../components/PremiumLock';
+import {PaywallButton, PremiumLock} from '../../../components/PremiumLock';
 import {Screen} from '../../../components/Screen';
 import {useTrainingProfile} from '../../../hooks/plan';
 import {proposePlan} from '../../../lib/plan/planProposal';
@@ -29,16 +27,9 @@ function PlanPreview(): ReactElement {
 }
 
 export function LockedPlanView({hasPlan}: {hasPlan: boolean}): ReactElement {
-  const {t} = useTranslation(['plan', 'premium']);
-  const navigation = useNavigation();
-  const footer = (
-    <Button
-      label={t('premium:seePremium')}
-      onPress={() => navigation.navigate('Paywall', {feature: 'plan'})}
-    />
-  );
+  const {t} = useTranslation('plan');
   return (
-    <Screen title={t('title')} footer={footer}>
+    <Screen title={t('title')} footer={<PaywallButton feature="plan" />}>
       <PremiumLock
         compact
         feature="plan"
