@@ -167,7 +167,7 @@ export const STATS = {
     return outcomes.length === 0
       ? undefined
       : {
-          label: t('stat.goalMet'),
+          label: t(`stat.${figure.kind === 'sleep' ? 'night' : 'day'}.goalMet`),
           figure: createRatioFigure(metCount, outcomes.length, scope),
         };
   },

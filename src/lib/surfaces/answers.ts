@@ -14,6 +14,7 @@ import {HOUR, shownUnit, toUnit} from '../format/units';
 import {metricName} from '../health/names';
 import {latestOf} from '../health/series';
 import {createLink} from '../links/links';
+import {roundTo} from '../stats';
 import {getWorkoutTitle} from '../workouts/names';
 import {formatDistance} from '../workouts/units';
 import {getSnapshotColor} from './snapshotGoals';
@@ -130,7 +131,7 @@ export function buildFigureAnswer(
     id,
     name: addDayToName(name, latest.date, context),
     color,
-    value: Number(toUnit(latest.value, unit).toFixed(unit.decimals)),
+    value: roundTo(toUnit(latest.value, unit), 10 ** -unit.decimals),
     text: context.format.amount(measure, latest.value),
     speech: describeFigure(id, latest, context),
     link,

@@ -41,6 +41,14 @@ test('a nap adds to the total but not to the night', async () => {
   );
 });
 
+test('last night’s card gives the day’s total with naps', async () => {
+  const {lastNight} = await readSleep([
+    createNight(0, 390, '00:30'),
+    sample('sleep', unspecified, '2027-01-07T15:00', '2027-01-07T15:40'),
+  ]);
+  expect(lastNight.text).toContain('naps, it comes to 7 h 10 min');
+});
+
 test('430 minutes asleep in 8 hours in bed is an efficiency of 89.6%', async () => {
   const {core: app} = await phoneWith({
     samples: [

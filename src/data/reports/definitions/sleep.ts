@@ -9,10 +9,10 @@ import {createQualitySection} from '../../../lib/reports/sections/sleepQuality';
 import {
   createLastNightSection,
   createStagesSection,
+  type LastNight,
 } from '../../../lib/reports/sections/sleepStages';
 import {createTimingSection} from '../../../lib/reports/sections/sleepTiming';
 import {createWeekdaySection} from '../../../lib/reports/sections/weekdays';
-import type {DetailedEpisode} from '../../../models/sleep';
 import {defineSection, type ReportDefinition} from '../definition';
 import {loadDetailedNight} from '../lastNight';
 import type {ReportReader} from '../reader';
@@ -20,13 +20,15 @@ import {readNights} from '../sharedReads';
 
 async function readLastNight(
   reader: ReportReader,
-): Promise<DetailedEpisode | undefined> {
+): Promise<LastNight | undefined> {
   const {core, scope} = reader;
   const {days} = await reader.loadShared(readNights);
-  const night = [...selectDays(days, scope.range).values()].findLast(
+  const day = [...selectDays(days, scope.range).values()].findLast(
     ({main}) => main,
-  )?.main;
-  return night && loadDetailedNight(core, night);
+  );
+  const episode = day?.main && (await loadDetailedNight(core, day.main));
+  const totalWithNapsMin = day?.naps.length ? day.asleepMin : undefined;
+  return episode && {episode, totalWithNapsMin};
 }
 
 export const SLEEP_DURATION = defineSection(readNights, createDurationSection);

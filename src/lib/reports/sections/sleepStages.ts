@@ -112,15 +112,27 @@ export function createHypnogramBlock(
   return {kind: 'chart', chart, height: getGridHeight(chart.y.ticks.length)};
 }
 
+export interface LastNight {
+  episode: DetailedEpisode;
+  /** The day's time asleep, if it has naps. Goals and Today show this figure. */
+  totalWithNapsMin?: number;
+}
+
 export function createLastNightSection(
-  episode: DetailedEpisode | undefined,
+  night: LastNight | undefined,
   scope: ReportScope,
 ): SectionResult | undefined {
-  if (!episode) {
+  if (!night) {
     return undefined;
   }
+  const {episode, totalWithNapsMin} = night;
   const {today, format} = scope;
   const date = format.calendar.dateOf(episode.end);
+  const blocks = [createHypnogramBlock(episode, format)];
+  if (totalWithNapsMin !== undefined) {
+    const amount = format.amount('duration', totalWithNapsMin);
+    blocks.push({kind: 'note', text: t('sleep.withNaps', {amount})});
+  }
   return {
     id: 'lastNight',
     title: t(date === today ? 'sleep.lastNight' : 'sleep.latestNight'),
@@ -128,7 +140,7 @@ export function createLastNightSection(
       amount: format.amount('duration', episode.asleepMin),
       date: formatRangeDate(date, scope),
     }),
-    blocks: [createHypnogramBlock(episode, format)],
+    blocks,
     readings: {kind: 'sleep', date},
   };
 }
