@@ -2,7 +2,7 @@ import Activity from 'lucide-react-native/icons/activity';
 import Basketball from 'lucide-react-native/icons/basketball';
 import Bike from 'lucide-react-native/icons/bike';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import Flower2 from 'lucide-react-native/icons/flower-2';
+import Flower from 'lucide-react-native/icons/flower';
 import GolfBall from 'lucide-react-native/icons/golf-ball';
 import Kayak from 'lucide-react-native/icons/kayak';
 import Mountain from 'lucide-react-native/icons/mountain';
@@ -29,7 +29,7 @@ export const SPORT_ICONS: Record<Sport, Glyph> = {
   swim: PersonSwimming,
   strength: Dumbbell,
   intervals: Zap,
-  yoga: Flower2,
+  yoga: Flower,
   pilates: PersonArmsSpread,
   row: Kayak,
   elliptical: Orbit,

@@ -112,3 +112,20 @@ it('sets a signal’s last 7 days against the 3 weeks before', async () => {
     '59 bpm · was 62',
   ]);
 });
+
+it('says that a signal is not available where the store lacks its type', async () => {
+  const {core} = await phoneWith({conditions: {platform: 'android'}});
+  await startProposedPlan(core, 'sport');
+  expect((await loadSignals(core))[1]).toMatchObject({
+    name: 'Heart rate recovery',
+    text: 'Not available on this phone',
+  });
+});
+
+it('asks for access where a signal’s type is denied', async () => {
+  const {core} = await phoneWith({
+    conditions: {platform: 'android', denied: ['hrv']},
+  });
+  await startProposedPlan(core, 'heart');
+  expect((await loadSignals(core))[1].text).toBe('Allow access in Settings');
+});

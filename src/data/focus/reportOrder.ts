@@ -4,6 +4,7 @@ import {
   getFocusReportOrder,
   LEADING_REPORT_COUNT,
   moveEmptyReportsLast,
+  moveReport,
 } from '../../lib/focus/reportOrder';
 import type {DataKind} from '../../models/catalogue';
 import {FOCUS_IDS, type FocusId} from '../../models/focus';
@@ -74,8 +75,13 @@ async function loadAutomaticOrder(
   core: Core,
   focus: FocusId,
 ): Promise<ReportId[]> {
-  const {tracksMenopause} = await loadLifeStage(core);
-  const order = getFocusReportOrder(focus, tracksMenopause);
+  const {tracksMenopause, pregnancy, lactation} = await loadLifeStage(core);
+  const focusOrder = getFocusReportOrder(focus, tracksMenopause);
+  // A leading report invites the user to log, and Menopause must not in these stages.
+  const order =
+    pregnancy || lactation
+      ? moveReport(focusOrder, 'menopause', focusOrder.length - 1)
+      : focusOrder;
   const movable = order.slice(LEADING_REPORT_COUNT);
   const hasData = await Promise.all(
     movable.map(

@@ -5,6 +5,8 @@ import {
   WINDOW_DAYS,
   type SignalSummary,
 } from '../../lib/focus/indicator';
+import {getEmptyReason, type EmptyReason} from '../../lib/reports/kindStates';
+import type {DataKind, MetricId} from '../../models/catalogue';
 import type {FocusId} from '../../models/focus';
 import type {ReportId} from '../../models/report';
 import type {Core} from '../core';
@@ -37,54 +39,66 @@ export interface Signal extends SignalSummary {
 
 interface SignalDefinition {
   load: IndicatorLoader;
+  /** The kind whose read state explains an empty signal. Absent if it has several sources. */
+  kind?: DataKind;
   destination: SignalDestination;
   isHiddenInPregnancy?: boolean;
 }
 
-const RESTING_HEART_RATE: SignalDefinition = {
-  load: createMetricLoader('restingHeartRate'),
-  destination: 'heart',
+function defineMetricSignal(
+  metric: MetricId,
+  destination: ReportId,
+): SignalDefinition {
+  return {load: createMetricLoader(metric), kind: metric, destination};
+}
+
+const RESTING_HEART_RATE = defineMetricSignal('restingHeartRate', 'heart');
+const CARDIO_FITNESS = defineMetricSignal('cardioFitness', 'heart');
+const MOOD: SignalDefinition = {
+  load: loadMood,
+  kind: 'mood',
+  destination: 'vitals',
 };
-const CARDIO_FITNESS: SignalDefinition = {
-  load: createMetricLoader('cardioFitness'),
-  destination: 'heart',
-};
-const MOOD: SignalDefinition = {load: loadMood, destination: 'vitals'};
 
 const FOCUS_SIGNALS: Record<FocusId, readonly SignalDefinition[]> = {
   loseWeight: [
-    {load: createMetricLoader('dietaryEnergy'), destination: 'nutrition'},
+    defineMetricSignal('dietaryEnergy', 'nutrition'),
     {load: loadVegetableServings, destination: 'nutrition'},
-    {load: createFallbackLoader('sleep', 'timeInBed'), destination: 'sleep'},
+    {
+      load: createFallbackLoader('sleep', 'timeInBed'),
+      kind: 'sleep',
+      destination: 'sleep',
+    },
   ],
   sleep: [
-    {load: loadBedtimeSpread, destination: 'sleep'},
+    {load: loadBedtimeSpread, kind: 'sleep', destination: 'sleep'},
     RESTING_HEART_RATE,
     {
       load: loadBedtimeCaffeine,
+      kind: 'caffeine',
       destination: 'nutrition',
       isHiddenInPregnancy: true,
     },
   ],
   sport: [
     CARDIO_FITNESS,
-    {load: createMetricLoader('heartRateRecovery'), destination: 'heart'},
+    defineMetricSignal('heartRateRecovery', 'heart'),
     {load: loadReadinessScore, destination: 'readiness'},
   ],
   heart: [
-    {load: loadPressure, destination: 'vitals'},
-    {load: createMetricLoader('hrv'), destination: 'heart'},
+    {load: loadPressure, kind: 'systolic', destination: 'vitals'},
+    defineMetricSignal('hrv', 'heart'),
     CARDIO_FITNESS,
   ],
   glucose: [
-    {load: loadMorningGlucose, destination: 'vitals'},
-    {load: createMetricLoader('carbohydrates'), destination: 'nutrition'},
-    {load: loadWeightTrend, destination: 'body'},
+    {load: loadMorningGlucose, kind: 'glucose', destination: 'vitals'},
+    defineMetricSignal('carbohydrates', 'nutrition'),
+    {load: loadWeightTrend, kind: 'weight', destination: 'body'},
   ],
   stress: [
     MOOD,
     RESTING_HEART_RATE,
-    {load: loadMindfulMinutes, destination: 'vitals'},
+    {load: loadMindfulMinutes, kind: 'mindfulMinutes', destination: 'vitals'},
   ],
   womensHealth: [
     {load: createSymptomDayLoader('symptomDays'), destination: 'cycle'},
@@ -100,10 +114,18 @@ const FOCUS_SIGNALS: Record<FocusId, readonly SignalDefinition[]> = {
   ],
   fitness: [
     CARDIO_FITNESS,
-    {load: createMetricLoader('walkingSpeed'), destination: 'mobility'},
+    defineMetricSignal('walkingSpeed', 'mobility'),
     RESTING_HEART_RATE,
   ],
 };
+
+async function loadEmptyReason(
+  {health}: Core,
+  kind: DataKind,
+): Promise<EmptyReason> {
+  const state = await health.stateOf(kind);
+  return getEmptyReason([{kind, state, isEmpty: true}], false);
+}
 
 export async function loadSignals(core: Core): Promise<Signal[]> {
   const today = core.today();
@@ -116,8 +138,13 @@ export async function loadSignals(core: Core): Promise<Signal[]> {
     ({isHiddenInPregnancy}) => !(pregnancy && isHiddenInPregnancy),
   );
   return Promise.all(
-    definitions.map(async ({load, destination}) => ({
-      ...summariseSignal(await load(core, range), today, core.format),
+    definitions.map(async ({load, kind, destination}) => ({
+      ...summariseSignal(
+        await load(core, range),
+        today,
+        core.format,
+        kind && (await loadEmptyReason(core, kind)),
+      ),
       destination:
         destination === 'cycle' && tracksMenopause ? 'menopause' : destination,
     })),

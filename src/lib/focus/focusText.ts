@@ -12,7 +12,7 @@ export function getFocusName(focus: FocusId): string {
   return t(`name.${focus}`);
 }
 
-/** Why `report` matters for `focus`. Only the focus's three leading reports have a reason. */
+/** Why `report` matters for `focus`. Only a report that can lead the automatic order has a reason. */
 export function getReportReason(
   focus: FocusId,
   report: ReportId,

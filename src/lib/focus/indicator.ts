@@ -9,6 +9,7 @@ import {datesIn, daysEnding} from '../calendar/ranges';
 import {dailyChart} from '../charts/dailyChart';
 import type {Formatter} from '../format/formatter';
 import {figureText, type Figure} from '../format/numbers';
+import type {EmptyReason} from '../reports/kindStates';
 
 const t = textOf('focus');
 
@@ -82,11 +83,18 @@ export function compareReadings(
   return current.value > earlier.value ? 'up' : 'down';
 }
 
+function describeEmptySignal(reason: EmptyReason): string {
+  return reason === 'noData'
+    ? t('signals.empty')
+    : textOf('reports')(`list.empty.${reason}`);
+}
+
 /** The last 7 days against the 3 weeks before them. */
 export function summariseSignal(
   indicator: Indicator,
   today: LocalDate,
   format: Formatter,
+  emptyReason: EmptyReason = 'noData',
 ): SignalSummary {
   const {name, color, measure, isEstimate} = indicator;
   const range = daysEnding(today, SIGNAL_DAYS);
@@ -103,7 +111,7 @@ export function summariseSignal(
   if (!current) {
     const text = earlier
       ? t('signals.earlier', {earlier: figureText(earlier.figure)})
-      : t('signals.empty');
+      : describeEmptySignal(emptyReason);
     return {name, text};
   }
   const amount = figureText(current.figure);

@@ -10,7 +10,6 @@ import {
 import type {Calendar} from '../calendar/calendar';
 import {
   addDays,
-  dayOfMonth,
   daysBetween,
   spellDate,
   startOfMonth,
@@ -31,6 +30,13 @@ const PATTERNS = {
   monthName: ['MMMM', 'MMMM'],
 } as const;
 export type DateStyle = keyof typeof PATTERNS;
+
+/** The patterns of both ends of a range within one month, which names the month and year once. */
+const MONTH_FIRST_RANGE_PATTERNS = {
+  short: ['MMM D', 'D'],
+  withYear: ['MMM D', 'D, YYYY'],
+  long: ['MMMM D', 'D, YYYY'],
+} as const;
 
 const NEAR_DAYS: Partial<Record<number, 'yesterday' | 'today' | 'tomorrow'>> = {
   [-1]: 'yesterday',
@@ -95,13 +101,15 @@ export function dateFormats(
       if (from === to) {
         return date(from, style);
       }
-      const oneMonth = startOfMonth(from) === startOfMonth(to);
+      if (startOfMonth(from) !== startOfMonth(to)) {
+        return t('date.range', {from: date(from, style), to: date(to, style)});
+      }
+      const [fromPattern, toPattern] = monthFirst
+        ? MONTH_FIRST_RANGE_PATTERNS[style]
+        : ['D', PATTERNS[style][0]];
       return t('date.range', {
-        from: oneMonth && !monthFirst ? dayOfMonth(from) : date(from, style),
-        to:
-          oneMonth && monthFirst && style === 'short'
-            ? dayOfMonth(to)
-            : date(to, style),
+        from: spellDate(from, fromPattern),
+        to: spellDate(to, toPattern),
       });
     },
     weekday(weekday, style = 'short') {

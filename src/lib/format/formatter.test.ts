@@ -44,6 +44,15 @@ describe('dates', () => {
   });
 
   test.each([
+    ['GB', 'withYear', '1 to 7 Jan 2027'],
+    ['US', 'withYear', 'Jan 1 to 7, 2027'],
+    ['US', 'long', 'January 1 to 7, 2027'],
+  ])('in %s, a %s range within a month is %s', (region, style, expected) => {
+    const range = {from: '2027-01-01', to: '2027-01-07'};
+    expect(formatterFor(region).range(range, style)).toBe(expected);
+  });
+
+  test.each([
     ['GB', -10, '23:50'],
     ['US', 20, '12:20 AM'],
     ['US', 720, '12:00 PM'],

@@ -83,7 +83,7 @@ function DayEditor({day}: {day: CycleDay}): ReactElement {
 
   return (
     <Screen
-      title={format.day(date, today)}
+      title={t('day.screenTitle', {day: format.day(date, today)})}
       footer={
         <Button
           label={t('common:action.save')}
@@ -125,12 +125,13 @@ function DayEditor({day}: {day: CycleDay}): ReactElement {
 }
 
 function DayLoader({date}: {date: LocalDate}): ReactElement {
-  const title = useFormat().day(date, useToday());
+  const {t} = useTranslation('cycle');
+  const day = useFormat().day(date, useToday());
   const load = useCycleDay(date);
   return load.state === 'ready' ? (
     <DayEditor key={date} day={load.data} />
   ) : (
-    <Screen title={title}>
+    <Screen title={t('day.screenTitle', {day})}>
       <Loaded load={load} skeleton={[150, 220, 300]}>
         {() => null}
       </Loaded>

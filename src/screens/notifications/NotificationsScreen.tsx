@@ -3,7 +3,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import Flower from 'lucide-react-native/icons/flower';
+import Flower from 'lucide-react-native/icons/flower-2';
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Target from 'lucide-react-native/icons/target';

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import Flame from 'lucide-react-native/icons/flame';
-import Flower from 'lucide-react-native/icons/flower';
+import Flower from 'lucide-react-native/icons/flower-2';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Target from 'lucide-react-native/icons/target';
 import type {ReactElement} from 'react';

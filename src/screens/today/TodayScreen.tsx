@@ -40,9 +40,9 @@ export function TodayScreen(): ReactElement {
       <ShortcutRow />
       <DayCard />
       <ReadinessCard placement="today" />
-      <SummaryCard />
       <WeeklyComparisonCard />
       <ReportCards />
+      <SummaryCard />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import Droplet from 'lucide-react-native/icons/droplet';
-import Flower from 'lucide-react-native/icons/flower';
+import Flower from 'lucide-react-native/icons/flower-2';
 import Footprints from 'lucide-react-native/icons/footprints';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Leaf from 'lucide-react-native/icons/leaf';
