@@ -22,6 +22,8 @@ export interface ServerContext extends DatabaseConnection {
   verifyReceipt?: ReceiptVerifier;
   /** Without it, open questions and plate photos are not read. */
   model?: ModelClient;
+  /** Replaces the default time limit of a meal photo request. */
+  photoDeadlineMs?: number;
 }
 
 /** A Fastify instance whose routes take zod schemas. */

@@ -1,55 +1,28 @@
 import {setMaxListeners} from 'node:events';
-import sharp from 'sharp';
 import {isDefined} from '../../src/lib/collections';
-import type {MealAnalysis, MealItem} from '../../src/models/meal';
+import type {MealAnalysis} from '../../src/models/meal';
 import {HttpError} from '../errors';
 import type {OcrPool} from './labels/ocrPool';
-import {readLabel} from './labels/readLabel';
+import type {PhotoResult} from './labels/readPhoto';
 import {createUnsupportedPhotoError, validatePhoto} from './validatePhoto';
 
-const DECODED_SIZE_PX = 2000;
-
-/** Validates `uploads`, and returns each as an upright, opaque PNG of bounded size, without metadata. */
-export async function decodePhotos(
-  uploads: readonly Buffer[],
-): Promise<Buffer[]> {
-  await Promise.all(uploads.map(validatePhoto));
-  const photos: Buffer[] = [];
-  // One at a time, because decoding shares libuv's thread pool with other routes.
-  for (const [index, upload] of uploads.entries()) {
-    const image = sharp(upload)
-      .autoOrient()
-      .resize(DECODED_SIZE_PX, DECODED_SIZE_PX, {
-        fit: 'inside',
-        withoutEnlargement: true,
-      })
-      .flatten({background: 'white'})
-      .png({compressionLevel: 0});
-    photos.push(
-      await image
-        .toBuffer()
-        .catch(() => Promise.reject(createUnsupportedPhotoError(index))),
-    );
-  }
-  return photos;
+export interface LabelAnalysis extends MealAnalysis {
+  /** A JPEG of each photo that showed no label, by the photo's index. */
+  plateImages: Map<number, Buffer>;
 }
 
 /** A photo that is unfinished when `signal` aborts counts as unread. If none finished, it throws a 503. */
 export async function readLabels(
-  photos: readonly Buffer[],
+  uploads: readonly Buffer[],
   pool: OcrPool,
   signal: AbortSignal,
-): Promise<MealAnalysis> {
+): Promise<LabelAnalysis> {
+  await Promise.all(uploads.map(validatePhoto));
   setMaxListeners(0, signal);
-  let finishedCount = 0;
 
-  async function readPhoto(photo: Buffer): Promise<MealItem | undefined> {
+  async function readUpload(upload: Buffer): Promise<PhotoResult | undefined> {
     try {
-      const item = await readLabel(photo, png =>
-        pool.recogniseText(png, signal),
-      );
-      finishedCount++;
-      return item;
+      return await pool.readPhoto(upload, signal);
     } catch (error) {
       if (signal.aborted) {
         return undefined;
@@ -58,13 +31,26 @@ export async function readLabels(
     }
   }
 
-  const results = await Promise.all(photos.map(readPhoto));
-  if (finishedCount === 0) {
+  const results = await Promise.all(uploads.map(readUpload));
+  const corruptIndex = results.findIndex(result => result?.kind === 'corrupt');
+  if (corruptIndex >= 0) {
+    throw createUnsupportedPhotoError(corruptIndex);
+  }
+  if (!results.some(isDefined)) {
     throw new HttpError('unavailable', 'No photo was read before the deadline');
   }
   return {
-    items: results.filter(isDefined),
+    items: results.flatMap(result =>
+      result?.kind === 'label' ? result.item : [],
+    ),
     unmatched: [],
-    unreadPhotos: results.flatMap((item, index) => (item ? [] : index)),
+    unreadPhotos: results.flatMap((result, index) =>
+      result?.kind === 'label' ? [] : index,
+    ),
+    plateImages: new Map(
+      results.flatMap((result, index) =>
+        result?.kind === 'noLabel' ? [[index, result.jpeg] as const] : [],
+      ),
+    ),
   };
 }

@@ -1,10 +1,8 @@
-import sharp from 'sharp';
 import {z} from 'zod';
 import {MAX_FOOD_NAME_LENGTH, type MealAnalysis} from '../../src/models/meal';
 import type {ModelClient} from '../model/modelClient';
 import {analyzeText} from './text/analyzeText';
 
-const MODEL_IMAGE_SIZE_PX = 768;
 const MAX_REPLY_TOKENS = 500;
 
 const SYSTEM_PROMPT =
@@ -23,26 +21,16 @@ const replySchema = z.object({
     .max(20),
 });
 
-async function createModelImage(
-  photo: Buffer,
-): Promise<{mediaType: 'image/jpeg'; bytes: Buffer}> {
-  const image = sharp(photo).resize(MODEL_IMAGE_SIZE_PX, MODEL_IMAGE_SIZE_PX, {
-    fit: 'inside',
-    withoutEnlargement: true,
-  });
-  return {mediaType: 'image/jpeg', bytes: await image.jpeg().toBuffer()};
-}
-
 /** The model gives only names and weights. Every nutrition figure comes from the food table. */
 export async function readPlates(
   model: ModelClient,
-  photos: readonly Buffer[],
+  jpegs: readonly Buffer[],
   signal: AbortSignal,
 ): Promise<Omit<MealAnalysis, 'unreadPhotos'>> {
   const reply = await model.completeChat({
     systemPrompt: SYSTEM_PROMPT,
     userText: 'Which foods are in this meal?',
-    images: await Promise.all(photos.map(createModelImage)),
+    images: jpegs.map(bytes => ({mediaType: 'image/jpeg', bytes})),
     jsonSchema: z.toJSONSchema(replySchema),
     maxTokens: MAX_REPLY_TOKENS,
     signal,

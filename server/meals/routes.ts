@@ -5,7 +5,6 @@ import {
   MAX_MEAL_PHOTOS,
   mealCapabilitiesSchema,
   type AnalysisResponse,
-  type MealAnalysis,
 } from '../../src/models/meal';
 import {HOUR_MS, SECOND_MS} from '../../src/models/time';
 import type {Api, ServerContext} from '../context';
@@ -13,14 +12,14 @@ import type {Account} from '../database/tables';
 import {HttpError} from '../errors';
 import {chargeCredit, requireCredit} from '../premium/ledger';
 import {consumeRateLimit} from '../rateLimit';
-import {decodePhotos, readLabels} from './analyzePhotos';
+import {readLabels, type LabelAnalysis} from './analyzePhotos';
 import {createOcrPool} from './labels/ocrPool';
 import {readPlates} from './readPlates';
 import {mealInputSchema, MULTIPART_OPTIONS, readMultipartBody} from './request';
 import {analyzeText} from './text/analyzeText';
 
 /** Counted from the start of the request, upload included. The app gives up at 20 s. */
-const DEADLINE_MS = 17 * SECOND_MS;
+const DEFAULT_DEADLINE_MS = 17 * SECOND_MS;
 /** The part of the deadline that OCR leaves to the model, if there is one. */
 const MODEL_RESERVE_MS = 7 * SECOND_MS;
 const MAX_PENDING_PHOTOS = 2 * MAX_MEAL_PHOTOS;
@@ -32,27 +31,25 @@ interface PlateRequest {
   account: Account;
   requestKey: string;
   uploads: readonly Buffer[];
-  photos: readonly Buffer[];
   signal: AbortSignal;
 }
 
 /** Has the model read the photos that showed no label. It costs a credit only if that gives an item. */
 async function addPlateItems(
   context: ServerContext,
-  labels: MealAnalysis,
-  {account, requestKey, uploads, photos, signal}: PlateRequest,
+  {plateImages, ...labels}: LabelAnalysis,
+  {account, requestKey, uploads, signal}: PlateRequest,
 ): Promise<AnalysisResponse> {
-  if (!context.model || labels.unreadPhotos.length === 0) {
+  if (!context.model || plateImages.size === 0) {
     return {...labels, creditsUsed: 0};
   }
   const content = uploads
     .reduce((hash, upload) => hash.update(upload), createHash('sha256'))
     .digest('hex');
-  const platePhotos = labels.unreadPhotos.map(index => photos[index]);
   let plates: Awaited<ReturnType<typeof readPlates>> | undefined;
   try {
     await requireCredit(context, account, {requestKey, content});
-    plates = await readPlates(context.model, platePhotos, signal);
+    plates = await readPlates(context.model, [...plateImages.values()], signal);
   } catch (cause) {
     // Labels are free, so those that were read are returned even if the plates are not.
     if (labels.items.length === 0) {
@@ -69,7 +66,7 @@ async function addPlateItems(
   return {
     items: [...labels.items, ...plates.items],
     unmatched: plates.unmatched,
-    unreadPhotos: [],
+    unreadPhotos: labels.unreadPhotos.filter(index => !plateImages.has(index)),
     creditsUsed: 1,
     profile: await chargeCredit(context, account.id, {requestKey, content}),
   };
@@ -134,19 +131,18 @@ export async function addMealRoutes(
         AbortSignal.timeout(
           Math.max(0, Math.round(deadlineMs - reply.elapsedTime)),
         );
-      const signal = createDeadline(DEADLINE_MS);
+      const {photoDeadlineMs = DEFAULT_DEADLINE_MS} = context;
+      const signal = createDeadline(photoDeadlineMs);
       const ocrSignal = context.model
-        ? createDeadline(DEADLINE_MS - MODEL_RESERVE_MS)
+        ? createDeadline(photoDeadlineMs - MODEL_RESERVE_MS)
         : signal;
       pendingPhotoCount += uploads.length;
       try {
-        const photos = await decodePhotos(uploads);
-        const labels = await readLabels(photos, pool, ocrSignal);
+        const labels = await readLabels(uploads, pool, ocrSignal);
         return await addPlateItems(context, labels, {
           account,
           requestKey,
           uploads,
-          photos,
           signal,
         });
       } finally {

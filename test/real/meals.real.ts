@@ -2,7 +2,7 @@ import {readFileSync} from 'node:fs';
 import {parse} from 'csv-parse/sync';
 import sharp from 'sharp';
 import {afterAll, expect, test} from 'vitest';
-import {decodePhotos, readLabels} from '../../server/meals/analyzePhotos';
+import {readLabels} from '../../server/meals/analyzePhotos';
 import {createOcrPool} from '../../server/meals/labels/ocrPool';
 import {analyzeText} from '../../server/meals/text/analyzeText';
 import {sum} from '../../src/lib/stats';
@@ -27,9 +27,8 @@ async function readLabelSet(getAngle: (index: number) => number) {
         .rotate(getAngle(index))
         .png()
         .toBuffer();
-      const photos = await decodePhotos([upload]);
       const [item] = (
-        await readLabels(photos, pool, AbortSignal.timeout(OCR_TIMEOUT_MS))
+        await readLabels([upload], pool, AbortSignal.timeout(OCR_TIMEOUT_MS))
       ).items;
       const isCorrect =
         item?.grams === Number(truth.serving_size || 100) &&

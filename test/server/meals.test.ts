@@ -1,4 +1,4 @@
-import {afterEach, expect, test} from 'vitest';
+import {beforeEach, expect, test, vi} from 'vitest';
 import {readLabels} from '../../server/meals/analyzePhotos';
 import {createOcrPool} from '../../server/meals/labels/ocrPool';
 import {readPlates} from '../../server/meals/readPlates';
@@ -6,9 +6,14 @@ import {drawBlankImage, drawLabel} from '../support/meals';
 import {setUpMockModel} from './support/mockModel';
 import {setUpServer} from './support/server';
 
+/** Long enough that no result depends on the machine's speed. */
+const OCR_TIMEOUT_MS = 120_000;
+vi.setConfig({testTimeout: OCR_TIMEOUT_MS});
+
 const server = setUpServer();
 const model = setUpMockModel();
-afterEach(() => {
+beforeEach(() => {
+  server.backend.context.photoDeadlineMs = OCR_TIMEOUT_MS;
   server.backend.context.model = undefined;
 });
 

@@ -1,5 +1,5 @@
 import {readFileSync, statSync} from 'node:fs';
-import {decodePhotos, readLabels} from '../../../server/meals/analyzePhotos';
+import {readLabels} from '../../../server/meals/analyzePhotos';
 import {createOcrPool} from '../../../server/meals/labels/ocrPool';
 import {mealInputSchema} from '../../../server/meals/request';
 import {analyzeText} from '../../../server/meals/text/analyzeText';
@@ -26,8 +26,7 @@ function readPhotoFile(path: string): Buffer {
 
 async function analyzeUploads(uploads: Buffer[]): Promise<MealAnalysis> {
   const pool = createOcrPool();
-  const photos = await decodePhotos(uploads);
-  return readLabels(photos, pool, AbortSignal.timeout(OCR_TIMEOUT_MS)).finally(
+  return readLabels(uploads, pool, AbortSignal.timeout(OCR_TIMEOUT_MS)).finally(
     pool.close,
   );
 }

@@ -4,11 +4,11 @@ import {availableParallelism} from 'node:os';
 import {join} from 'node:path';
 import {MINUTE_MS} from '../../../src/models/time';
 import {HttpError} from '../../errors';
-import type {OcrLine} from './readLabel';
+import type {PhotoResult} from './readPhoto';
 
 export interface OcrPool {
   /** Waits for a free worker. Rejects if the worker fails or `signal` aborts. */
-  recogniseText(png: Buffer, signal: AbortSignal): Promise<OcrLine[]>;
+  readPhoto(upload: Buffer, signal: AbortSignal): Promise<PhotoResult>;
   close(): void;
 }
 
@@ -32,9 +32,9 @@ function startWorker(): ChildProcess {
 
 async function runOnWorker(
   worker: ChildProcess,
-  png: Buffer,
+  upload: Buffer,
   signal: AbortSignal,
-): Promise<OcrLine[]> {
+): Promise<PhotoResult> {
   const reportExit = (): boolean =>
     worker.emit(
       'error',
@@ -42,9 +42,9 @@ async function runOnWorker(
     );
   worker.once('exit', reportExit);
   try {
-    worker.send(png);
-    const [lines] = (await once(worker, 'message', {signal})) as [OcrLine[]];
-    return lines;
+    worker.send(upload);
+    const [result] = (await once(worker, 'message', {signal})) as [PhotoResult];
+    return result;
   } finally {
     worker.off('exit', reportExit);
   }
@@ -99,16 +99,16 @@ export function createOcrPool(): OcrPool {
   }
 
   return {
-    async recogniseText(png, signal) {
+    async readPhoto(upload, signal) {
       await acquireSlot(signal);
       const idleWorker = [...idleTimers.keys()].find(
         ({connected}) => connected,
       );
       const worker = idleWorker ? removeIdleWorker(idleWorker) : startWorker();
       try {
-        const lines = await runOnWorker(worker, png, signal);
+        const result = await runOnWorker(worker, upload, signal);
         idleTimers.set(worker, setTimeout(stopWorker, IDLE_TIMEOUT_MS, worker));
-        return lines;
+        return result;
       } catch (error) {
         stopWorker(worker);
         throw error;

@@ -1,5 +1,6 @@
-// The entry of an OCR child process. It answers each PNG message with its lines of text.
+// The entry of an OCR child process. It answers each uploaded photo with a `PhotoResult`.
 import type {OcrLine} from './readLabel';
+import {readPhoto} from './readPhoto';
 
 interface OcrEngine {
   detect(image: Buffer): Promise<OcrLine[]>;
@@ -17,10 +18,12 @@ async function loadEngine(): Promise<OcrEngine> {
 
 const engine = loadEngine();
 
-async function recogniseText(png: Buffer): Promise<void> {
-  process.send?.(await (await engine).detect(png));
+async function handleUpload(upload: Buffer): Promise<void> {
+  process.send?.(
+    await readPhoto(upload, async png => (await engine).detect(png)),
+  );
 }
 
 // A rejection ends the process, which the pool reports and replaces.
-process.on('message', (png: Buffer) => void recogniseText(png));
+process.on('message', (upload: Buffer) => void handleUpload(upload));
 process.on('disconnect', () => process.exit());

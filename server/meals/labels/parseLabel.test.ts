@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {BISCUIT_LABEL} from '../../../test/support/meals';
 import {parseLabel} from './parseLabel';
@@ -108,4 +109,27 @@ test.each([
   ['more energy than fat has', 'per 100 g | Energy 4800 kcal'],
 ])('text with %s gives no item', (_problem, text) => {
   expect(parseRows(text)).toBeUndefined();
+});
+
+test('any sequence of label words gives no item, or one with a possible energy density', () => {
+  const word = fc.oneof(
+    fc.constantFrom(
+      ...'Energy,Calories,kJ,kcal,per,100 g,Serving size,g,ml,Fat,Protein,/,(,%'.split(
+        ',',
+      ),
+    ),
+    fc.nat(3000).map(String),
+    fc.string({unit: 'grapheme', maxLength: 3}),
+  );
+  const line = fc.oneof(
+    fc.constantFrom(...BISCUIT_LABEL),
+    fc.array(word, {maxLength: 6}).map(words => words.join(' ')),
+  );
+  fc.assert(
+    fc.property(fc.array(line, {minLength: 4, maxLength: 14}), lines => {
+      const {kcal, grams} = parseLabel(lines) ?? {kcal: 0, grams: 0};
+      expect(kcal).toBeLessThanOrEqual(10 * grams + 6);
+    }),
+    {numRuns: 500, seed: 11},
+  );
 });

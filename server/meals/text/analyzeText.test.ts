@@ -65,6 +65,16 @@ test('dry and cooked weights are told apart', () => {
   });
 });
 
+test('frying fat that is named is counted once', () => {
+  expect(readItem('100 g cod fried in 1 tbsp oil').kcal).toBe(
+    readItem('100 g cod').kcal,
+  );
+});
+
+test('a salad is not grouped by its dressing', () => {
+  expect(readItem('caesar salad').foodGroup).toBe('vegetables');
+});
+
 test('chips depend on the dialect', () => {
   expect(readItem('chips', 'british').foodGroup).toBe('grains');
   expect(readItem('chips', 'american').foodGroup).toBe('sweets');

@@ -32,6 +32,8 @@ const MAX_PLAUSIBLE = {
 const DESCRIPTIVE_WORD =
   /(ed|roast|raw|dry|diet|red|green|white|brown|black|wholemeal|baby|spicy|vanilla|sugarfree|zero)$/;
 
+const ABBREVIATION = /\b(blt|bbq|kfc|ipa|pbj)\b/g;
+
 function createName(tokens: readonly Token[]): string {
   const isPartOfName = (token: Token): boolean =>
     isNameToken(token) ||
@@ -43,7 +45,8 @@ function createName(tokens: readonly Token[]): string {
     )
     .filter(token => isNameToken(token) || token.type === 'neutral')
     .map(({text}) => text)
-    .join(' ');
+    .join(' ')
+    .replace(ABBREVIATION, word => word.toUpperCase());
   return (name[0].toUpperCase() + name.slice(1)).slice(0, MAX_FOOD_NAME_LENGTH);
 }
 

@@ -48,7 +48,7 @@ export function combineCompositions(
   };
 }
 
-/** The item's `foodGroup` is the one with the most servings. */
+/** The item's `foodGroup` is the one with the most servings. A dish's dressing or oil never decides it. */
 export function createItem(
   name: string,
   {grams, kcal, nutrients, servings}: Composition,
@@ -56,7 +56,7 @@ export function createItem(
   const groups = listAmounts(servings);
   const [foodGroup, mainServings]: [FoodGroup, number] = maxBy(
     groups,
-    ([, count]) => count,
+    ([group, count]) => (group === 'fats' ? 0 : count),
   ) ?? ['other', 1];
   const secondary = groups.filter(
     ([group, count]) => group !== foodGroup && count >= MIN_SECONDARY_SERVINGS,

@@ -15,6 +15,7 @@ export interface FoodMatch {
 /** Each of several fillings is smaller than a single one. */
 const SHARED_FILLING_FACTOR = 0.8;
 const FRYING_OIL_SHARE = 0.05;
+const FRYING_FAT = /^(butter|ghee|lard|margarine)$|\boil$/;
 
 /** `base` with `fillings` added to each piece, as in `tuna wrap`. */
 function addFillings(base: Food, fillings: readonly Food[]): Food {
@@ -76,7 +77,11 @@ function addFryingOil(food: Food): Food {
 }
 
 /** Applies words that change a food's figures, wherever they stand in its phrase. */
-function applyPreparation(food: Food, tokens: readonly Token[]): Food {
+function applyPreparation(
+  food: Food,
+  tokens: readonly Token[],
+  addition: readonly Token[],
+): Food {
   const {findFood, getFood} = getLexicon();
   const hasWord = (...words: string[]): boolean =>
     tokens.some(({text}) => words.includes(text));
@@ -92,7 +97,10 @@ function applyPreparation(food: Food, tokens: readonly Token[]): Food {
     const generic = food.name.endsWith(' rice') ? getFood('dry rice') : food;
     return findVariant('dry') ?? findVariant('raw') ?? generic;
   }
-  return hasWord('fried', 'sauteed') && !hasWord('air')
+  const namesFryingFat = listFoods(addition).some(({name}) =>
+    FRYING_FAT.test(name),
+  );
+  return hasWord('fried', 'sauteed') && !hasWord('air') && !namesFryingFat
     ? addFryingOil(food)
     : food;
 }
@@ -120,10 +128,10 @@ function variesWidely({group, isDrink}: Food): boolean {
   return !isDrink && ['protein', 'fats', 'other'].includes(group);
 }
 
-/** `hasLaterFilling` says that the next phrase starts with "with". */
+/** `addition` holds the tokens of the next phrase if that starts with "with", and is otherwise empty. */
 export function identifyFood(
   tokens: readonly Token[],
-  hasLaterFilling: boolean,
+  addition: readonly Token[],
 ): FoodMatch | undefined {
   const nameTokens = tokens.filter(isNameToken);
   const foods = unique(listFoods(tokens).reverse()).reverse();
@@ -148,7 +156,11 @@ export function identifyFood(
   }
   return (
     head && {
-      food: applyPreparation(combineFoods(foods, hasLaterFilling), tokens),
+      food: applyPreparation(
+        combineFoods(foods, addition.length > 0),
+        tokens,
+        addition,
+      ),
       isExact:
         !hasUnknownWord &&
         !isUnlistedVariety &&

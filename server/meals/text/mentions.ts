@@ -20,7 +20,10 @@ export function createMention(
   phrase: Phrase,
   next: Phrase | undefined,
 ): Mention | undefined {
-  const match = identifyFood(phrase.tokens, next?.connector === 'with');
+  const match = identifyFood(
+    phrase.tokens,
+    next?.connector === 'with' ? next.tokens : [],
+  );
   if (!match) {
     return undefined;
   }

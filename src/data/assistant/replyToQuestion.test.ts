@@ -47,6 +47,9 @@ describe('figures', () => {
       'Average steps this month',
       '10,000 steps a day from 1 to 7 Jan 2027, over 5 full days',
     ],
+    ['The most steps I have done in one day', '13,000 steps yesterday'],
+    ['Steps since new year', '50,500 steps'],
+    ['That nearly killed me, how far was my last run?', '5.0'],
     ['My fewest steps', '4,000 steps on Fri 1 Jan'],
     ['How many days did I walk more than 10,000 steps?', '3 of the 5 days'],
     ['How many days did I hit 10k steps?', '4 of the 5 days'],
@@ -83,6 +86,12 @@ describe('figures', () => {
   test('the payload of an average holds no single day', async () => {
     const {payload} = await askLocally(core, 'Average steps this month');
     expect(JSON.stringify(payload)).not.toMatch(/4000|11000|12000|13000/);
+  });
+
+  test('a message that is not understood points to emergency services', async () => {
+    expect((await askLocally(core, 'everything went black')).text).toContain(
+      'call emergency services',
+    );
   });
 
   test('a day with no record is not zero, and costs nothing', async () => {

@@ -44,7 +44,7 @@ export const KEYWORD_PHRASES = {
   trend: `trend, trending, trended, change, changed, changing, progress, progressed, progressing, over time, developed, evolved, up or down, better or worse, more or less,
     lose, lost, losing, loss, gain, gained, gaining, put|putting on`,
   weightChange: 'lose, lost, losing, gain, gained, gaining, put|putting on',
-  goal: 'goal, target, on track, ring, how close, need to hit|reach|meet, left to go?, remaining',
+  goal: 'goal, target, on track, ring, close|closed my|the|all ring, how close, how far off|away, need to hit|reach|meet, left to go?, remaining',
   more: 'more, higher, longer, greater, bigger, heavier, later, faster, quicker, further, farther, fitter, happier, up, increase, increased, increasing, rise, rising, risen, rose, gain, gained, gaining',
   less: 'less, fewer, lower, shorter, smaller, lighter, earlier, slower, down, decrease, decreased, decreasing, drop, dropped, dropping, fall, fell, falling, fallen, dip, dipped, declining, declined, lose, lost, losing',
   better: 'better, improve, improved, improving, improvement',
@@ -107,4 +107,4 @@ export type Keyword = keyof typeof KEYWORD_PHRASES;
 
 /** Correctly spelt words that resemble the vocabulary, and must not be corrected into it. */
 export const UNCORRECTED_WORDS =
-  'he, she, her, his, him, we, our, they, their, you, your, wife, son, mom, mum, dad, wine, beer, tea, meat, meal, bread, heat, rain, hill, home, wet, hot, cold, sheep, stop, steep, sweet, weak, lunch, sun, swing, moon, bad, good, ice, fit, sit, sat, set, lap, rep, late, early, mild, severe, median, trail, race, spain, track, party, smoke, desk, food, plan, three, where, here, far, ever, never, even, except, expect, excluding, including, second, third, end';
+  'think, he, she, her, his, him, we, our, they, their, you, your, wife, son, mom, mum, dad, wine, beer, tea, meat, meal, bread, heat, rain, hill, home, wet, hot, cold, sheep, stop, steep, sweet, weak, lunch, sun, swing, moon, bad, good, ice, fit, sit, sat, set, lap, rep, late, early, mild, severe, median, trail, race, spain, track, party, smoke, desk, food, plan, three, where, here, far, ever, never, even, except, expect, excluding, including, second, third, end';

@@ -33,6 +33,7 @@ const HOLIDAYS: Record<string, string> = {
   'christmas day': '25 december',
   christmas: '25 december',
   'boxing day': '26 december',
+  'new year': '1 january',
   'new year eve': '31 december',
   'new years eve': '31 december',
   'new year day': '1 january',

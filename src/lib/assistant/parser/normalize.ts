@@ -37,6 +37,13 @@ export const WORD_REPLACEMENTS = new Map<string, string>([
     prev: 'previous',
     hw: 'how',
     wat: 'what',
+    wats: 'what',
+    wot: 'what',
+    gimme: 'give me',
+    wanna: 'want to',
+    xmas: 'christmas',
+    tdy: 'today',
+    ystrday: 'yesterday',
     ytd: 'this year',
   }),
 ]);
@@ -64,6 +71,10 @@ export function expandEllipses(text: string): string {
       '$1 last $2',
     )
     .replace(/\b(\d+) and a half\b/g, '$1.5')
+    .replace(/\bmore (.+) do i need(?! to)/, '$1 remaining')
+    .replace(/^what does (.+) mean$/, 'explain $1')
+    .replace(/^(?:good )?(?:morning|afternoon|evening) (?:, )?(?=how|what)/, '')
+    .replace(/\bnights (did|have) i work(?:ed)?\b(?! out)/, 'night shifts $1 i')
     .replace(/\bhalf an hour\b/g, '30 minutes')
     .replace(/\b(?:a )?2 of (?=(day|week|month|year)s)/g, '2 ')
     .replace(/\b([2-9])0 ([1-9]) (?=days)/g, '$1$2 ');

@@ -99,6 +99,8 @@ test.each([
   'My fasting glucose',
   'How far were my last 5 runs?',
   'My fastest 5k run',
+  'I was in Spain, how many steps did I do?',
+  'I only care about weekends, how many steps last month?',
   'How long does it take me to fall asleep?',
   'How many times did I wake up last night?',
   'How much fat did I burn?',
@@ -106,6 +108,27 @@ test.each([
   'Days with over 10k steps and 8 hours of sleep',
 ])('asks instead of answering "%s"', question => {
   expect(parseQuestion(question, CONTEXT).kind).toBe('unclear');
+});
+
+test('a comma does not change a question', () => {
+  expect(parseRanges('Hey, yesterday, how many steps, please?')).toEqual([
+    '2027-01-06 2027-01-06',
+  ]);
+});
+
+test('a comma separates subjects', () => {
+  expect(
+    parseQueries('steps, sleep and water last week').map(
+      ({subject}) => subject.id,
+    ),
+  ).toEqual(['steps', 'sleep', 'water']);
+});
+
+test('exercise this week against last leads with the same weekdays', () => {
+  expect(parseRanges('exercise this week vs last week')).toEqual([
+    '2027-01-04 2027-01-06',
+    '2026-12-28 2026-12-30',
+  ]);
 });
 
 test('understands the suggestions of every focus', () => {

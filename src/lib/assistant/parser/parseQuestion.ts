@@ -76,7 +76,7 @@ function addMatchedWeeks(
     isThisWeek && JSON.stringify(query.ranges) === JSON.stringify(wholeWeeks);
   return comparesWeeks &&
     query.filters.length === 0 &&
-    !isIntermittent(query.subject)
+    (query.subject.id === 'exercise' || !isIntermittent(query.subject))
     ? [
         {...query, ranges: [current, previous]},
         {...query, expectedSign: undefined},

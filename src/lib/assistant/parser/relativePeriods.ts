@@ -73,7 +73,7 @@ export const RELATIVE_RULES: PeriodRule[] = [
     }),
   ],
   [
-    `(?:(?:${TRAILING}|last|over|in|for) )([1-9]\\d{0,2}) ?${UNIT}`,
+    `(?:(?:${TRAILING}|last|over|in(?! 1 )|for) )([1-9]\\d{0,2}) ?${UNIT}`,
     ([count, unit], {today}) => ({
       range: getTrailingRange(today, parseUnit(unit), Number(count)),
     }),

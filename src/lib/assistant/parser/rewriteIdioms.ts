@@ -59,12 +59,52 @@ function removePeriodThreshold(tokens: Token[]): Token[] {
     .map(token => ({...token, isAmount: false}));
 }
 
+/** A comma between two subjects or two periods is a conjunction. Any other comma is dropped. */
+function resolveCommas(tokens: readonly Token[]): Token[] {
+  return tokens.flatMap((token, index): Token[] => {
+    if (token.text !== ',') {
+      return [token];
+    }
+    const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+    const isList =
+      (previous?.subject && next?.subject) ??
+      (previous?.period && next?.period);
+    return isList ? [{text: 'and', keywords: ['conjunction']}] : [];
+  });
+}
+
+/**
+ * Drops an opening remark, as in "I am worn out, how far was my last run?". The question must name its
+ * own subject and period, and the remark must not narrow them.
+ */
+function removeOpeningRemark(tokens: readonly Token[]): readonly Token[] {
+  const questionIndex = tokens.findIndex(({text}) =>
+    /^(how|what|which)\b/.test(text),
+  );
+  const remark = tokens.slice(0, Math.max(0, questionIndex));
+  const question = tokens.slice(remark.length);
+  const isRemark =
+    remark.some(({isUnknown}) => isUnknown) &&
+    /^(i|im|ive|my|that|just|feeling|ugh|wow|sorry)$/.test(remark[0].text) &&
+    !remark.some(({weekdays, isAmount}) => weekdays ?? isAmount) &&
+    !hasText(remark, /^(only|except|excluding|without)$/);
+  const isSelfContained =
+    mentionsSubject(question) &&
+    (question.some(({period}) => period) || hasKeyword(question, 'latest'));
+  return isRemark && isSelfContained ? question : tokens;
+}
+
 /** Replaces wording whose tokens, taken one by one, would mean something else. */
-export function rewriteIdioms(original: readonly Token[]): Token[] {
+export function rewriteIdioms(allTokens: readonly Token[]): Token[] {
+  const original = removeOpeningRemark(resolveCommas(allTokens));
+  const namesShift = original.some(
+    ({subject}) => subject?.tag === 'nightShift',
+  );
   // Gaining elevation is no trend.
   const isAscent = hasKeyword(original, 'climb');
   const tokens = original
     .filter(token => !(isAscent && isKeyword(token, 'weightChange')))
+    .filter(({text}) => !(namesShift && /^work(ed)?$/.test(text)))
     .flatMap(token => (isKeyword(token, 'restDay') ? REST_DAY_TOKENS : token));
   const impliesSleep =
     !mentionsSubject(tokens) &&

@@ -81,8 +81,8 @@ export const SUBJECT_PHRASES: Partial<Record<SubjectId, string>> = {
   mood: 'state of mind, happiness, happiest, happier',
   mindfulMinutes:
     'mindfulness, mindful, meditation, meditate, meditated, meditating',
-  phq9: 'phq 9?, phq9',
-  gad7: 'gad 7?, gad7',
+  phq9: 'phq 9?, phq9, depression score|questionnaire',
+  gad7: 'gad 7?, gad7, anxiety score|questionnaire',
   medicationDose: 'medication|medicine|med dose?, dose, pill, tablet',
   headphoneSound: 'headphone volume|audio|exposure|noise?, listening volume',
   surroundingSound:

@@ -37,6 +37,24 @@ export function describeExtent(
   return format.list(parts.filter(isDefined)) || undefined;
 }
 
+function describeBreakdown(
+  breakdown: NonNullable<Aggregate['breakdown']>,
+  format: Formatter,
+): string {
+  if (breakdown.length === 1) {
+    return t('answer.singleKind', breakdown[0]);
+  }
+  const list = format.list(
+    breakdown.map(({label, count}) => `${label} (${format.number(count)})`),
+  );
+  return t(
+    breakdown.length < MAX_BREAKDOWN_LENGTH
+      ? 'answer.breakdown'
+      : 'answer.topBreakdown',
+    {list},
+  );
+}
+
 function describeEvents(
   {subject}: Query,
   aggregate: Aggregate,
@@ -69,19 +87,7 @@ function describeEvents(
       ? t('answer.recorded', {quantity, when})
       : t('answer.recordedOn', {quantity, when, days}),
     extent && t('answer.extent', {count: total, extent, meanExtent}),
-    breakdown &&
-      t(
-        breakdown.length < MAX_BREAKDOWN_LENGTH
-          ? 'answer.breakdown'
-          : 'answer.topBreakdown',
-        {
-          list: format.list(
-            breakdown.map(
-              ({label, count}) => `${label} (${format.number(count)})`,
-            ),
-          ),
-        },
-      ),
+    breakdown && describeBreakdown(breakdown, format),
   ];
 }
 
@@ -128,9 +134,11 @@ function describeAmounts(
         ...values,
         quantity: formatQuantity(subject, average, format),
       }),
-      t(includesToday ? 'answer.totalWithToday' : 'answer.total', {
-        value: formatValue(subject, total, format),
-      }),
+      isNightly(subject)
+        ? undefined
+        : t(includesToday ? 'answer.totalWithToday' : 'answer.total', {
+            value: formatValue(subject, total, format),
+          }),
     ];
   }
   return [

@@ -98,6 +98,11 @@ export function describeComparison(
   const [firstOther, secondOther] = sides.map(side =>
     formatValue(subject, (isTotal ? side.average : side.total) ?? 0, format),
   );
+  const totalsKey = sides.some(
+    ({recordCount, averagedCount = 0}) => averagedCount < recordCount,
+  )
+    ? 'comparison.totalsWithToday'
+    : 'comparison.totals';
   return [
     describeVerdict(query, sign),
     t(`comparison.${aggregation === 'level' ? 'level' : verb}`, {
@@ -107,7 +112,7 @@ export function describeComparison(
       difference,
     }),
     addsOtherFigure
-      ? t(isTotal ? 'comparison.averages' : 'comparison.totals', {
+      ? t(isTotal ? 'comparison.averages' : totalsKey, {
           first: firstOther,
           second: secondOther,
         })

@@ -67,7 +67,6 @@ export function describeGoal(
       ? t(period === 'day' ? 'goal.metOn' : 'goal.metIn', {
           metCount,
           periods: formatCount(metCount + missedCount),
-          missedCount,
           when: describeRange(range, subject, context),
         })
       : undefined,
