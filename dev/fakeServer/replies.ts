@@ -31,7 +31,7 @@ export type FakeReply = (
 const TOKEN_PREFIX = 'fake:';
 
 /** The balance follows the phone's own `Billing`. */
-export async function buildFakeProfile(
+async function buildFakeProfile(
   {token = ''}: Pick<ApiRequest, 'token'>,
   {services: {billing, clock}}: FakeServerState,
 ): Promise<Profile> {

@@ -3,7 +3,6 @@ import type {ValueRange} from './measure';
 import {localDateSchema} from './time';
 
 export const SEXES = ['female', 'male', 'other'] as const;
-export type Sex = (typeof SEXES)[number];
 
 export const MAX_HEART_RATE_RANGE: ValueRange = {min: 100, max: 230};
 

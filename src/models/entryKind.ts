@@ -1,7 +1,7 @@
 import type {MetricId} from './catalogue';
 
 /** Kinds whose entry is one amount of the metric with the same id. */
-export const AMOUNT_KINDS = [
+const AMOUNT_KINDS = [
   'water',
   'caffeine',
   'alcohol',

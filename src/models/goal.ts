@@ -25,7 +25,7 @@ export function getGoalId({metric, period}: GoalKey): string {
 const MAX_HISTORY_LENGTH = 5000;
 
 /** One calendar month of the planned line to `finalKg`. Goals sync, so the starting weight is not stored. */
-export const weightStageSchema = z.object({
+const weightStageSchema = z.object({
   direction: z.enum(['lose', 'gain', 'hold']),
   finalKg: z.number().positive(),
   /** Sets the weekly rate. */
@@ -35,7 +35,7 @@ export const weightStageSchema = z.object({
 export type WeightStage = z.infer<typeof weightStageSchema>;
 
 /** A target in the metric's base unit, in force from `from` until the next one. */
-export const datedTargetSchema = z.object({
+const datedTargetSchema = z.object({
   from: localDateSchema,
   value: z.number().positive(),
   /** The value is the default, because there was too little data to fit it. */

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {storableTextSchema} from './sync';
 
-export const MAX_IMAGE_BYTES = 3_000_000;
+const MAX_IMAGE_BYTES = 3_000_000;
 export const MAX_IMAGE_BASE64_LENGTH = (MAX_IMAGE_BYTES / 3) * 4;
 export const MAX_KEPT_IMAGES = 100;
 

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {localDateSchema, type LocalDate} from './time';
 
-export const LIFE_STAGE_IDS = [
+const LIFE_STAGE_IDS = [
   'cycling',
   'pregnancy',
   'lactation',

@@ -1,13 +1,7 @@
 import {z} from 'zod';
 import {localDateSchema} from './time';
 
-export const OFFER_KINDS = [
-  'gentle',
-  'weight',
-  'fit',
-  'raise',
-  'ease',
-] as const;
+const OFFER_KINDS = ['gentle', 'weight', 'fit', 'raise', 'ease'] as const;
 export type OfferKind = (typeof OFFER_KINDS)[number];
 
 /** The user's answer to an offer to change a goal. An answered offer is not shown again. */

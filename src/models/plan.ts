@@ -18,7 +18,7 @@ export const TARGET_TYPES = ['pace', 'hr'] as const;
 export type TargetType = (typeof TARGET_TYPES)[number];
 
 /** A session's function in the week, which sets its share of the volume. */
-export const SESSION_ROLES = ['easy', 'quality', 'long'] as const;
+const SESSION_ROLES = ['easy', 'quality', 'long'] as const;
 export type SessionRole = (typeof SESSION_ROLES)[number];
 
 const trainingDaysSchema = z.object({
@@ -78,10 +78,10 @@ export const weekEditsSchema = z.object({
 export type WeekEdits = z.infer<typeof weekEditsSchema>;
 
 /** `missed` is derived on each phone and never saved, since another phone may hold the workout. */
-export const SESSION_STATES = ['planned', 'done', 'missed', 'paused'] as const;
+const SESSION_STATES = ['planned', 'done', 'missed', 'paused'] as const;
 export type SessionState = (typeof SESSION_STATES)[number];
 
-export const planSessionSchema = z.object({
+const planSessionSchema = z.object({
   /** The date of the training day that the session belongs to, before any move by the user. */
   id: idSchema,
   date: localDateSchema,

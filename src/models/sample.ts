@@ -5,7 +5,7 @@ import {METRIC_IDS} from './catalogue';
 export const SOURCE_KINDS = ['user', 'watch', 'phone', 'app'] as const;
 export type SourceKind = (typeof SOURCE_KINDS)[number];
 
-export const sampleDetailSchema = z
+const sampleDetailSchema = z
   .object({
     /** Of a meal, drink, medicine or condition. */
     name: z.string(),

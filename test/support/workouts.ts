@@ -10,7 +10,7 @@ import {at, workout} from './phone';
 
 export const START_TIME = '2027-01-06T08:00';
 export const START = at(START_TIME);
-export const METRES_PER_DEGREE = (6_371_000 * Math.PI) / 180;
+const METRES_PER_DEGREE = (6_371_000 * Math.PI) / 180;
 
 export const toInstant = (seconds: number) => START + seconds * 1000;
 

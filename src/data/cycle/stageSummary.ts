@@ -9,7 +9,7 @@ import type {LifeStageId} from '../../models/lifeStage';
 import type {Core} from '../core';
 import {loadFocus} from '../focus/focusPlan';
 import {loadFeedLog} from '../lactation/lactation';
-import {loadCycle} from './cycle';
+import {loadCurrentCycle} from './cycle';
 import {loadLifeStage} from './lifeStage';
 
 const t = textOf('cycle');
@@ -22,7 +22,7 @@ export interface StageSummary {
 }
 
 async function loadCycleSummary(core: Core): Promise<StageSummary | undefined> {
-  const {cycleDay, prediction} = await loadCycle(core);
+  const {cycleDay, prediction} = await loadCurrentCycle(core);
   return cycleDay === undefined
     ? undefined
     : {

@@ -14,7 +14,7 @@ import {averageIn, type Average} from '../../lib/health/series';
 import type {MetricId} from '../../models/catalogue';
 import {FLOW} from '../../models/categories';
 import type {Core} from '../core';
-import {loadCycle} from '../cycle/cycle';
+import {loadCycleAround} from '../cycle/cycle';
 import {loadLifeStage} from '../cycle/lifeStage';
 import {loadAmountFit, loadFitContext, loadWeightFit} from '../goals/goalFit';
 
@@ -46,7 +46,7 @@ async function loadRecentFigures(core: Core): Promise<RecentFigures> {
     loadAmountFit(core, {metric: 'steps', period: 'day'}, context),
     core.health.workouts(range),
     loadLifeStage(core),
-    loadCycle(core),
+    loadCycleAround(core, core.today()),
     Promise.all(AVERAGED_METRICS.map(loadAverage)),
   ]);
   return {

@@ -128,7 +128,7 @@ export function getDirection(
 }
 
 /** The trend after `dayCount` days of daily weigh-ins that lie on the planned line. */
-export function projectTrend(
+function projectTrend(
   {finalKg, effort}: WeightStage,
   startKg: number,
   dayCount: number,

@@ -29,7 +29,7 @@ function computeFraction(value: number, from: number, to: number): number {
 }
 
 /** The last `SIGNAL_DAYS` of the chart's trend line. Empty with fewer than two points. */
-export function buildSparkline({layers, x}: ChartModel): SnapshotPoint[] {
+function buildSparkline({layers, x}: ChartModel): SnapshotPoint[] {
   const {points = [], maxGap = Infinity} =
     layers.findLast(layer => layer.kind === 'line') ?? {};
   const recent = points.filter(point => point.x > x.max - SIGNAL_DAYS);

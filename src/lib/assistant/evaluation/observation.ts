@@ -112,7 +112,7 @@ function createConditionTest(
   };
 }
 
-export function createDateTest(
+function createDateTest(
   {range, filter}: Selection,
   data: QueryData,
 ): (date: LocalDate) => boolean {
