@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../contexts/CoreContext';
-import {showToast} from '../contexts/toast';
 import type {Core} from '../data/core';
 import {loadBreaks, replaceBreak} from '../data/goals/breaks';
 import {
@@ -35,6 +34,7 @@ import {
   type Action,
   type Load,
 } from './useCoreQuery';
+import {useUndoToast} from './useUndoToast';
 
 export function useGoalCards(): Load<GoalCard[]> {
   return useCoreQuery(['goalCards'], loadGoalCards);
@@ -79,17 +79,10 @@ interface Confirmation {
 function useUndoableAction<Input>(
   act: (core: Core, input: Input) => Promise<Confirmation>,
 ): Action<Input> {
-  const {t} = useTranslation();
-  const undoAction = useCoreAction((_, {undo}: Confirmation) => undo());
+  const showUndoToast = useUndoToast();
   return useCoreAction(async (core, input: Input) => {
-    const confirmation = await act(core, input);
-    showToast({
-      text: confirmation.text,
-      action: {
-        label: t('action.undo'),
-        onPress: () => undoAction.mutate(confirmation),
-      },
-    });
+    const {text, undo} = await act(core, input);
+    showUndoToast(text, undo);
   });
 }
 

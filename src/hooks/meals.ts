@@ -2,7 +2,6 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import {useId, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../contexts/CoreContext';
-import {showToast} from '../contexts/toast';
 import type {Core} from '../data/core';
 import {
   analyzeMealPhotos,
@@ -41,6 +40,7 @@ import {
   type Action,
   type Load,
 } from './useCoreQuery';
+import {useUndoToast} from './useUndoToast';
 
 /** Keyed by component, so that a form never starts from a cached, outdated draft. */
 export function useMealDraft(): Load<MealDraft> {
@@ -121,11 +121,9 @@ interface MealActions {
 
 /** Each action calls `onDone`, and is confirmed with Undo. */
 export function useMealActions(onDone: () => void): MealActions {
-  const {t} = useTranslation(['log', 'common']);
+  const {t} = useTranslation('log');
   const format = useFormat();
-  const {mutate: runUndo} = useCoreAction(
-    (core, undo: (core: Core) => Promise<void>) => undo(core),
-  );
+  const showUndoToast = useUndoToast();
 
   function finishWithUndo(
     outcome: 'saved' | 'deleted',
@@ -133,10 +131,10 @@ export function useMealActions(onDone: () => void): MealActions {
     undo: (core: Core) => Promise<void>,
   ): void {
     onDone();
-    showToast({
-      text: t(`toast.${outcome}`, {entry: createMealName(items, format)}),
-      action: {label: t('common:action.undo'), onPress: () => runUndo(undo)},
-    });
+    showUndoToast(
+      t(`toast.${outcome}`, {entry: createMealName(items, format)}),
+      undo,
+    );
   }
 
   return {

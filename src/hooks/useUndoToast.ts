@@ -1,12 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {showToast} from '../contexts/toast';
-import type {Undo} from '../data/cycle/entryChanges';
+import type {Core} from '../data/core';
 import {useCoreAction} from './useCoreQuery';
+
+type Undo = (core: Core) => Promise<unknown>;
 
 /** Returns a function that shows `text` with an Undo action, which outlives the calling form. */
 export function useUndoToast(): (text: string, undo: Undo) => void {
   const {t} = useTranslation();
-  const {mutate: runUndo} = useCoreAction((_core, undo: Undo) => undo());
+  const {mutate: runUndo} = useCoreAction((core, undo: Undo) => undo(core));
   return (text, undo) =>
     showToast({
       text,
