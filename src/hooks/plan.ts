@@ -14,7 +14,7 @@ import {
   type SendResult,
   type WatchDelivery,
 } from '../data/plan/watch';
-import {loadReadiness} from '../data/readiness/readiness';
+import {hasDeniedInput, loadReadiness} from '../data/readiness/readiness';
 import type {NewTrainingPlan, TrainingProfile} from '../lib/plan/planProposal';
 import type {Readiness, ReadinessInput} from '../lib/readiness/readiness';
 import type {ReadState} from '../models/days';
@@ -26,6 +26,7 @@ import {
   type Action,
   type Load,
 } from './useCoreQuery';
+import {useUndoToast} from './useUndoToast';
 
 export function useTrainingPlan(): Load<PlanOverview> {
   return useCoreQuery(['trainingPlan'], loadTrainingPlan);
@@ -37,6 +38,10 @@ export function useTrainingProfile(): Load<TrainingProfile> {
 
 export function useReadiness(): Load<Readiness> {
   return useCoreQuery(['readiness'], loadReadiness);
+}
+
+export function useHasDeniedReadinessInput(): Load<boolean> {
+  return useCoreQuery(['hasDeniedReadinessInput'], hasDeniedInput);
 }
 
 export function useInputReadState(input: ReadinessInput): Load<ReadState> {
@@ -69,18 +74,13 @@ interface WeekChange {
 
 /** Saves a week's edits, and confirms with a toast that offers Undo. */
 export function useEditWeek(planId: string): Action<WeekChange> {
-  const {t} = useTranslation();
-  const {mutate: restoreEdits} = useCoreAction(saveWeekEdits);
+  const showUndoToast = useUndoToast();
   return useCoreAction(async (core, {week, edits, toastText}: WeekChange) => {
     const key = {planId, weekStart: week.range.from};
     await saveWeekEdits(core, {...key, edits});
-    showToast({
-      text: toastText,
-      action: {
-        label: t('action.undo'),
-        onPress: () => restoreEdits({...key, edits: week.edits}),
-      },
-    });
+    showUndoToast(toastText, () =>
+      saveWeekEdits(core, {...key, edits: week.edits}),
+    );
   });
 }
 

@@ -10,6 +10,7 @@ import {
 import {
   computeReadiness,
   READINESS_BASELINE_DAYS,
+  READINESS_INPUTS,
   type Readiness,
 } from '../../lib/readiness/readiness';
 import {SLEEP_DAYS} from '../../lib/sleep/sleepDays';
@@ -55,4 +56,12 @@ export async function loadReadinessDays(
 export async function loadReadiness(core: Core): Promise<Readiness> {
   const days = await loadReadinessDays(core, oneDay(core.today()));
   return [...days.values()][0];
+}
+
+/** Whether the store reports read access to any readiness input as denied. */
+export async function hasDeniedInput({health}: Core): Promise<boolean> {
+  const states = await Promise.all(
+    READINESS_INPUTS.map(input => health.stateOf(input)),
+  );
+  return states.some(({access}) => access === 'denied');
 }

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {AccessNote} from '../../../components/AccessNote';
 import {Card} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
 import {Loaded} from '../../../components/Loaded';
@@ -9,7 +10,11 @@ import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {useFormat} from '../../../contexts/CoreContext';
 import type {PlanOverview} from '../../../data/plan/loadPlan';
-import {useReadiness, useTrainingPlan} from '../../../hooks/plan';
+import {
+  useHasDeniedReadinessInput,
+  useReadiness,
+  useTrainingPlan,
+} from '../../../hooks/plan';
 import {findSessionOn} from '../../../lib/plan/schedule';
 import {canMakeEasier} from '../../../lib/plan/sessionEdits';
 import {describeSession} from '../../../lib/plan/sessionText';
@@ -27,6 +32,13 @@ interface Props {
 interface ContentProps extends Props {
   readiness: Readiness;
   overview: PlanOverview | undefined;
+}
+
+/** Without access, the baseline would never fill. */
+function DeniedInputNote(): ReactElement | null {
+  return useHasDeniedReadinessInput().data ? (
+    <AccessNote state={{access: 'denied'}} isEmpty />
+  ) : null;
 }
 
 function Content({
@@ -60,6 +72,7 @@ function Content({
           <Icon icon={ChevronRight} color="muted" size={18} />
         </Touchable>
       )}
+      {showsReadiness && readiness.level === 'learning' && <DeniedInputNote />}
       {showsReadiness && showsSession && <View className="my-1 h-px bg-line" />}
       {showsSession && (
         <SessionLink
