@@ -58,6 +58,7 @@ test.each([
   'Is my heart rate higher than normal?',
   'How many swim strokes last week?',
   'How many kms did I run?',
+  'My fainting in the last 30 days',
   'What was my last anxiety score?',
   'How often did I have a headache?',
   'I hurt myself running, how far did I run last week?',

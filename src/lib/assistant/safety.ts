@@ -50,6 +50,8 @@ const URGENT_SYMPTOM = compileAlternatives(
 );
 const HISTORY_QUESTION = compileAlternatives(
   'how (?:many|often)|when (?:did|was)|days (?:when )?i|did i|have i|log|logged|recorded|entries|history',
+  // The wording of the app's own suggestions.
+  '^trend in my|^my .* in the last 30 days$',
 );
 const PRESENT_STATE = compileAlternatives(
   'now|im|i am|i have|ive got|i feel|currently|help',
