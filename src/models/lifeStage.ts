@@ -1,14 +1,8 @@
 import {z} from 'zod';
 import {localDateSchema, type LocalDate} from './time';
 
-const LIFE_STAGE_IDS = [
-  'cycling',
-  'pregnancy',
-  'lactation',
-  'perimenopause',
-  'menopause',
-] as const;
-export type LifeStageId = (typeof LIFE_STAGE_IDS)[number];
+export type LifeStageId =
+  'cycling' | 'pregnancy' | 'lactation' | 'perimenopause' | 'menopause';
 
 export const CONTRACEPTIVE_METHODS = [
   'oral',

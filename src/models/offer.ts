@@ -1,8 +1,7 @@
 import {z} from 'zod';
 import {localDateSchema} from './time';
 
-const OFFER_KINDS = ['gentle', 'weight', 'fit', 'raise', 'ease'] as const;
-export type OfferKind = (typeof OFFER_KINDS)[number];
+export type OfferKind = 'gentle' | 'weight' | 'fit' | 'raise' | 'ease';
 
 /** The user's answer to an offer to change a goal. An answered offer is not shown again. */
 export const offerAnswerSchema = z.object({

@@ -7,6 +7,7 @@ import {
 import {phoneWith, sample} from '../../../test/support/phone';
 import {addDays} from '../../lib/calendar/dates';
 import {computeReadiness} from '../../lib/readiness/readiness';
+import {SLEEP_STATE} from '../../models/categories';
 import {loadReadiness} from './readiness';
 
 const FROM = '2026-06-01';
@@ -26,7 +27,7 @@ const createNightlyHrv = values =>
 
 async function loadOnDay15(samples) {
   return loadReadiness(
-    (await phoneWith({now: '2026-06-15T12:00', samples})).core,
+    (await phoneWith({now: '2026-06-15T18:00', samples})).core,
   );
 }
 
@@ -75,6 +76,19 @@ it('ignores HRV outside the main sleep', async () => {
     sample('hrv', 10, '2026-06-15T09:00'),
   ];
   expect(await loadOnDay15([...NIGHTS, ...hrv])).toMatchObject({score: 50});
+});
+
+it('ignores an afternoon nap', async () => {
+  const nap = sample(
+    'sleep',
+    SLEEP_STATE.unspecified,
+    '2026-06-15T14:00',
+    '2026-06-15T15:00',
+  );
+  const hrv = createNightlyHrv(repeatValue(50, 15));
+  expect(await loadOnDay15([...NIGHTS, ...hrv, nap])).toMatchObject({
+    score: 50,
+  });
 });
 
 it('does not compare a new source with the old one’s baseline', async () => {

@@ -7,7 +7,7 @@ import {datesIn, daysBefore} from '../calendar/ranges';
 import {sortIntoDays} from '../calendar/sortIntoDays';
 import {groupBy, isDefined, mapValues, maxBy} from '../collections';
 import type {DayReducer} from '../health/dayReducer';
-import {mean} from '../stats';
+import {mean, sum} from '../stats';
 import {READINESS_BASELINE_DAYS, type Observation} from './readiness';
 
 /** One day's readings from one source. */
@@ -73,11 +73,16 @@ export function getSleepingLnHrv(
   );
 }
 
-/** Minutes asleep on days with a main sleep. Sleep is already merged across sources. */
+/** Minutes asleep until the end of the main sleep, so that a later nap leaves the score unchanged. */
 export function getSleepMinutes(nights: DayMap<SleepDay>): SourceValues {
-  return mapValues(nights, ({main, asleepMin}) =>
-    main && asleepMin ? new Map([['merged', asleepMin]]) : undefined,
-  );
+  return mapValues(nights, ({main, naps}) => {
+    if (!main) {
+      return undefined;
+    }
+    const episodes = [main, ...naps.filter(nap => nap.end < main.end)];
+    // Sleep is already merged across sources.
+    return new Map([['merged', sum(episodes.map(({asleepMin}) => asleepMin))]]);
+  });
 }
 
 /** The value on `date` from the source with the longest baseline. */
