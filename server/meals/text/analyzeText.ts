@@ -11,13 +11,10 @@ import {
   type MealItem,
 } from '../../../src/models/meal';
 import {createItem, resizeComposition} from './composition';
+import {getDefaultGrams} from './defaultPortions';
+import {removeDoubleCounts} from './doubleCounts';
 import {getLexicon, stemName} from './lexicon';
-import {
-  createMention,
-  getDefaultGrams,
-  removeDoubleCounts,
-  type Mention,
-} from './mentions';
+import {createMention, type Mention} from './mentions';
 import {splitPhrases, type Phrase} from './phrases';
 import {computeGrams} from './portions';
 import {isNameToken, tokenise, type Token} from './tokens';

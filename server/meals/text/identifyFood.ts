@@ -57,7 +57,8 @@ function addFillings(base: Food, fillings: readonly Food[]): Food {
     composition,
     portions: {
       ...(filledBaseGrams ? {} : scaledPortions),
-      cup,
+      // Fillings and dressing settle between a salad's leaves, adding no volume.
+      cup: cup && dressing ? (cup * composition.grams) / baseGrams : cup,
       each: composition.grams,
     },
   };
@@ -100,7 +101,10 @@ function applyPreparation(
   const namesFryingFat = listFoods(addition).some(({name}) =>
     FRYING_FAT.test(name),
   );
-  return hasWord('fried', 'sauteed') && !hasWord('air') && !namesFryingFat
+  const isCookedInOil =
+    hasWord('fried', 'sauteed') ||
+    (food.group === 'vegetables' && hasWord('roasted', 'roast'));
+  return isCookedInOil && !hasWord('air') && !namesFryingFat
     ? addFryingOil(food)
     : food;
 }

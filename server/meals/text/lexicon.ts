@@ -21,6 +21,10 @@ export interface Food {
   isDrink?: boolean;
   isHotDrink?: boolean;
   isMilk?: boolean;
+  /** Its figures include the bread or bun that holds it. */
+  includesBread?: boolean;
+  /** Its figures include meat or cheese, whichever is named. */
+  includesFilling?: boolean;
   /** The name of the filling to assume when none is given. */
   usualFilling?: string;
 }
@@ -127,7 +131,7 @@ function buildLexicon(): Lexicon {
           ),
         ),
       );
-      const {drink, hot, milk, usual, ...portions} = attributes;
+      const {drink, hot, milk, bread, filled, usual, ...portions} = attributes;
       return {
         name: names[0],
         group,
@@ -146,6 +150,8 @@ function buildLexicon(): Lexicon {
         isDrink: drink !== undefined,
         isHotDrink: hot !== undefined,
         isMilk: milk !== undefined,
+        includesBread: bread !== undefined,
+        includesFilling: filled !== undefined,
         usualFilling: usual,
       };
     },

@@ -88,13 +88,15 @@ function areSeparateFoods(
       !first.food.isMilk
     );
   }
-  // As in `garlic naan` and `lamb sausage`.
+  // As in `garlic naan`, `lamb sausage` and `banana smoothie`.
   const isSeasoning = (portions.serving ?? Infinity) <= MAX_SEASONING_GRAMS;
   const isVariety =
     group === head.group &&
     (group === 'protein' || group === 'grains') &&
     !isPlural(first.text);
-  if (isSeasoning || isVariety) {
+  const isFlavour =
+    head.isDrink && (group === 'fruit' || group === 'vegetables');
+  if (isSeasoning || isVariety || isFlavour) {
     return false;
   }
   return (

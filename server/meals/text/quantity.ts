@@ -1,5 +1,6 @@
 import type {Token} from './tokens';
 import {isExactUnit, type Size} from './units';
+import {isPlural} from './words';
 
 /** How much of a food a phrase states. `2 large 330 ml cans` fills all but `kcal`. */
 export interface Quantity {
@@ -53,6 +54,7 @@ export function readQuantity(phraseTokens: readonly Token[]): Quantity {
       token.text === 'each' ||
       (token.type === 'unit' && CONTAINER_UNITS.includes(token.unit)),
   );
+  const hasNumber = tokens.some(({type}) => type === 'number');
   const quantity: Quantity = {};
   tokens.forEach((token, index) => {
     const [previous, next] = [tokens[index - 1], tokens[index + 1]];
@@ -65,7 +67,10 @@ export function readQuantity(phraseTokens: readonly Token[]): Quantity {
         isPerPiece: statesPieces || index < foodIndex,
       };
     } else if (token.type === 'unit' && token.unit !== 'kcal') {
-      quantity.unit ??= token.unit;
+      // An uncounted plural, as in `apple slices`, is a shape and not an amount.
+      if (hasNumber || !isPlural(token.text)) {
+        quantity.unit ??= token.unit;
+      }
     } else if (token.type === 'number') {
       const unit = next?.type === 'unit' ? next.unit : '';
       if (unit === 'kcal') {

@@ -39,6 +39,10 @@ const CONNECTORS = new Map<string, Connector>([
   ['without', 'without'],
 ]);
 
+/** A kind of bread whose noun is left out, as in `ham on white`. */
+const IMPLIED_BREAD =
+  /\bon (white|brown|wheat|whole ?(?:wheat|meal|grain)|multigrain|granary)(?= ?(?:$|[,.;]|with\b|and\b))/g;
+
 const MAX_NAME_WORDS = 6;
 const MIN_CORRECTED_LENGTH = 5;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
@@ -47,6 +51,7 @@ const MIN_LENGTH_FOR_TWO_EDITS = 8;
 function splitWords(text: string): string[] {
   const normalised = foldText(text.replace(/[¼-¾⅐-⅞]/g, ' $& '))
     .replace(/['’`]/g, '')
+    .replace(IMPLIED_BREAD, 'on $1 bread')
     .replace(/\bw\/o\b/g, ' without ')
     .replace(/\bw(\/|\b)/g, ' with ')
     .replace(/[&+]/g, ' and ')

@@ -27,7 +27,7 @@ const UNIT_SPELLINGS = `
   plate plateful dish
   pot tub jar container
   pack packet bag box carton pouch sachet punnet package
-  serving portion helping order
+  serving portion helping order stack
   side
   slice rasher strip wedge round
   piece pc pcs bit chunk cube lump bite
@@ -97,11 +97,11 @@ export const SIZE_FACTORS = {
 export type Size = keyof typeof SIZE_FACTORS;
 
 const SIZE_SPELLINGS: [Size, string][] = [
-  ['mini', 'mini tiny'],
+  ['mini', 'mini miniature tiny fun'],
   ['small', 'small little thin'],
-  ['medium', 'medium med average tall level'],
-  ['large', 'large big thick heaped heaping generous grande'],
-  ['huge', 'huge giant jumbo massive venti'],
+  ['medium', 'medium med average level grande'],
+  ['large', 'large big thick heaped heaping generous venti'],
+  ['huge', 'huge giant jumbo massive'],
   ['double', 'double footlong'],
 ];
 export const SIZES_BY_STEM = new Map(

@@ -49,5 +49,5 @@ export const NEUTRAL_WORDS = createStemSet(`
   crispy creamy red green yellow white brown black dark baby wild sweet vanilla flavoured flavored
   wholemeal wholewheat wholegrain wheat grain multigrain seeded gluten free range style size sized
   italian indian chinese thai mexican french greek japanese korean top added mcdonald starbuck
-  dry dried uncooked fried sauteed deep stir diet zero sugarfree decaffeinated single inch by
+  dry dried uncooked fried sauteed deep stir diet zero sugarfree decaffeinated single inch by tall
 `);
