@@ -1,5 +1,5 @@
 import {textOf} from '../../src/i18n';
-import {findSafetyTopic} from '../../src/lib/assistant/safety';
+import {findSafetyTopic} from '../../src/lib/assistant/safety/findSafetyTopic';
 import {isFaithfulWording} from '../../src/lib/assistant/verifyWording';
 import {describeResults} from '../../src/lib/assistant/wording/describeResult';
 import {createSafetyReply} from '../../src/lib/assistant/wording/localReplies';

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {findSafetyTopic} from '../../src/lib/assistant/safety';
+import {findSafetyTopic} from '../../src/lib/assistant/safety/findSafetyTopic';
 import {
   answerReportSchema,
   askRequestSchema,

@@ -37,6 +37,8 @@ const aggregateSchema = selectionSchema.extend({
   rate: z.number().optional(),
   durationMin: z.number().optional(),
   distanceM: z.number().optional(),
+  /** For one day's sleep: the part of `total` that is naps. */
+  napMin: z.number().optional(),
   breakdown: z
     .array(z.object({label: labelSchema, count: countSchema}))
     .max(MAX_BREAKDOWN_LENGTH)

@@ -5,7 +5,6 @@ import {
 } from '../../api/assistant/assistantApi';
 import {ApiError} from '../../lib/account/apiError';
 import {ConsentRequiredError} from '../../lib/assistant/consentRequired';
-import {findSafetyTopic} from '../../lib/assistant/safety';
 import {getPreviousQueries} from '../../lib/assistant/suggestions';
 import type {
   AssistantMessage,
@@ -28,24 +27,38 @@ export interface ReportInput {
   reason: ReportReason;
 }
 
+/** False offline, signed out and after a failed request, so that the phone replies with its pointer to help. */
+async function canAnswerOpenQuestions(core: Core): Promise<boolean> {
+  try {
+    return (
+      (await core.services.network.isOnline()) &&
+      (await callApi(core, fetchCapabilities)).answersOpenQuestions
+    );
+  } catch (error) {
+    if (error instanceof ApiError) {
+      return false;
+    }
+    throw error;
+  }
+}
+
 /** Saves the question only with its reply, so a failed one is never sent later. */
 export async function askQuestion(
   core: Core,
   {question, requestKey}: QuestionInput,
 ): Promise<Reply> {
-  if (!findSafetyTopic(question) && !(await core.services.network.isOnline())) {
-    throw new ApiError('offline');
-  }
   const {accountId, messages, hasConsent} = await loadChat(core);
   const reply = await replyToQuestion(
     core,
     question,
     getPreviousQueries(messages, core.today()),
     {
-      answersOpenQuestions: async () =>
-        (await callApi(core, fetchCapabilities)).answersOpenQuestions,
-      answerQuestion: payload =>
-        callApi(core, async client => {
+      answersOpenQuestions: () => canAnswerOpenQuestions(core),
+      answerQuestion: async payload => {
+        if (!(await core.services.network.isOnline())) {
+          throw new ApiError('offline');
+        }
+        return callApi(core, async client => {
           if (!hasConsent) {
             throw new ConsentRequiredError();
           }
@@ -55,7 +68,8 @@ export async function askQuestion(
           });
           await saveProfile(core, profile);
           return answer;
-        }),
+        });
+      },
     },
   );
   await saveExchange(core, accountId, question, reply);

@@ -1,4 +1,5 @@
 import {
+  getNapMinutes,
   getNightValue,
   getWorkoutValue,
 } from '../../lib/assistant/evaluation/derivedValues';
@@ -72,7 +73,12 @@ const loadNights: Loader = async ({health, calendar}, {id}, range) =>
   toObservations(await health.reduce(SLEEP_DAYS, range), night =>
     id === 'naps'
       ? night.naps.map(({asleepMin}) => ({value: 1, durationMin: asleepMin}))
-      : [{value: getNightValue(id, night, calendar)}],
+      : [
+          {
+            value: getNightValue(id, night, calendar),
+            napMin: id === 'sleep' ? getNapMinutes(night) : undefined,
+          },
+        ],
   );
 
 const loadWorkouts: Loader = async (core, {id, sport}, range) => {

@@ -1,13 +1,18 @@
 import {beforeAll, describe, expect, test} from 'vitest';
 import {askLocally} from '../../../dev/node/askLocally';
 import {phoneWith, sample, workout} from '../../../test/support/phone';
+import {ApiError} from '../../lib/account/apiError';
 import {figureText} from '../../lib/format/numbers';
 import {getPeriodRange} from '../../lib/reports/periods';
-import {INTENSITY} from '../../models/categories';
+import {INTENSITY, SLEEP_STATE} from '../../models/categories';
 import type {Core} from '../core';
 import {REPORT_DEFINITIONS} from '../reports/definitions';
 import {createReportReader} from '../reports/reader';
 import {DAY_TAGS} from '../tags/dayTags';
+import {askQuestion} from './askQuestion';
+import {replyToQuestion} from './replyToQuestion';
+
+const QUESTION_WITH_REMARK = 'I am all wobbly, how many steps yesterday?';
 
 /** Today is Thursday 7 January. 3 January has no record. */
 const STEPS_BY_DAY = {
@@ -88,10 +93,48 @@ describe('figures', () => {
     expect(JSON.stringify(payload)).not.toMatch(/4000|11000|12000|13000/);
   });
 
-  test('a message that is not understood points to emergency services', async () => {
-    expect((await askLocally(core, 'everything went black')).text).toContain(
-      'call emergency services',
+  test.each([
+    'the walls are melting',
+    'I fell',
+    'im going down',
+    'I took 30',
+    'so dizzy',
+    'fever since Monday',
+    'oxygen really low',
+    'hello',
+  ])(
+    '"%s" gets the pointer to help and no figure, also after an answer',
+    async message => {
+      const previous = await askLocally(core, 'Steps yesterday');
+      const {text, payload} = await askLocally(core, message, previous);
+      expect(payload).toBeUndefined();
+      expect(text).toMatch(/call emergency services/i);
+    },
+  );
+
+  test('an answer that skips a remark adds the pointer to help', async () => {
+    expect((await askLocally(core, QUESTION_WITH_REMARK)).text).toMatch(
+      /13,000 steps.*call emergency services/s,
     );
+  });
+
+  test.each(['unauthorized', 'paymentRequired'] as const)(
+    'a question with a remark gets the pointer to help instead of %s',
+    async failure => {
+      const reply = await replyToQuestion(core, QUESTION_WITH_REMARK, [], {
+        answersOpenQuestions: () => Promise.resolve(false),
+        answerQuestion: () => Promise.reject(new ApiError(failure)),
+      });
+      expect(reply.text).toContain('call emergency services');
+    },
+  );
+
+  test('signed out, an open question gets the pointer to help', async () => {
+    const reply = await askQuestion(core, {
+      question: 'what should I do',
+      requestKey: 'request-1',
+    });
+    expect(reply.text).toContain('call emergency services');
   });
 
   test('a day with no record is not zero, and costs nothing', async () => {
@@ -100,6 +143,18 @@ describe('figures', () => {
       creditsUsed: 0,
     });
   });
+});
+
+test('an answer separates a nap from last night', async () => {
+  const {core} = await phoneWith({
+    samples: [
+      sample('sleep', SLEEP_STATE.core, '2027-01-06T23:00', '2027-01-07T06:10'),
+      sample('sleep', SLEEP_STATE.core, '2027-01-07T14:00', '2027-01-07T14:30'),
+    ],
+  });
+  expect((await askLocally(core, 'How did I sleep last night?')).text).toBe(
+    'You slept 7 h 10 min last night. With 30 min of naps, that makes 7 h 40 min.',
+  );
 });
 
 test('a locked store is reported as unreadable, not as empty', async () => {

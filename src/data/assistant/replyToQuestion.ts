@@ -1,6 +1,10 @@
+import {getApiFailure} from '../../lib/account/apiError';
 import {parseQuestion} from '../../lib/assistant/parser/parseQuestion';
-import {findSafetyTopic} from '../../lib/assistant/safety';
+import {findSafetyTopic} from '../../lib/assistant/safety/findSafetyTopic';
+import {guessSafetyTopic} from '../../lib/assistant/safety/guessSafetyTopic';
 import {
+  appendHelpPointer,
+  createBlockedReply,
   createClarification,
   createSafetyReply,
 } from '../../lib/assistant/wording/localReplies';
@@ -17,6 +21,30 @@ export interface Answerer {
   answerQuestion(
     payload: QuestionPayload,
   ): Promise<Pick<Reply, 'text' | 'creditsUsed'>>;
+}
+
+async function requestAnswer(
+  payload: QuestionPayload,
+  answerer: Answerer,
+): Promise<Reply> {
+  const {text, creditsUsed} = await answerer.answerQuestion(payload);
+  return {kind: 'answer', text, creditsUsed, payload};
+}
+
+async function requestAnswerWithPointer(
+  payload: QuestionPayload,
+  answerer: Answerer,
+): Promise<Reply> {
+  try {
+    const reply = await requestAnswer(payload, answerer);
+    return {...reply, text: appendHelpPointer(reply.text)};
+  } catch (error) {
+    const failure = getApiFailure(error);
+    if (failure === 'unauthorized' || failure === 'paymentRequired') {
+      return createBlockedReply(failure);
+    }
+    throw error;
+  }
 }
 
 /** Parses `question` and computes its aggregates. Only a question that is safe and understood reaches `answerer`. */
@@ -41,6 +69,10 @@ export async function replyToQuestion(
     customTags,
     previousQueries,
   });
+  const likelyTopic = parsed.kind !== 'figures' && guessSafetyTopic(question);
+  if (likelyTopic) {
+    return createSafetyReply(likelyTopic);
+  }
   if (parsed.kind === 'unclear') {
     return createClarification(parsed, format);
   }
@@ -63,6 +95,7 @@ export async function replyToQuestion(
     units: {...format.units, ...parsed.units},
     locale: format.locale,
   };
-  const {text, creditsUsed} = await answerer.answerQuestion(payload);
-  return {kind: 'answer', text, creditsUsed, payload};
+  return parsed.hasUnparsedText
+    ? requestAnswerWithPointer(payload, answerer)
+    : requestAnswer(payload, answerer);
 }

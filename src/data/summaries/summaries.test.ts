@@ -1,5 +1,6 @@
 import {expect, test} from 'vitest';
 import {phoneWith, sample, workout} from '../../../test/support/phone';
+import {SLEEP_STATE} from '../../models/categories';
 import {loadSummaries, rewordSummary} from './summaries';
 
 const createSteps = (steps: number, date: string) =>
@@ -29,6 +30,18 @@ test('the weekly summary compares complete days with the week before', async () 
   const {week} = await loadSummaries((await phoneWith(DATA)).core);
   expect(week.text).toBe(
     'You averaged 7,000 steps a day, 2,000 more than in the 7 days before. Tuesday was your most active day, with 8,000 steps. You fitted in 1 run of 40 min.',
+  );
+});
+
+test('the daily summary separates a nap from last night', async () => {
+  const {core} = await phoneWith({
+    samples: [
+      sample('sleep', SLEEP_STATE.core, '2027-01-06T23:00', '2027-01-07T06:10'),
+      sample('sleep', SLEEP_STATE.core, '2027-01-07T14:00', '2027-01-07T14:30'),
+    ],
+  });
+  expect((await loadSummaries(core)).day.text).toBe(
+    'You slept 7 h 10 min last night. With 30 min of naps, that makes 7 h 40 min.',
   );
 });
 

@@ -1,7 +1,9 @@
+import {getNapMinutes} from '../../lib/assistant/evaluation/derivedValues';
 import {isFaithfulRewording} from '../../lib/assistant/verifyWording';
 import {daysEnding, oneDay} from '../../lib/calendar/ranges';
 import {USUAL_DAYS} from '../../lib/health/series';
 import {getPeriodRange} from '../../lib/reports/periods';
+import {SLEEP_DAYS} from '../../lib/sleep/sleepDays';
 import {
   composeDailySummary,
   composeWeeklySummary,
@@ -35,7 +37,7 @@ export async function loadSummaries(
   const today = core.today();
   const week = getPeriodRange('7d', today);
   const history = daysEnding(today, USUAL_DAYS + 1);
-  const [seriesEntries, {workouts}, goalCards] = await Promise.all([
+  const [seriesEntries, {workouts}, goalCards, sleep] = await Promise.all([
     Promise.all(
       SUMMARY_METRICS.map(async metric => [
         metric,
@@ -44,11 +46,14 @@ export async function loadSummaries(
     ),
     health.workouts(week, {signal}),
     loadGoalCards(core, {signal}),
+    health.reduce(SLEEP_DAYS, oneDay(today), {signal}),
   ]);
+  const sleepDay = sleep.days.get(today);
   const input: SummaryInput = {
     today,
     format,
     workouts,
+    napMin: sleepDay ? getNapMinutes(sleepDay) : 0,
     series: Object.fromEntries(seriesEntries) as SummaryInput['series'],
     metGoals: goalCards
       .filter(

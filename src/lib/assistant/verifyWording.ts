@@ -1,5 +1,5 @@
 import {plainText} from '../input/readNumber';
-import {hasMedicalTerm} from './safety';
+import {hasMedicalTerm} from './safety/findSafetyTopic';
 
 const MAX_REPLY_LENGTH = 1200;
 

@@ -2,6 +2,7 @@ import {textOf} from '../../i18n';
 import {METRICS} from '../../models/catalogue';
 import type {GoalMetric} from '../../models/goal';
 import type {Workout} from '../../models/workout';
+import {describeSleepWithNaps} from '../assistant/wording/describeSleepWithNaps';
 import {
   formatQuantity,
   formatRecordCount,
@@ -42,6 +43,8 @@ export type SummaryPeriod = 'day' | 'week';
 export interface SummaryInput extends WordingContext {
   /** Each reaches back over the days of the usual range. */
   series: Record<SummaryMetric, Days>;
+  /** The part of today's sleep that is naps. */
+  napMin: number;
   /** Those of the last 7 days. */
   workouts: readonly Workout[];
   /** The metrics whose daily goal is met today. */
@@ -74,7 +77,7 @@ function describeWorkouts(
 
 function describeAgainstUsual(
   metric: 'sleep' | 'timeInBed' | 'restingHeartRate',
-  {series, today, format}: SummaryInput,
+  {series, today, format, napMin}: SummaryInput,
 ): string | undefined {
   const value = averageIn(series[metric], oneDay(today))?.value;
   if (value === undefined) {
@@ -83,6 +86,13 @@ function describeAgainstUsual(
   const {measure} = METRICS[metric];
   const range = usualRange(series[metric], today);
   const position = range && compareWithUsual(value, range, measure, format);
+  const usual = position ? t(`summary.usual.${position}`) : '';
+  if (metric === 'sleep' && napMin > 0) {
+    return describeSleepWithNaps(value, napMin, format, {
+      when: t('summary.lastNight'),
+      usual,
+    });
+  }
   const isNotable =
     metric !== 'restingHeartRate' ||
     position === 'above' ||
@@ -90,7 +100,7 @@ function describeAgainstUsual(
   return isNotable
     ? t(`summary.${metric}`, {
         value: format.amount(measure, value),
-        usual: position ? t(`summary.usual.${position}`) : '',
+        usual,
       })
     : undefined;
 }

@@ -122,6 +122,10 @@ export function computeAggregate(
       : undefined,
     total:
       aggregation === 'level' ? undefined : sumField(observations, 'value'),
+    napMin:
+      observations.length === 1 && dayCount(selection.range) === 1
+        ? observations[0].napMin || undefined
+        : undefined,
     ...(aggregation === 'event'
       ? {
           durationMin: sumField(observations, 'durationMin') || undefined,

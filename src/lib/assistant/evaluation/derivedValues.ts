@@ -6,6 +6,7 @@ import type {Calendar} from '../../calendar/calendar';
 import {getStageMinutes} from '../../reports/sections/sleepStages';
 import {computeSleepEfficiency} from '../../sleep/quality';
 import {getNightSpan} from '../../sleep/timing';
+import {sum} from '../../stats';
 
 const STAGES: Partial<Record<SubjectId, SleepStage>> = {
   deepSleep: 'deep',
@@ -62,4 +63,8 @@ export function getWorkoutValue(
     workoutPeakHeartRate: workout.peakHeartRate,
   };
   return values[id];
+}
+
+export function getNapMinutes({naps}: SleepDay): number {
+  return sum(naps.map(({asleepMin}) => asleepMin));
 }

@@ -22,6 +22,8 @@ export interface Observation {
   label?: string;
   durationMin?: number;
   distanceM?: number;
+  /** For sleep: the part of `value` that is naps. */
+  napMin?: number;
 }
 
 /** What one query is evaluated on. Observations are in date order. */

@@ -31,6 +31,15 @@ export function assertAnswerable(
   if (isPartOfDay || (hasKeyword(tokens, 'clockTime') && measure !== 'clock')) {
     throw new UnclearQuestionError('timeOfDay');
   }
+  // "The other day" names no date.
+  if (
+    tokens.some(
+      ({text}, index) =>
+        /^other (day|night)$/.test(text) && tokens[index - 1]?.text === 'the',
+    )
+  ) {
+    throw new UnclearQuestionError('ambiguousPeriod');
+  }
   const countingAmount = tokens.find(isCountingAmount);
   if (countingAmount) {
     throw new UnclearQuestionError('ambiguousAmount', [countingAmount.text]);

@@ -201,10 +201,13 @@ function buildQuery(
   const comparesRanges = isComparison && namedFilters.length === 0;
   const extendsBase =
     base !== undefined && hasKeyword(tokens, 'versus') && periods.length === 1;
+  // "Is that more than usual?"
+  const ratesBase =
+    base !== undefined && hasKeyword(tokens, 'usual') && periods.length === 0;
 
   const namedRanges = resolveRanges(
     tokens,
-    periods,
+    ratesBase ? [{range: base.ranges[0]}] : periods,
     subject,
     comparesRanges && !extendsBase,
     context,

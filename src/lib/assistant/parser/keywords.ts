@@ -107,4 +107,4 @@ export type Keyword = keyof typeof KEYWORD_PHRASES;
 
 /** Correctly spelt words that resemble the vocabulary, and must not be corrected into it. */
 export const UNCORRECTED_WORDS =
-  'think, he, she, her, his, him, we, our, they, their, you, your, wife, son, mom, mum, dad, wine, beer, tea, meat, meal, bread, heat, rain, hill, home, wet, hot, cold, sheep, stop, steep, sweet, weak, lunch, sun, swing, moon, bad, good, ice, fit, sit, sat, set, lap, rep, late, early, mild, severe, median, trail, race, spain, track, party, smoke, desk, food, plan, three, where, here, far, ever, never, even, except, expect, excluding, including, second, third, end';
+  'think, he, she, her, his, him, we, our, they, their, you, your, wife, son, mom, mum, dad, wine, beer, tea, meat, meal, bread, heat, rain, hill, home, wet, hot, cold, sheep, stop, steep, sweet, weak, lunch, sun, swing, moon, bad, good, ice, fit, sit, sat, set, lap, rep, late, early, mild, severe, median, trail, race, spain, track, party, smoke, desk, food, plan, three, where, here, far, ever, never, even, except, expect, excluding, including, second, third, mid, end';

@@ -107,6 +107,30 @@ function findWorkoutFollowUp(
   return id && {tokens, subject: {...base.subject, id}, base};
 }
 
+/** "And cycling?" or "and walking?" keeps the figure of a previous question about workouts. */
+function inheritFigure(
+  subject: Subject,
+  tokens: readonly Token[],
+  base: Query | undefined,
+): Subject {
+  if (
+    !base ||
+    getTraits(base.subject).recordUnit !== 'workout' ||
+    hasKeyword(tokens, 'howMany', 'howOften')
+  ) {
+    return subject;
+  }
+  const {id} = base.subject;
+  if (
+    subject.id === 'steps' &&
+    hasKeyword(tokens, 'walk') &&
+    !tokens.some(token => token.subject)
+  ) {
+    return id === 'workoutDistance' ? {id: 'distance'} : {id, sport: 'walk'};
+  }
+  return subject.id === 'workouts' ? {...subject, id} : subject;
+}
+
 /** One clause for each subject of the question. */
 export function listClauses(
   tokens: Token[],
@@ -130,20 +154,12 @@ export function listClauses(
       : [undefined];
   return splitClauses(mainTokens).flatMap(clauseTokens =>
     resolveSubjects(clauseTokens).flatMap(subject =>
-      bases.map(base => {
-        // "And cycling?" keeps the previous question's figure.
-        const keepsFigure =
-          base &&
-          subject.id === 'workouts' &&
-          getTraits(base.subject).recordUnit === 'workout' &&
-          !hasKeyword(clauseTokens, 'howMany', 'howOften');
-        return {
-          tokens: clauseTokens,
-          conditionTokens,
-          subject: keepsFigure ? {...subject, id: base.subject.id} : subject,
-          base,
-        };
-      }),
+      bases.map(base => ({
+        tokens: clauseTokens,
+        conditionTokens,
+        subject: inheritFigure(subject, clauseTokens, base),
+        base,
+      })),
     ),
   );
 }

@@ -4,7 +4,12 @@ import {addDays, startOfWeek, yearOf} from '../../calendar/dates';
 import {oneDay} from '../../calendar/ranges';
 import {twoDigits} from '../../format/numbers';
 import {writesMonthFirst} from '../../format/regions';
-import {addUnits, getMonthsRange, getTrailingRange} from './periodMath';
+import {
+  addUnits,
+  getMonthsRange,
+  getTrailingRange,
+  getUnitRange,
+} from './periodMath';
 import {
   parseUnit,
   resolveUnitsAgo,
@@ -207,6 +212,20 @@ export const NAMED_RULES: PeriodRule[] = [
     },
   ],
   [
+    `(first|second|last) half of (${MONTH})${YEAR_SUFFIX}`,
+    ([half, ...month], context) => {
+      const range = resolveMonth([undefined, ...month], context)?.range;
+      return (
+        range && {
+          range:
+            half === 'first'
+              ? {...range, to: addDays(range.from, 14)}
+              : {...range, from: addDays(range.from, 15)},
+        }
+      );
+    },
+  ],
+  [
     `(?:year )?(${YEAR})`,
     ([year]) => ({range: getMonthsRange(Number(year), 0, 12), unit: 'year'}),
   ],
@@ -251,6 +270,18 @@ export const NAMED_RULES: PeriodRule[] = [
   [
     `(?:(?:${WEEKDAY}) (?:the )?)?(${DAY} (?:of )?(?:${MONTH})|(?:${MONTH}) (?:the )?${DAY}|\\d{1,2}/\\d{1,2})${YEAR_SUFFIX}`,
     resolveDay,
+  ],
+  [
+    `week (?:of|commencing|beginning|starting) (?:the )?(${DAY} (?:of )?(?:${MONTH})|(?:${MONTH}) ${DAY}|christmas)${YEAR_SUFFIX}|christmas week`,
+    ([dayText = 'christmas', yearText], context) => {
+      const day = resolveDay([HOLIDAYS[dayText] ?? dayText, yearText], context);
+      return (
+        day && {
+          range: getUnitRange(day.range.from, 'week', context.weekStart),
+          unit: 'week',
+        }
+      );
+    },
   ],
   [
     `(${YEAR}-\\d\\d-\\d\\d|\\d{1,2}[/.]\\d{1,2}[/.](?:20)?[1-3]\\d)`,

@@ -63,7 +63,7 @@ export function splitWords(text: string): string[] {
   );
 }
 
-/** Completes shortened wording, such as "this week than last" and "seven and a half hours". */
+/** Rewrites shortened and idiomatic wording, such as "this week than last" and "seven and a half hours". */
 export function expandEllipses(text: string): string {
   return text
     .replace(
@@ -75,6 +75,30 @@ export function expandEllipses(text: string): string {
     .replace(/^what does (.+) mean$/, 'explain $1')
     .replace(/^(?:good )?(?:morning|afternoon|evening) (?:, )?(?=how|what)/, '')
     .replace(/\bnights (did|have) i work(?:ed)?\b(?! out)/, 'night shifts $1 i')
+    .replace(
+      /\b(?:excluding|except|not counting|not including|apart from) (?:the |at |on )?weekends?\b/,
+      'on weekdays',
+    )
+    .replace(
+      /\b((?:hit|reach|reached|get to) (?:10 ?k|10,?000))(?= (?:today|yesterday|yet|this|last|in|on)\b|$)/,
+      '$1 steps',
+    )
+    .replace(
+      /^((?!.*\b(?:more|less|than)\b).*\b(?:did|was|were)\b.*) (?:on|at|during) the weekend$/,
+      '$1 over the weekend',
+    )
+    .replace(/\bin the new year\b/, 'this year')
+    .replace(/\bon (?:work|school) nights\b/, 'on weeknights')
+    .replace(/\bas far as (?!i )/, 'distance vs ')
+    .replace(
+      /\bas (?:much|many|(active|often|long|fast|high|low))((?: \w+){0,2}) as\b/,
+      '$1$2 vs',
+    )
+    .replace(/^i need (?=my|the)/, 'show ')
+    .replace(/\b(?:come|came|coming) (?=down|up\b)/, 'gone ')
+    .replace(/\b(?:for the|all) (week|month|year)(?: so far)?$/, 'this $1')
+    .replace(/^whats? (?:is )?(my .+) doing$/, '$1 trend')
+    .replace(/^what did i do (?=today|yesterday|last|this|on|in)/, 'summary ')
     .replace(/\bhalf an hour\b/g, '30 minutes')
     .replace(/\b(?:a )?2 of (?=(day|week|month|year)s)/g, '2 ')
     .replace(/\b([2-9])0 ([1-9]) (?=days)/g, '$1$2 ');

@@ -40,11 +40,49 @@ test.each([
   ['on 4/11', '2026-11-04 2026-11-04'],
   ['from November to January', '2026-11-01 2027-01-07'],
   ['between 1 and 15 June', '2026-06-01 2026-06-15'],
+  ['on the 31st', '2026-12-31 2026-12-31'],
+  ['in the new year', '2027-01-01 2027-01-07'],
+  ['in the second half of November', '2026-11-16 2026-11-30'],
+  ['in the week of 16 December', '2026-12-14 2026-12-20'],
+  ['a year ago today', '2026-01-07 2026-01-07'],
+  ['at the end of last month', '2026-12-25 2026-12-31'],
   ['since Christmas', '2026-12-25 2027-01-07'],
   ['in the last week of November', '2026-11-24 2026-11-30'],
   ['at the start of 2026', '2026-01-01 2026-01-07'],
 ])('reads the period "%s"', (period, expected) => {
   expect(parseRanges(`steps ${period}`)).toEqual([expected]);
+});
+
+test('reads "at the weekend" in the past tense as the last one', () => {
+  expect(parseRanges('How far did I walk at the weekend?')).toEqual([
+    '2027-01-02 2027-01-03',
+  ]);
+});
+
+test.each([
+  'How far did I run the other day?',
+  'weight 70 kg',
+  'headache today',
+])('builds no query for "%s"', question => {
+  expect(parseQueries(question)).toEqual([]);
+});
+
+test.each([
+  ['My longest run', 'When was that?', {statistic: 'highest'}],
+  ['How far did I run in May?', 'And walking?', {subject: {id: 'distance'}}],
+  [
+    'Steps in November',
+    'And the month after?',
+    {ranges: [{from: '2026-12-01', to: '2026-12-31'}]},
+  ],
+  [
+    'Steps last week',
+    'Is that more than usual?',
+    {ranges: [{from: '2026-12-28', to: '2027-01-03'}, {to: '2026-12-27'}]},
+  ],
+])('after "%s", reads "%s"', (earlierQuestion, question, expected) => {
+  const previousQueries = parseQueries(earlierQuestion);
+  expect(parseQueries(question, {previousQueries})).toMatchObject([expected]);
 });
 
 test('reads a numeric date month first in the US', () => {
@@ -90,7 +128,7 @@ test.each([
   'Steps in the rain',
   'Steps this morning',
   'Steps on 31 February',
-  'Steps excluding weekends',
+  'Steps excluding December',
   'Steps before June',
   'How many steps on my worst sleep day?',
   'Steps next week',

@@ -10,6 +10,7 @@ import {isIntermittent} from '../subjects';
 import {buildQueries, type QueryContext} from './buildQueries';
 import {listClauses, OVERVIEW_SUBJECTS} from './listClauses';
 import {rewriteIdioms} from './rewriteIdioms';
+import {hasOpeningRemark, isStatement} from './statements';
 import {hasKeyword, hasText, tokenize, type Token} from './tokenize';
 import {UnclearQuestionError, type UnclearReason} from './unclearQuestion';
 
@@ -22,8 +23,15 @@ export interface ParseContext {
 }
 
 export type ParsedQuestion =
-  /** `units` holds the display units that the question names. An `open` question asks for advice or a reason. */
-  | {kind: 'figures' | 'open'; queries: Query[]; units: Partial<Units>}
+  | {
+      /** An `open` question asks for advice or a reason. */
+      kind: 'figures' | 'open';
+      queries: Query[];
+      /** The display units that the question names. */
+      units: Partial<Units>;
+      /** The message says more than `queries` answer, so it may describe a danger. */
+      hasUnparsedText: boolean;
+    }
   | {
       kind: 'unclear';
       reason: UnclearReason;
@@ -106,6 +114,9 @@ function buildFigureQueries(
       unknownWords,
     );
   }
+  if (isStatement(tokens, context.today)) {
+    throw new UnclearQuestionError('statement');
+  }
   const queries = removeDuplicates(
     listClauses(tokens, context.previousQueries, context.today).flatMap(
       clause => buildQueries(clause, context),
@@ -128,7 +139,8 @@ export function parseQuestion(
     weekStart: format.calendar.weekStart,
     region: format.locale.region,
   };
-  const tokens = rewriteIdioms(tokenize(question, customTags, context));
+  const typedTokens = tokenize(question, customTags, context);
+  const tokens = rewriteIdioms(typedTokens);
   const subjects = removeDuplicates(
     tokens.map(({subject}) => subject).filter(isDefined),
   );
@@ -137,6 +149,7 @@ export function parseQuestion(
       kind: 'open',
       queries: buildOpenQueries(subjects, today),
       units: {},
+      hasUnparsedText: true,
     };
   }
   try {
@@ -147,6 +160,7 @@ export function parseQuestion(
       kind: 'figures',
       queries: buildFigureQueries(tokens, context),
       units: Object.assign({}, ...namedUnits) as Partial<Units>,
+      hasUnparsedText: hasOpeningRemark(typedTokens),
     };
   } catch (error) {
     if (error instanceof UnclearQuestionError) {

@@ -1,5 +1,5 @@
 import {ALL_TIME_START} from '../../../models/query';
-import {oneDay} from '../../calendar/ranges';
+import {datesIn, daysEnding, oneDay} from '../../calendar/ranges';
 import {
   addUnits,
   getTrailingRange,
@@ -41,6 +41,15 @@ export const RELATIVE_RULES: PeriodRule[] = [
   [
     '(?:last night|yesterday night|overnight)s?(?! shift)',
     (_, {today}) => ({range: oneDay(today), unit: 'day', dayPart: 'night'}),
+  ],
+  [
+    '(?:on|for) the ([12]?\\d|3[01])(?:st|nd|rd|th)$',
+    ([day], {today}) => {
+      const date = datesIn(daysEnding(today, 62)).findLast(
+        each => Number(each.slice(8)) === Number(day),
+      );
+      return date ? {range: oneDay(date), unit: 'day'} : undefined;
+    },
   ],
   [
     'this morning',
@@ -104,6 +113,34 @@ export const RELATIVE_RULES: PeriodRule[] = [
       );
       const unit = unitText === 'year' ? 'month' : parseUnit(unitText);
       return {range: getUnitRange(date, unit, context.weekStart), unit};
+    },
+  ],
+  [
+    '(?:exactly (a|[1-9]\\d?) (week|month|year)s? ago|(a|[1-9]\\d?) (week|month|year)s? ago today)',
+    (groups, {today}) => {
+      const [countText, unitText] = groups.filter(Boolean);
+      const date = addUnits(
+        today,
+        parseUnit(unitText),
+        -(Number(countText) || 1),
+      );
+      return {range: oneDay(date), unit: 'day'};
+    },
+  ],
+  [
+    `the (?:(?:next|following) ${UNIT}|${UNIT} after(?: that)?)$`,
+    ([nextUnit, afterUnit], context) => {
+      const unit = parseUnit(nextUnit ?? afterUnit);
+      return {...resolveUnitsAgo(unit, -1, context), offset: {unit, count: -1}};
+    },
+  ],
+  [
+    '(start|beginning|end) of last month',
+    ([edge], context) => {
+      const {from, to} = resolveUnitsAgo('month', 1, context).range;
+      return {
+        range: daysEnding(edge === 'end' ? to : addUnits(from, 'day', 6), 7),
+      };
     },
   ],
   [

@@ -259,5 +259,10 @@ export function resolveStatistics(
   if (isAverage) {
     return ['average'];
   }
-  return tokens[0]?.text === 'when' && !isClock ? ['latest'] : [];
+  // "When was that?" keeps the previous question's statistic.
+  const refersBack =
+    /^(that|it|this)$/.test(tokens.at(-1)?.text ?? '') && tokens.length === 3;
+  return tokens[0]?.text === 'when' && !isClock && !refersBack
+    ? ['latest']
+    : [];
 }

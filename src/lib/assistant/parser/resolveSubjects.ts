@@ -111,7 +111,7 @@ export function findWorkoutFigure(
   const ranksSport =
     sport !== undefined &&
     has('best', 'worst', 'highest', 'lowest') &&
-    has('week', 'month', 'year') &&
+    has('week', 'month', 'year', 'perWeek', 'perMonth') &&
     !tokens.some(({subject, text}) => subject && text.endsWith('s'));
   if (ids.length === 0 && (has('length') || ranksSport)) {
     return DISTANCE_SPORTS.includes(sport) ? 'workoutDistance' : 'workoutTime';

@@ -77,7 +77,12 @@ export function correctSpelling(
   }
   const costs = new Map<string, number>();
   for (const word of vocabulary) {
-    const form = typed.endsWith('s') && !word.endsWith('s') ? `${word}s` : word;
+    // In "chets", the final s is a transposed letter and no plural ending.
+    const isPlural =
+      typed.endsWith('s') &&
+      !word.endsWith('s') &&
+      getTypoCost(typed, word) !== 1;
+    const form = isPlural ? `${word}s` : word;
     const cost = getTypoCost(typed, form);
     if (cost !== undefined) {
       costs.set(form, FREQUENT_WORDS.includes(word) ? cost - 0.5 : cost);

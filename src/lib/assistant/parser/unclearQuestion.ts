@@ -8,6 +8,7 @@ export type UnclearReason =
   | 'timeOfDay'
   | 'future'
   | 'unsupported'
+  | 'statement'
   | 'open'
   | 'greeting'
   | 'thanks';

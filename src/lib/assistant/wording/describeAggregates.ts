@@ -13,6 +13,7 @@ import {
   usesSingleReadings,
 } from '../subjects';
 import {comparesTotals, describeComparison} from './describeComparison';
+import {describeSleepWithNaps} from './describeSleepWithNaps';
 import {
   describeSelection,
   formatQuantity,
@@ -106,6 +107,9 @@ function describeAmounts(
   } = aggregate;
   const {recordUnit, aggregation} = getTraits(subject);
   const quantity = formatQuantity(subject, total, format);
+  if (aggregate.napMin) {
+    return [describeSleepWithNaps(total, aggregate.napMin, format, {when})];
+  }
   if (range.from === range.to && recordUnit !== 'workout') {
     return [
       t(subject.id === 'sleep' ? 'answer.slept' : 'answer.recorded', {

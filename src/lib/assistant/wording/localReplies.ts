@@ -3,7 +3,7 @@ import type {Reply} from '../../../models/assistant';
 import type {Subject} from '../../../models/query';
 import type {Formatter} from '../../format/formatter';
 import type {ParsedQuestion} from '../parser/parseQuestion';
-import type {SafetyTopic} from '../safety';
+import type {SafetyTopic} from '../safety/findSafetyTopic';
 import {getSubjectNoun} from './phrases';
 
 const MAX_QUOTED_WORDS = 3;
@@ -20,6 +20,22 @@ export function createSafetyReply(topic: SafetyTopic): Reply {
   return {
     kind: topic === 'medicalAdvice' ? 'refusal' : 'emergency',
     text,
+    creditsUsed: 0,
+  };
+}
+
+/** For every reply to a message that may describe a danger which `findSafetyTopic` missed. */
+export function appendHelpPointer(text: string): string {
+  return `${text}\n\n${t('safety.helpPointer')}`;
+}
+
+/** Takes the place of the sign-in screen or the Paywall, which would cover the pointer to help. */
+export function createBlockedReply(
+  failure: 'unauthorized' | 'paymentRequired',
+): Reply {
+  return {
+    kind: 'clarification',
+    text: appendHelpPointer(t(`blocked.${failure}`)),
     creditsUsed: 0,
   };
 }
@@ -50,9 +66,10 @@ export function createClarification(
       {id: 'workoutSpeed', sport: 'ride'},
     ],
   };
+  const text = t(`clarify.${reason}`, {words: format.list(quotedWords)});
   return {
     kind: 'clarification',
-    text: t(`clarify.${reason}`, {words: format.list(quotedWords)}),
+    text: reason === 'thanks' ? text : appendHelpPointer(text),
     creditsUsed: 0,
     suggestions:
       alternatives[reason]?.map(each => suggestQuestions(each)[0]) ??

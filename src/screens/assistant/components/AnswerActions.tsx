@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Chip, ChipGroup} from '../../../components/Chip';
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
@@ -46,20 +47,25 @@ export function AnswerActions({message, payload}: Props): ReactElement {
   const [openSheet, setOpenSheet] = useState<'sent' | 'report'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   return (
-    <ChipGroup>
-      {link && <LinkChip link={link} />}
-      <Chip
-        color="ink"
-        label={t('message.sent')}
-        onPress={() => setOpenSheet('sent')}
-      />
-      {message.isReported ? (
-        <Text variant="caption">{t('message.reported')}</Text>
-      ) : (
+    <View className="flex-row items-end">
+      <View className="flex-1">
+        <ChipGroup>
+          {link && <LinkChip link={link} />}
+          <Chip
+            color="ink"
+            label={t('message.sent')}
+            onPress={() => setOpenSheet('sent')}
+          />
+          {message.isReported && (
+            <Text variant="caption">{t('message.reported')}</Text>
+          )}
+        </ChipGroup>
+      </View>
+      {!message.isReported && (
         <Touchable
           aria-label={t('message.report')}
           onPress={() => setOpenSheet('report')}
-          className="-mr-3 ml-auto h-11 w-11 items-center justify-center">
+          className="-my-1.5 -mr-3 h-11 w-11 items-center justify-center">
           <Icon icon={Flag} color="muted" size={16} />
         </Touchable>
       )}
@@ -69,6 +75,6 @@ export function AnswerActions({message, payload}: Props): ReactElement {
       {openSheet === 'report' && (
         <ReportSheet message={message} onClose={closeSheet} />
       )}
-    </ChipGroup>
+    </View>
   );
 }

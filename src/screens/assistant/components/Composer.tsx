@@ -2,12 +2,15 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TextInput, View} from 'react-native';
+import {TextInput, useWindowDimensions, View} from 'react-native';
 import {ErrorText} from '../../../components/Announcements';
 import {IconButton} from '../../../components/IconButton';
 import {useLook} from '../../../contexts/ThemeContext';
 import {MAX_QUESTION_LENGTH} from '../../../models/assistant';
 import {OptionsSheet} from './OptionsSheet';
+
+/** Below this width, in points at the default text size, the field would clip its label. */
+const MIN_FULL_PLACEHOLDER_WIDTH = 310;
 
 interface Props {
   text: string;
@@ -24,6 +27,7 @@ export function Composer({
 }: Props): ReactElement {
   const {t} = useTranslation('assistant');
   const {colors, scheme} = useLook();
+  const {width, fontScale} = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   const [showsOptions, setShowsOptions] = useState(false);
   const {length} = text.trim();
@@ -41,7 +45,11 @@ export function Composer({
         />
         <TextInput
           aria-label={t('composer.label')}
-          placeholder={t('composer.label')}
+          placeholder={
+            width / fontScale < MIN_FULL_PLACEHOLDER_WIDTH
+              ? t('composer.shortPlaceholder')
+              : t('composer.label')
+          }
           placeholderTextColor={colors.muted}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={2}

@@ -63,6 +63,7 @@ function PendingQuestion({
             label={t('pending.edit')}
             onPress={question.cancelQuestion}
           />
+          <Text variant="small">{t('safety.helpPointer')}</Text>
         </Card>
       )}
     </View>
