@@ -4,6 +4,7 @@ import {addDays, startOfWeek, yearOf} from '../../calendar/dates';
 import {oneDay} from '../../calendar/ranges';
 import {twoDigits} from '../../format/numbers';
 import {writesMonthFirst} from '../../format/regions';
+import {HOLIDAYS} from './holidays';
 import {
   addUnits,
   getMonthsRange,
@@ -33,17 +34,6 @@ const SEASON_START_MONTHS: Record<string, number> = {
   winter: 11,
 };
 const SOUTHERN_REGIONS = ['AU', 'NZ', 'ZA', 'AR', 'BR', 'CL', 'UY'];
-const HOLIDAYS: Record<string, string> = {
-  'christmas eve': '24 december',
-  'christmas day': '25 december',
-  christmas: '25 december',
-  'boxing day': '26 december',
-  'new year': '1 january',
-  'new year eve': '31 december',
-  'new years eve': '31 december',
-  'new year day': '1 january',
-  'new years day': '1 january',
-};
 
 const findNameIndex = (names: string, name: string): number =>
   names.split('|').findIndex(each => each.startsWith(name));
