@@ -46,6 +46,7 @@ test.each([
   ['2 eggs 1 banana', ['Eggs', 'Banana']],
   ['rice 150g peas 80g', ['Rice', 'Peas']],
   ['garlic naan', ['Garlic naan']],
+  ['steak and a glass of red', ['Steak', 'Red wine']],
   ['burger, no cheese', ['Burger']],
   ['porridge made with milk', ['Porridge']],
   ['omelette with 3 eggs', ['Eggs']],

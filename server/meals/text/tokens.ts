@@ -42,6 +42,9 @@ const CONNECTORS = new Map<string, Connector>([
 /** A kind of bread whose noun is left out, as in `ham on white`. */
 const IMPLIED_BREAD =
   /\bon (white|brown|wheat|whole ?(?:wheat|meal|grain)|multigrain|granary)(?= ?(?:$|[,.;]|with\b|and\b))/g;
+/** As in `a glass of red`. */
+const IMPLIED_WINE =
+  /\b(?:glass|glasses|bottles?) of (?:red|white)(?= ?(?:$|[,.;]|with\b|and\b))/g;
 
 const MAX_NAME_WORDS = 6;
 const MIN_CORRECTED_LENGTH = 5;
@@ -52,6 +55,7 @@ function splitWords(text: string): string[] {
   const normalised = foldText(text.replace(/[¼-¾⅐-⅞]/g, ' $& '))
     .replace(/['’`]/g, '')
     .replace(IMPLIED_BREAD, 'on $1 bread')
+    .replace(IMPLIED_WINE, '$& wine')
     .replace(/\bw\/o\b/g, ' without ')
     .replace(/\bw(\/|\b)/g, ' with ')
     .replace(/[&+]/g, ' and ')
