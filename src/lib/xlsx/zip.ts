@@ -1,8 +1,8 @@
 import {strToU8, Zip, ZipDeflate} from 'fflate';
 import {sum} from '../stats';
 
-/** Compression takes most of a workbook's time, and higher levels save few bytes. */
-const COMPRESSION_LEVEL = 1;
+/** Compression takes most of a workbook's time; a higher level or a larger hash table saves few bytes. */
+const DEFLATE_OPTIONS = {level: 1, mem: 4} as const;
 
 /** Appends `text` as UTF-8. `isFinal` closes the entry. */
 export type EntryWriter = (text: string, isFinal?: boolean) => void;
@@ -34,7 +34,7 @@ export function createZipWriter(): ZipWriter {
   });
   return {
     openEntry(path) {
-      const entry = new ZipDeflate(path, {level: COMPRESSION_LEVEL});
+      const entry = new ZipDeflate(path, DEFLATE_OPTIONS);
       zip.add(entry);
       return (text, isFinal) => entry.push(strToU8(text), isFinal);
     },
