@@ -1,4 +1,4 @@
-import {compareText} from '../../lib/collections';
+import {chunk, compareText} from '../../lib/collections';
 import {getLifeStageOn} from '../../lib/cycle/lifeStage';
 import type {SymptomOccurrence} from '../../lib/reports/sections/symptoms';
 import {SLEEP_DAYS} from '../../lib/sleep/sleepDays';
@@ -10,6 +10,9 @@ import type {SleepDay} from '../../models/sleep';
 import {loadStageIntervals} from '../cycle/lifeStage';
 import {loadSymptomDays} from '../symptoms/symptoms';
 import type {ReportReader} from './reader';
+
+/** Reading all symptom types concurrently over years would exceed one time slice. */
+const SYMPTOM_BATCH_SIZE = 8;
 
 export function readNights(reader: ReportReader): Promise<DaySeries<SleepDay>> {
   return reader.reduceDays(SLEEP_DAYS);
@@ -32,13 +35,13 @@ export async function readSymptoms(
   {core, scope, runRead}: ReportReader,
   symptoms: readonly SymptomId[] = SYMPTOM_IDS,
 ): Promise<SymptomOccurrence[]> {
-  const reads = await Promise.all(
-    symptoms.map(symptom =>
-      runRead(() => loadSymptomDays(core, scope.range, [symptom])),
-    ),
-  );
-  return reads
-    .flatMap(days => [...days.values()].flat())
+  const occurrences: SymptomOccurrence[][] = [];
+  for (const batch of chunk(symptoms, SYMPTOM_BATCH_SIZE)) {
+    const days = await runRead(() => loadSymptomDays(core, scope.range, batch));
+    occurrences.push([...days.values()].flat());
+  }
+  return occurrences
+    .flat()
     .filter(({intensity}) => intensity > INTENSITY.notPresent)
     .sort((a, b) => compareText(a.date, b.date));
 }
