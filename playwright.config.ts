@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
 import {findChromium} from './dev/node/chromium';
 
@@ -6,7 +7,7 @@ export default defineConfig({
   outputDir: '.cache/playwright',
   globalSetup: './test/browser/support/serve.ts',
   fullyParallel: true,
-  workers: '75%',
+  workers: Math.max(2, Math.floor(availableParallelism() * 0.75)),
   timeout: 90_000,
   expect: {timeout: 15_000},
   reporter: 'list',
@@ -17,6 +18,12 @@ export default defineConfig({
     locale: 'en-GB',
     actionTimeout: 20_000,
     contextOptions: {reducedMotion: 'reduce'},
-    launchOptions: {executablePath: findChromium()},
+    launchOptions: {
+      executablePath: findChromium(),
+      // Chromium otherwise preloads two address bar pages for every test.
+      args: [
+        '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,PreloadTopChromeWebUI',
+      ],
+    },
   },
 });
