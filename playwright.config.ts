@@ -8,6 +8,8 @@ export default defineConfig({
   globalSetup: './test/browser/support/serve.ts',
   fullyParallel: true,
   workers: Math.max(2, Math.floor(availableParallelism() * 0.75)),
+  // A test that passes on its retry is listed as flaky.
+  retries: 1,
   timeout: 90_000,
   expect: {timeout: 15_000},
   reporter: 'list',

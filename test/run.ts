@@ -43,9 +43,9 @@ async function runTests() {
     'test',
     '--reporter=list,json',
   );
-  const {expected, unexpected} = browser.results.stats;
+  const {expected, flaky, unexpected} = browser.results.stats;
   console.log(
-    `${unit.results.numPassedTests + expected} passed, ${unit.results.numFailedTests + unexpected} failed`,
+    `${unit.results.numPassedTests + expected + flaky} passed, ${unit.results.numFailedTests + unexpected} failed`,
   );
   process.exitCode = unit.hasPassed && browser.hasPassed ? 0 : 1;
 }

@@ -64,7 +64,9 @@ test('an entry can be edited onto an earlier day, and deleted there', async ({
   await openLog(page, {platform: 'android'});
   await tapTile(page, 'Caffeine');
   await tap(page, /^Coffee/);
-  await tap(page, '95 mg caffeine');
+  // A key press, because the toast slides over this row and can intercept a click.
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await page.getByRole('button', {name: '95 mg caffeine'}).press('Enter');
   await getField(page, 'Amount').fill('120');
   await tap(page, 'Date: Today');
   await page.getByLabel('Date', {exact: true}).fill('2027-01-05');
