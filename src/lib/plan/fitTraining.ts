@@ -10,7 +10,8 @@ import {weekdayOf} from '../calendar/dates';
 import {datesIn, includesDate, periodsIn} from '../calendar/ranges';
 import {groupBy, mapValues, unique} from '../collections';
 import {getBreakDates} from '../goals/breaks';
-import {clamp, mean, median, roundTo, sum} from '../stats';
+import {clamp, mean, median, roundTo} from '../stats';
+import {sumActiveMinutes} from '../workouts/activeTime';
 import {chooseLongWeekday, chooseWeekdays, sortWeekdays} from './trainingDays';
 import {MIN_MINUTES_PER_SESSION} from './volume';
 
@@ -83,10 +84,6 @@ export function filterCounted<Item extends {date: LocalDate}>(
   );
 }
 
-function sumMinutes(workouts: readonly PastWorkout[]): number {
-  return sum(workouts.map(({activeS}) => activeS)) / 60;
-}
-
 function fitDays(
   workouts: readonly PastWorkout[],
   sessionCount: number,
@@ -127,7 +124,7 @@ function fitSport(
   const firstWeekday = weekdayOf(inputWeeks[0].from);
   const weeks = inputWeeks.map(week => {
     const inWeek = workouts.filter(({date}) => includesDate(week, date));
-    return {...week, minutes: sumMinutes(inWeek), count: inWeek.length};
+    return {...week, minutes: sumActiveMinutes(inWeek), count: inWeek.length};
   });
   const counted = weeks.filter(({exclusion}) => !exclusion);
   const activeWeekCount = counted.filter(({count}) => count > 0).length;
@@ -165,7 +162,7 @@ export function fitTraining(
 ): TrainingFit[] {
   const bySport = groupBy(filterCounted(workouts, weeks), ({sport}) => sport);
   const getMinutes = ({sport}: TrainingFit): number =>
-    sumMinutes(bySport.get(sport) ?? []);
+    sumActiveMinutes(bySport.get(sport) ?? []);
   return unique([...STARTER_SPORTS, ...bySport.keys()])
     .map(sport => fitSport(sport, bySport.get(sport) ?? [], weeks))
     .sort(

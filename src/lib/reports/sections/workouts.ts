@@ -7,6 +7,7 @@ import {NO_VALUE} from '../../format/numbers';
 import {metricName, sportName} from '../../health/names';
 import type {Days} from '../../health/series';
 import {sum} from '../../stats';
+import {sumActiveMinutes} from '../../workouts/activeTime';
 import {isRankableRun} from '../../workouts/rankableRun';
 import type {DailyFigure} from '../dailyFigure';
 import {createFigureSection} from '../figureSection';
@@ -22,10 +23,6 @@ import {createBestsSection} from './activity';
 export type WorkoutDays = Days<Workout[]>;
 
 const t = textOf('reports');
-
-function sumMinutes(workouts: readonly Workout[]): number {
-  return sum(workouts.map(({activeS}) => activeS)) / 60;
-}
 
 /** Undefined if no workout recorded a total above zero. */
 function sumRecorded(
@@ -55,7 +52,7 @@ export function createWorkoutTimeSection(
     measure: 'duration',
     tone: 'workout',
     isTotal: true,
-    days: pluckDays(history.days, sumMinutes),
+    days: pluckDays(history.days, sumActiveMinutes),
     unreadable: history.unreadable,
     firstStoredDate: history.firstStoredDate,
   };
@@ -100,7 +97,7 @@ export function createWorkoutTimeSection(
       summary: t('workouts.summary', {
         count: workouts.length,
         number: format.number(workouts.length),
-        time: format.amount('duration', sumMinutes(workouts)),
+        time: format.amount('duration', sumActiveMinutes(workouts)),
       }),
       series: [
         ...(section.series ?? []),
@@ -130,11 +127,11 @@ export function createSportsSection(
 ): SectionResult | undefined {
   const {format} = scope;
   const rows = [...groupBy(listWorkouts(history, scope), ({sport}) => sport)]
-    .sort(([, a], [, b]) => sumMinutes(b) - sumMinutes(a))
+    .sort(([, a], [, b]) => sumActiveMinutes(b) - sumActiveMinutes(a))
     .map(([sport, workouts]) => [
       sportName(sport),
       format.number(workouts.length),
-      format.amount('duration', sumMinutes(workouts)),
+      format.amount('duration', sumActiveMinutes(workouts)),
       format.amount('distance', sumRecorded(workouts, 'distanceM')),
     ]);
   if (rows.length === 0) {
